@@ -7,6 +7,7 @@ import { committees } from './committees';
 import { communities } from './communities';
 import { events } from './events';
 import { feed } from './feed';
+import { form } from './form';
 import { impact } from './impact';
 import { legal } from './legal';
 import { media } from './media';
@@ -30,6 +31,7 @@ export const english = {
   communities,
   events,
   feed,
+  form,
   impact,
   legal,
   media,
