@@ -1,0 +1,55 @@
+import { Link, type Href } from 'expo-router';
+import type { ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+
+interface FeedbackPressableProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+interface TouchableProps extends FeedbackPressableProps {
+  /** Renders a link (an anchor on the web) instead of a button. */
+  href?: Href;
+}
+
+const FeedbackPressable = ({ style, ...pressableProps }: FeedbackPressableProps) => {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed, hovered }) => [
+        // Tints the browser's own :focus-visible ring.
+        { outlineColor: colors.brand, outlineOffset: 2 },
+        style,
+        // An inset shadow tints any background and follows its corner radius.
+        hovered && { boxShadow: `inset 0 0 0 999px ${colors.hover}` },
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+};
+
+export const Touchable = ({ href, style, ...pressableProps }: TouchableProps) => {
+  // Link's asChild rejects style arrays.
+  const pressable = <FeedbackPressable {...pressableProps} style={StyleSheet.flatten(style)} />;
+  if (!href || pressableProps.disabled) return pressable;
+  return (
+    <Link href={href} asChild>
+      {pressable}
+    </Link>
+  );
+};
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+});
