@@ -1,0 +1,40 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#FBFAF6" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0B1428" media="(prefers-color-scheme: dark)" />
+    <title>Hourkin</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      /* Screens scroll inside their own ScrollView. */
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #fbfaf6;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0b1428;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Hourkin needs JavaScript. Please turn it on in your browser’s settings.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
