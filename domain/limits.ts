@@ -4,6 +4,7 @@ export const TITLE_MAX_LENGTH = 120;
 export const PLACE_MAX_LENGTH = 120;
 export const DESCRIPTION_MAX_LENGTH = 2000;
 export const COMMENT_MAX_LENGTH = 500;
+export const BIO_MAX_LENGTH = 500;
 export const SEARCH_MAX_LENGTH = 120;
 
 export const EMAIL_MAX_LENGTH = 254;

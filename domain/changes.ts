@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+
+export const CHANGE_KINDS = [
+  'account',
+  'committee',
+  'community',
+  'event',
+  'member',
+  'message',
+  'notification',
+  'offer',
+  'post',
+  'reply',
+  'report',
+  'request',
+  'wallet',
+] as const;
+export type ChangeKind = (typeof CHANGE_KINDS)[number];
+
+/** One message of the live stream. `id` identifies the subject; no user text is sent. */
+export const ChangeSchema = v.object({ kind: v.picklist(CHANGE_KINDS), id: v.string() });
+export type Change = v.InferOutput<typeof ChangeSchema>;
+
+export const HEARTBEAT_EVENT = 'heartbeat';
+export const HEARTBEAT_INTERVAL_MS = 25_000;

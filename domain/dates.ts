@@ -1,0 +1,34 @@
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const MIN_YEAR = 1970;
+const MAX_YEAR = 2199;
+
+/** True when `text` is a `YYYY-MM-DD` date that exists and lies within the supported years. */
+export const isCalendarDate = (text: string): boolean => {
+  if (!CALENDAR_DATE_PATTERN.test(text)) return false;
+  const date = new Date(`${text}T00:00:00Z`);
+  const year = date.getUTCFullYear();
+  return year >= MIN_YEAR && year <= MAX_YEAR && date.toISOString().startsWith(text);
+};
+
+/** The `YYYY-MM-DD` date of `instant` in the IANA zone `timeZone`. */
+export const getCalendarDate = (instant: Date, timeZone: string): string => {
+  const parts = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  }).formatToParts(instant);
+  return ['year', 'month', 'day']
+    .map((type) => parts.find((part) => part.type === type)?.value)
+    .join('-');
+};
+
+export const isTimeZone = (timeZone: string): boolean => {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    // Intl also accepts offsets such as +01:00, which PostgreSQL reads with the opposite sign.
+    return /^[a-z]/i.test(timeZone);
+  } catch {
+    return false;
+  }
+};

@@ -1,0 +1,42 @@
+export const NOTIFICATION_KINDS = [
+  'request_created',
+  'request_addressed',
+  'request_accepted',
+  'review_due',
+  'review_entered',
+  'unassigned',
+  'withdrawn',
+  'cancelled',
+  'changed',
+  'message',
+  'hours_credited',
+  'hours_debited',
+  'hours_corrected',
+  'badge_earned',
+  'class_joined',
+  'class_left',
+  'attendance_due',
+  'event_created',
+  'event_proposed',
+  'proposal_published',
+  'proposal_declined',
+  'committee_joined',
+  'post_mention',
+  'reply',
+  'celebrated',
+  'post_hidden',
+  'role_changed',
+  'report_received',
+] as const;
+export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const NOTIFICATION_SUBJECT_TYPES = [
+  'request',
+  'class',
+  'event',
+  'committee',
+  'post',
+  'member',
+  'report',
+] as const;
+export type NotificationSubjectType = (typeof NOTIFICATION_SUBJECT_TYPES)[number];
