@@ -17,6 +17,7 @@ export const sizes = {
   button: 52,
   screenEdge: 20,
   header: 52,
+  desktopHeader: 80,
   tabBar: 58,
   sideRail: 248,
   sideColumn: 324,

@@ -1,6 +1,7 @@
 import { Link, type Href } from 'expo-router';
-import type { ReactNode, Ref } from 'react';
+import type { KeyboardEvent, ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -19,13 +20,31 @@ interface FeedbackPressableProps extends Omit<PressableProps, 'style' | 'childre
 interface TouchableProps extends FeedbackPressableProps {
   /** Renders a link (an anchor on the web) instead of a button. */
   href?: Href;
+  /** Pops the stack back to `href` instead of pushing it. */
+  dismissTo?: boolean;
 }
 
-const FeedbackPressable = ({ style, ...pressableProps }: FeedbackPressableProps) => {
+/** react-native-web activates only buttons with the space bar; ARIA expects it of these too. */
+const SPACE_ACTIVATED_ROLES = new Set(['checkbox', 'menuitem', 'radio', 'switch', 'tab']);
+
+const spaceActivationProps = Platform.OS === 'web' && {
+  onKeyDown: (event: KeyboardEvent<HTMLElement>) => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) event.currentTarget.click();
+  },
+};
+
+const FeedbackPressable = ({
+  role = 'button',
+  style,
+  ...pressableProps
+}: FeedbackPressableProps) => {
   const { colors } = useTheme();
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...(SPACE_ACTIVATED_ROLES.has(role) && spaceActivationProps)}
       {...pressableProps}
       style={({ pressed, hovered }) => [
         // Tints the browser's own :focus-visible ring.
@@ -39,12 +58,12 @@ const FeedbackPressable = ({ style, ...pressableProps }: FeedbackPressableProps)
   );
 };
 
-export const Touchable = ({ href, style, ...pressableProps }: TouchableProps) => {
+export const Touchable = ({ href, dismissTo, style, ...pressableProps }: TouchableProps) => {
   // Link's asChild rejects style arrays.
   const pressable = <FeedbackPressable {...pressableProps} style={StyleSheet.flatten(style)} />;
   if (!href || pressableProps.disabled) return pressable;
   return (
-    <Link href={href} asChild>
+    <Link href={href} dismissTo={dismissTo} asChild>
       {pressable}
     </Link>
   );

@@ -1,0 +1,98 @@
+import { useIsFocused } from 'expo-router';
+import Head from 'expo-router/head';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Stack } from '@/components/ui/Stack';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
+import { ScreenHeader } from './ScreenHeader';
+import type { ScreenFrameProps } from './screenProps';
+import type { ScreenLayout } from './useScreenLayout';
+
+interface FrameProps {
+  frame: ScreenFrameProps;
+  layout: ScreenLayout;
+  isCollapsed: boolean;
+  /** The scroll view. */
+  children: ReactNode;
+}
+
+const IS_WEB = Platform.OS === 'web';
+
+/** Everything around a screen's scroll view. Features use Screen or ListScreen instead. */
+export const ScreenFrame = ({ frame, layout, isCollapsed, children }: FrameProps) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isFocused = useIsFocused();
+  const { columnStyle, bottomInset, sideColumnWidth } = layout;
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.fill,
+        { backgroundColor: colors.canvas },
+        IS_WEB && !isFocused && styles.unfocused,
+      ]}
+    >
+      {IS_WEB && (
+        <Head>
+          <title>{t('navigation.pageTitle', { title: frame.title })}</title>
+        </Head>
+      )}
+      {frame.backdrop}
+      <ScreenHeader frame={frame} layout={layout} isCollapsed={isCollapsed} />
+      {/* Edge-to-edge Android does not resize the window, so it needs the padding as iOS does. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={frame.footer ? -bottomInset : 0}
+        style={styles.fill}
+      >
+        <View style={styles.fill}>
+          {children}
+          {frame.floatingAction && !layout.isDesktop ? (
+            <View
+              style={[
+                columnStyle,
+                styles.overlay,
+                { bottom: spacing.lg + (frame.footer ? 0 : bottomInset) },
+              ]}
+            >
+              {frame.floatingAction}
+            </View>
+          ) : null}
+          {sideColumnWidth > 0 && (
+            <View style={[columnStyle, styles.overlay, styles.sideColumn]}>
+              <ScrollView
+                showsVerticalScrollIndicator={false}
+                style={{ width: sideColumnWidth }}
+                contentContainerStyle={[
+                  styles.sideContent,
+                  { paddingTop: layout.topInset + layout.headerHeight },
+                ]}
+              >
+                {frame.sideColumn}
+              </ScrollView>
+            </View>
+          )}
+        </View>
+        {frame.footer ? (
+          <Stack gap="sm" style={[columnStyle, styles.footer, { marginBottom: bottomInset }]}>
+            {frame.footer}
+          </Stack>
+        ) : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Inactive tabs stay mounted on the web; this takes them out of the keyboard's focus order.
+  unfocused: { visibility: 'hidden' },
+  overlay: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  sideColumn: { top: 0, bottom: 0, paddingRight: spacing.xxxl },
+  sideContent: { gap: spacing.md, paddingBottom: spacing.xxl },
+  footer: { paddingTop: spacing.md, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,29 @@
+import type { Href } from 'expo-router';
+import type { ReactNode } from 'react';
+
+/** The props that Screen and ListScreen share. */
+export interface ScreenFrameProps {
+  title: string;
+  /** A `tab` has the community switcher and the inbox; a `detail` has a Back button. */
+  kind: 'tab' | 'detail';
+  /** Shown above the title. A string is set as muted text. */
+  eyebrow?: ReactNode;
+  headerAction?: ReactNode;
+  /** Pinned under the content and above the keyboard. */
+  footer?: ReactNode;
+  /** A FloatingButton. */
+  floatingAction?: ReactNode;
+  /** Mounted on desktop only. */
+  sideColumn?: ReactNode;
+  backdrop?: ReactNode;
+  /** Keeps the large title for screen readers only. */
+  isTitleHidden?: boolean;
+  isBackHidden?: boolean;
+  /** Uses a dialog's width for the column, for short forms such as sign-in. */
+  isNarrow?: boolean;
+  /** Where Back leads when there is no history. Defaults to `/`. */
+  fallbackHref?: Href;
+  /** Replaces what the Back button does. */
+  onBack?: () => void;
+  onRefresh?: () => Promise<unknown>;
+}
