@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { FieldFrame } from './FieldFrame';
+import { SelectableRow } from './SelectableRow';
+import { useField, type FieldProps } from './useField';
+
+interface CheckboxRowProps extends FieldProps<boolean> {
+  /** Rendered between the box and the label, such as an avatar. */
+  leading?: ReactNode;
+  isDisabled?: boolean;
+}
+
+export const CheckboxRow = ({
+  value,
+  onChange,
+  hint,
+  leading,
+  isDisabled,
+  ...description
+}: CheckboxRowProps) => {
+  const field = useField(description);
+  return (
+    <FieldFrame field={field} hasInlineLabel>
+      <SelectableRow
+        role="checkbox"
+        label={description.label}
+        hint={hint}
+        leading={leading}
+        isChecked={value}
+        isDisabled={isDisabled}
+        onPress={() => onChange(!value)}
+      />
+    </FieldFrame>
+  );
+};

@@ -1,0 +1,28 @@
+import { DateTimeInput, type DateTimeInputProps } from './DateTimeInput';
+import { FieldFrame } from './FieldFrame';
+import { useField, type FieldProps } from './useField';
+
+type DateFieldProps = FieldProps<string | null> & Pick<DateTimeInputProps, 'minDate' | 'maxDate'>;
+
+/** `value` is `YYYY-MM-DD`; null when empty, and an empty string when partly typed. */
+export const DateField = ({
+  value,
+  onChange,
+  minDate,
+  maxDate,
+  ...description
+}: DateFieldProps) => {
+  const field = useField(description);
+  return (
+    <FieldFrame field={field}>
+      <DateTimeInput
+        field={field}
+        mode="date"
+        value={value}
+        onChange={onChange}
+        minDate={minDate}
+        maxDate={maxDate}
+      />
+    </FieldFrame>
+  );
+};
