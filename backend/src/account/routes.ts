@@ -1,0 +1,3 @@
+import type { RouteHandler } from '../http/handlers';
+
+export const accountHandlers: RouteHandler[] = [];

@@ -1,0 +1,58 @@
+import type { authRoutes, User } from '@hourkin/domain/api/auth';
+import type { RouteBody } from '@hourkin/domain/api/route';
+import type { ServiceContext, UserContext } from '../context';
+import { ApiError, requireFound } from '../errors';
+import { signAvatarUrl } from '../media/fileUrls';
+import { UserEntity } from './entities';
+import { hashPassword, verifyPassword } from './passwords';
+import { findCallerToken, hasRecentlyVerifiedCode, revokeAllSessions } from './sessions';
+
+export const getUser = async ({ db, settings }: ServiceContext, userId: string): Promise<User> => {
+  const user = await db.findOneByOrFail(UserEntity, { id: userId });
+  return {
+    id: user.id,
+    email: requireFound(user.email),
+    email_confirmed: user.email_confirmed_at !== null,
+    has_password: user.password_hash !== null,
+    display_name: requireFound(user.display_name),
+    avatar_url: signAvatarUrl(settings, user.avatar_key),
+    bio: user.bio,
+    offered_skills: user.offered_skills,
+    created_at: user.created_at.toISOString(),
+  };
+};
+
+export const updateUser = async (
+  { db, userId }: UserContext,
+  changes: RouteBody<typeof authRoutes.updateCurrentUser>,
+): Promise<void> => {
+  await db.save(UserEntity, { id: userId, ...changes });
+};
+
+/** Throws a 400 on `field` unless `password` is the caller's current password. */
+export const requireCurrentPassword = async (
+  context: UserContext,
+  password: string,
+  field: string,
+): Promise<void> => {
+  const user = await context.db.findOneByOrFail(UserEntity, { id: context.userId });
+  const credentials = { email: requireFound(user.email), password };
+  if (!(await verifyPassword(context, credentials, user.password_hash))) {
+    throw new ApiError(400, 'wrong_password', { field });
+  }
+};
+
+export const changePassword = async (
+  context: UserContext,
+  { current_password = '', password }: RouteBody<typeof authRoutes.changePassword>,
+): Promise<void> => {
+  const { db, userId, sessionId } = context;
+  if (!(await hasRecentlyVerifiedCode(context))) {
+    await requireCurrentPassword(context, current_password, 'current_password');
+  }
+  await db.update(UserEntity, { id: userId }, { password_hash: await hashPassword(password) });
+
+  // The update waited for any concurrent revocation, which must not be undone by this write.
+  if (!(await findCallerToken(context, userId))) throw new ApiError(401, 'unauthenticated');
+  await revokeAllSessions(db, userId, sessionId);
+};

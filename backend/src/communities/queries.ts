@@ -1,0 +1,62 @@
+import type { Page, PageQuery } from '@hourkin/domain/api/common';
+import type { Community } from '@hourkin/domain/api/communities';
+import type { CommunityScope, UserContext } from '../context';
+import { loadPage, mapPage } from '../db/pagination';
+import { defineQuery } from '../db/query';
+import { requireFound } from '../errors';
+import { signAvatarUrl } from '../media/fileUrls';
+import { CommunityEntity, MembershipEntity, type CommunityRow } from './entities';
+
+type CommunityViewRow = Omit<Community, 'logo_url'> & { logo_key: string | null };
+
+const SELECT_COMMUNITIES = `
+  SELECT c.id, c.name, c.description, c.logo_key, c.join_code, c.time_zone, c.currency,
+    c.created_by, c.owner_id, c.created_at, m.role, m.joined_at,
+    (SELECT count(*) FROM memberships WHERE community_id = c.id AND status = 'active')
+      AS member_count
+  FROM memberships m JOIN communities c ON c.id = m.community_id
+  WHERE m.user_id = $1 AND m.status = 'active'`;
+
+const selectCommunity = defineQuery<CommunityViewRow>(`${SELECT_COMMUNITIES} AND c.id = $2`);
+
+const selectCommunityPage = defineQuery<CommunityViewRow>(`
+  ${SELECT_COMMUNITIES} AND (m.joined_at, c.id) > ($2, $3)
+  ORDER BY m.joined_at, c.id LIMIT $4`);
+
+const serializeCommunity = (
+  { settings }: UserContext,
+  { logo_key, join_code, ...community }: CommunityViewRow,
+): Community => ({
+  ...community,
+  logo_url: signAvatarUrl(settings, logo_key),
+  join_code: community.role === 'admin' ? join_code : undefined,
+});
+
+export const getCommunity = async (
+  context: UserContext,
+  communityId: string,
+): Promise<Community> => {
+  const [row] = await selectCommunity(context.db, [context.userId, communityId]);
+  return serializeCommunity(context, requireFound(row));
+};
+
+export const listCommunities = async (
+  context: UserContext,
+  query: PageQuery,
+): Promise<Page<Community>> => {
+  const page = await loadPage(query, {
+    order: 'timeAscending',
+    selectRows: (bounds) => selectCommunityPage(context.db, [context.userId, ...bounds]),
+    getSortValue: (row) => row.joined_at,
+  });
+  return mapPage(page, (row) => serializeCommunity(context, row));
+};
+
+export const getCommunityRow = ({ db, communityId }: CommunityScope): Promise<CommunityRow> =>
+  db.findOneByOrFail(CommunityEntity, { id: communityId });
+
+export const isActiveMember = (
+  { db, communityId }: CommunityScope,
+  userId: string,
+): Promise<boolean> =>
+  db.existsBy(MembershipEntity, { community_id: communityId, user_id: userId, status: 'active' });

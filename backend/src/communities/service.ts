@@ -1,0 +1,94 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import type { communityRoutes } from '@hourkin/domain/api/communities';
+import type { RouteBody } from '@hourkin/domain/api/route';
+import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@hourkin/domain/codes';
+import type { EntityManager } from 'typeorm';
+import type { MemberContext, UserContext } from '../context';
+import type { RateLimit } from '../db/rateLimiter';
+import { ApiError } from '../errors';
+import { publishChange } from '../live/messages';
+import { recordAdminAction } from './adminLog';
+import { CommunityEntity, MembershipEntity } from './entities';
+
+const WRONG_JOIN_CODE_LIMIT: RateLimit = {
+  name: 'wrong_join_code',
+  points: 20,
+  durationSeconds: 3600,
+};
+
+const generateUnusedJoinCode = async (db: EntityManager): Promise<string> => {
+  const code = Array.from({ length: JOIN_CODE_LENGTH }, () =>
+    JOIN_CODE_ALPHABET.charAt(randomInt(JOIN_CODE_ALPHABET.length)),
+  ).join('');
+  const isUsed = await db.existsBy(CommunityEntity, { join_code: code });
+  return isUsed ? generateUnusedJoinCode(db) : code;
+};
+
+export const createCommunity = async (
+  { db, userId }: UserContext,
+  details: RouteBody<typeof communityRoutes.createCommunity>,
+): Promise<string> => {
+  const communityId = randomUUID();
+  await db.insert(CommunityEntity, {
+    ...details,
+    id: communityId,
+    join_code: await generateUnusedJoinCode(db),
+    created_by: userId,
+    owner_id: userId,
+  });
+  await db.insert(MembershipEntity, { community_id: communityId, user_id: userId, role: 'admin' });
+  return communityId;
+};
+
+export const joinCommunity = async (
+  { db, userId, rateLimiter }: UserContext,
+  code: string,
+): Promise<string> => {
+  await rateLimiter.consume(WRONG_JOIN_CODE_LIMIT, userId);
+  const community = await db.findOneBy(CommunityEntity, { join_code: code });
+  if (!community) throw new ApiError(404, 'code_not_found', { field: 'code' });
+  await rateLimiter.refund(WRONG_JOIN_CODE_LIMIT, userId);
+
+  const membershipKey = { community_id: community.id, user_id: userId };
+  await db
+    .createQueryBuilder()
+    .insert()
+    .into(MembershipEntity)
+    .values(membershipKey)
+    .orIgnore()
+    .execute();
+
+  const membership = await db.findOneByOrFail(MembershipEntity, membershipKey);
+  if (membership.status === 'removed') {
+    if (!membership.has_left) throw new ApiError(403, 'member_removed', { field: 'code' });
+    await db.update(MembershipEntity, membershipKey, {
+      status: 'active',
+      role: 'member',
+      has_left: false,
+    });
+  }
+
+  await publishChange({ db, communityId: community.id }, 'member', userId);
+  return community.id;
+};
+
+export const updateCommunity = async (
+  context: MemberContext,
+  changes: RouteBody<typeof communityRoutes.updateCommunity>,
+): Promise<void> => {
+  const { db, communityId } = context;
+  await db.save(CommunityEntity, { id: communityId, ...changes });
+  await recordAdminAction(context, 'community_updated', communityId);
+  await publishChange(context, 'community', communityId);
+};
+
+export const regenerateJoinCode = async (context: MemberContext): Promise<void> => {
+  const { db, communityId } = context;
+  await db.update(
+    CommunityEntity,
+    { id: communityId },
+    { join_code: await generateUnusedJoinCode(db) },
+  );
+  await recordAdminAction(context, 'code_regenerated', communityId);
+  await publishChange(context, 'community', communityId);
+};

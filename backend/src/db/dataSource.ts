@@ -1,0 +1,64 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { DataSource } from 'typeorm';
+import { authEntities } from '../auth/entities';
+import { committeeEntities } from '../committees/entities';
+import { communityEntities } from '../communities/entities';
+import { eventEntities } from '../events/entities';
+import { ledgerEntities } from '../ledger/entities';
+import { mediaEntities } from '../media/entities';
+import { messageEntities } from '../messages/entities';
+import { moderationEntities } from '../moderation/entities';
+import { notificationEntities } from '../notifications/entities';
+import { offerEntities } from '../offers/entities';
+import { postEntities } from '../posts/entities';
+import { requestEntities } from '../requests/entities';
+import { reviewEntities } from '../reviews/entities';
+import type { Settings } from '../settings';
+import { migrations } from './migrations';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+const AUXILIARY_POOL_SIZE = 6;
+
+const createErrorLogger = (logger: Logger) => (error: Error) =>
+  logger.warn({ err: error }, 'Database connection failed');
+
+export const createDataSource = (settings: Settings, logger: Logger): DataSource =>
+  new DataSource({
+    type: 'postgres',
+    driver: pg,
+    url: settings.DATABASE_URL,
+    poolSize: settings.DATABASE_POOL_SIZE,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    poolErrorHandler: createErrorLogger(logger),
+    installExtensions: false,
+    entities: [
+      ...authEntities,
+      ...committeeEntities,
+      ...communityEntities,
+      ...eventEntities,
+      ...ledgerEntities,
+      ...mediaEntities,
+      ...messageEntities,
+      ...moderationEntities,
+      ...notificationEntities,
+      ...offerEntities,
+      ...postEntities,
+      ...requestEntities,
+      ...reviewEntities,
+    ],
+    migrations,
+  });
+
+/** A pool for the job queue and the rate limiter, which must not wait for a request's connection. */
+export const createAuxiliaryPool = (settings: Settings, logger: Logger): pg.Pool => {
+  const pool = new pg.Pool({
+    connectionString: settings.DATABASE_URL,
+    max: AUXILIARY_POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  });
+  const logError = createErrorLogger(logger);
+  pool.on('error', logError);
+  pool.on('connect', (client) => client.on('error', logError));
+  return pool;
+};

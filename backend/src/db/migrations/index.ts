@@ -1,0 +1,25 @@
+import { accountsMigration } from './01-accounts';
+import { communitiesMigration } from './02-communities';
+import { notificationsMigration } from './03-notifications';
+import { requestsMigration } from './04-requests';
+import { ledgerMigration } from './05-ledger';
+import { offersMigration } from './06-offers';
+import { messagesMigration } from './07-messages';
+import { eventsMigration } from './08-events';
+import { mediaMigration } from './09-media';
+import { postsMigration } from './10-posts';
+import { moderationMigration } from './11-moderation';
+
+export const migrations = [
+  accountsMigration,
+  communitiesMigration,
+  notificationsMigration,
+  requestsMigration,
+  ledgerMigration,
+  offersMigration,
+  messagesMigration,
+  eventsMigration,
+  mediaMigration,
+  postsMigration,
+  moderationMigration,
+];

@@ -1,0 +1,24 @@
+import type { ParsedRouteInput, Route } from '@hourkin/domain/api/route';
+import { IdSchema } from '@hourkin/domain/fields';
+import type { Request } from 'express';
+import * as v from 'valibot';
+import { ApiError } from '../errors';
+
+/** Every path parameter is a UUID. */
+const ParamsSchema = v.record(v.string(), IdSchema);
+const PARSE_CONFIG = { abortPipeEarly: true };
+
+/** Throws a 404 for a malformed path parameter and a ValiError for an invalid query or body. */
+export const parseRouteInput = <R extends Route>(
+  route: R,
+  request: Request,
+): ParsedRouteInput<R> => {
+  const params = v.safeParse(ParamsSchema, request.params);
+  if (!params.success) throw new ApiError(404, 'not_found');
+
+  return {
+    params: params.output,
+    query: route.query && v.parse(route.query, request.query, PARSE_CONFIG),
+    body: route.body && v.parse(route.body, request.body ?? {}, PARSE_CONFIG),
+  };
+};

@@ -1,0 +1,23 @@
+export const auth = {
+  errors: {
+    email_taken: 'This address already has an account. Sign in instead.',
+    wrong_credentials: 'That e-mail and password do not match.',
+    wrong_password: 'That is not your current password.',
+    wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+    password_rate_limited:
+      'There were too many wrong passwords. Sign in with an e-mailed code, or try again later.',
+  },
+  codeMail: {
+    signIn: {
+      subject: 'Your Hourkin sign-in code',
+      intro: 'Here is your code to sign in to Hourkin:',
+    },
+    confirm: {
+      subject: 'Confirm your e-mail for Hourkin',
+      intro: 'Welcome to Hourkin. Here is the code that confirms your address:',
+    },
+    link: 'Or open this link:',
+    validity: 'The code works once, for {{minutes}} minutes. Do not give it to anyone.',
+    unexpected: 'If you did not ask for it, you can ignore this e-mail.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const committees = { errors: {} } as const;

@@ -1,0 +1,1 @@
+export const impact = { errors: {} } as const;

@@ -1,0 +1,11 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import type { Settings } from './settings';
+
+/** Omits the other properties of an error: those of a query error hold user data. */
+const serializeError = (error: unknown): unknown =>
+  error instanceof Error
+    ? { type: error.name, stack: error.stack, cause: serializeError(error.cause) }
+    : undefined;
+
+export const createLogger = (settings: Settings, destination?: DestinationStream): Logger =>
+  pino({ level: settings.LOG_LEVEL, serializers: { err: serializeError } }, destination);

@@ -1,0 +1,85 @@
+import type { BadgeCode } from '@hourkin/domain/badges';
+import {
+  NOTIFICATION_KINDS,
+  NOTIFICATION_SUBJECT_TYPES,
+  type NotificationKind,
+  type NotificationSubjectType,
+} from '@hourkin/domain/notifications';
+import * as v from 'valibot';
+import { MembershipEntity } from '../communities/entities';
+import type { CommunityScope } from '../context';
+import { defineQuery } from '../db/query';
+import { runInTransaction } from '../db/transaction';
+import { defineJob } from '../jobs/job';
+import { publishChange } from '../live/messages';
+
+interface NotificationContent {
+  kind: NotificationKind;
+  /** The member who caused it and is therefore not notified. Null for the system. */
+  actorId: string | null;
+  subjectType: NotificationSubjectType;
+  subjectId: string;
+  minutes?: number;
+  badgeCode?: BadgeCode;
+}
+
+const insertNotifications = defineQuery<{ user_id: string }>(`
+  INSERT INTO notifications
+    (community_id, user_id, kind, actor_id, subject_type, subject_id, minutes, badge_code)
+  SELECT m.community_id, m.user_id, $3, $4, $5, $6, $7, $8
+  FROM memberships m JOIN users u ON u.id = m.user_id
+  WHERE m.community_id = $1 AND m.user_id = ANY($2) AND m.status = 'active'
+    AND m.user_id IS DISTINCT FROM $4 AND $3 <> ALL(u.muted_notification_kinds)
+  RETURNING user_id`);
+
+/** Notifies `recipientIds`, except the actor, inactive members and those who muted the kind. */
+export const notifyMembers = async (
+  scope: CommunityScope,
+  recipientIds: readonly string[],
+  content: NotificationContent,
+): Promise<void> => {
+  const rows = await insertNotifications(scope.db, [
+    scope.communityId,
+    recipientIds,
+    content.kind,
+    content.actorId,
+    content.subjectType,
+    content.subjectId,
+    content.minutes,
+    content.badgeCode,
+  ]);
+  const notifiedIds = rows.map((row) => row.user_id);
+  await publishChange(scope, 'notification', content.subjectId, notifiedIds);
+};
+
+const listMemberIds = async ({ db, communityId }: CommunityScope, filter?: { role: 'admin' }) => {
+  const memberships = await db.findBy(MembershipEntity, { community_id: communityId, ...filter });
+  return memberships.map((membership) => membership.user_id);
+};
+
+export const notifyAdmins = async (
+  scope: CommunityScope,
+  content: NotificationContent,
+): Promise<void> => notifyMembers(scope, await listMemberIds(scope, { role: 'admin' }), content);
+
+export const notifyCommunityJob = defineJob(
+  'notify_community',
+  v.object({
+    communityId: v.string(),
+    kind: v.picklist(NOTIFICATION_KINDS),
+    actorId: v.nullable(v.string()),
+    subjectType: v.picklist(NOTIFICATION_SUBJECT_TYPES),
+    subjectId: v.string(),
+  }),
+  (services, { communityId, ...content }) =>
+    runInTransaction(services, async ({ db }) => {
+      const scope = { db, communityId };
+      await notifyMembers(scope, await listMemberIds(scope), content);
+    }),
+);
+
+/** Notifies every member from a job, so the caller's write does not grow with the community. */
+export const notifyCommunity = (
+  { db, communityId }: CommunityScope,
+  content: Omit<NotificationContent, 'minutes' | 'badgeCode'>,
+): Promise<void> => notifyCommunityJob.enqueue(db, { communityId, ...content });
