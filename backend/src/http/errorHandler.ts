@@ -27,7 +27,7 @@ const convertToApiError = (error: unknown): ApiError => {
 };
 
 const buildErrorBody = (error: unknown, { code, details }: ApiError, t: TFunction) => {
-  const message = t(`errors.${code}`, { replace: details.values });
+  const message = t(`errors.${code}`, { ...details.values, defaultValue: code });
   if (v.isValiError(error)) {
     const fields = getFieldErrors(error.issues, (key, values) => t(`validation.${key}`, values));
     return { code, message, fields };

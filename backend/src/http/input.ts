@@ -17,7 +17,8 @@ export const parseRouteInput = <R extends Route>(
   if (!params.success) throw new ApiError(404, 'not_found');
 
   return {
-    params: params.output,
+    // Express extracts exactly the parameters that route.path names.
+    params: params.output as ParsedRouteInput<R>['params'],
     query: route.query && v.parse(route.query, request.query, PARSE_CONFIG),
     body: route.body && v.parse(route.body, request.body ?? {}, PARSE_CONFIG),
   };

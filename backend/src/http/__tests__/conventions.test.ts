@@ -1,0 +1,66 @@
+import { authRoutes } from '@hourkin/domain/api/auth';
+import { communityRoutes } from '@hourkin/domain/api/communities';
+import { allRoutes } from '@hourkin/domain/api/index';
+import { systemRoutes } from '@hourkin/domain/api/system';
+import { expect, it } from 'vitest';
+import { signUpUser, startTestServer } from '../../__tests__/support/testServer';
+import { allHandlers } from '../../routes';
+import { loadSettings } from '../../settings';
+
+const server = await startTestServer();
+const user = await signUpUser(server.url);
+
+const formatRoute = (route) => `${route.method} ${route.path}`;
+
+it('has exactly one handler for each declared route', () => {
+  const handledRoutes = allHandlers.map((handler) => formatRoute(handler.route));
+  expect(handledRoutes.sort()).toEqual([...new Set(allRoutes.map(formatRoute))].sort());
+});
+
+it('describes every route in the OpenAPI document', async () => {
+  const { paths } = await user.call(systemRoutes.getOpenApiDocument);
+  const operationIds = Object.values(paths).flatMap((path) =>
+    Object.values(path).map((operation) => operation.operationId),
+  );
+  expect(new Set(operationIds).size).toBe(allRoutes.length);
+});
+
+it.each([
+  ['malformed JSON', '{"email":', 400],
+  ['a body above the size limit', JSON.stringify({ email: 'a'.repeat(200_000) }), 413],
+])('answers %s with an error envelope', async (_name, body, expectedStatus) => {
+  const response = await fetch(`${server.url}/api/v1/auth/login`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body,
+  });
+  expect(response.status).toBe(expectedStatus);
+  expect(await response.json()).toEqual({
+    error: { code: expect.any(String), message: expect.any(String) },
+  });
+});
+
+it.each([
+  ['cursor', 'not-a-cursor'],
+  ['limit', 101],
+  ['limit', 0],
+])('rejects the page parameter %s=%s', async (name, value) => {
+  await expect(
+    user.call(communityRoutes.listCommunities, { query: { [name]: value } }),
+  ).rejects.toMatchObject({ status: 400, fields: { [name]: expect.any(String) } });
+});
+
+it('logs requests without tokens, passwords or addresses', async () => {
+  await user.call(authRoutes.getCurrentUser);
+  await user.call(systemRoutes.getHealth);
+
+  const log = server.logLines.join('');
+  expect(log).toContain('"route":"/me"');
+  for (const secret of [user.token, user.password, user.email]) expect(log).not.toContain(secret);
+});
+
+it('names a missing setting', () => {
+  expect(() => loadSettings({ ...server.environment, APP_SECRET: '' })).toThrow(
+    'Setting APP_SECRET is required',
+  );
+});
