@@ -94,6 +94,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['jest.setup.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   APP_LAYERS.map(restrictLayerImports),
   restrictImports(['domain/**'], [NON_DOMAIN_IMPORTS]),
   restrictImports(['backend/**'], [APP_IMPORTS]),
