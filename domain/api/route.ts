@@ -42,7 +42,7 @@ type PathParameters<R extends Route> = Record<PathParameterName<R['path']>, stri
 
 /** What a client passes to call route `R`. */
 export type RouteInput<R extends Route> = ([PathParameterName<R['path']>] extends [never]
-  ? { params?: undefined }
+  ? unknown
   : { params: PathParameters<R> }) &
   (R extends { query: v.GenericSchema } ? { query?: v.InferInput<R['query']> } : unknown) &
   (R extends { body: v.GenericSchema } ? { body: v.InferInput<R['body']> } : unknown) &
@@ -50,7 +50,7 @@ export type RouteInput<R extends Route> = ([PathParameterName<R['path']>] extend
 
 export interface UntypedRouteInput {
   params?: Record<string, string>;
-  query?: unknown;
+  query?: object;
   body?: unknown;
 }
 

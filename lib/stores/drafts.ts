@@ -9,8 +9,8 @@ import { STORAGE_KEYS } from '@/constants/storageKeys';
  */
 export const useDraftStore = create<Record<string, string | undefined>>(() => ({}));
 
-export const buildDraftKey = (...segments: string[]): string =>
-  STORAGE_KEYS.draftPrefix + segments.join('.');
+export const buildDraftKey = (userId: string, ...segments: string[]): string =>
+  STORAGE_KEYS.draftPrefix + [userId, ...segments].join('.');
 
 const listStoredDraftKeys = async (): Promise<string[]> =>
   (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(STORAGE_KEYS.draftPrefix));
@@ -44,7 +44,7 @@ export const removeDraft = (key: string): Promise<void> => {
   return AsyncStorage.removeItem(key);
 };
 
-export const clearDrafts = async (): Promise<void> => {
-  useDraftStore.setState({}, true);
-  await AsyncStorage.multiRemove(await listStoredDraftKeys());
+export const removeUserDrafts = async (userId: string): Promise<void> => {
+  const keys = await listStoredDraftKeys();
+  await Promise.all(keys.filter((key) => key.startsWith(buildDraftKey(userId))).map(removeDraft));
 };

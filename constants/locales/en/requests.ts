@@ -1,1 +1,1 @@
-export const requests = {} as const;
+export const requests = { askForHelp: 'Ask for help' } as const;

@@ -1,0 +1,17 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { TabBar } from '@/components/navigation/TabBar';
+import { TABS } from '@/components/navigation/tabs';
+
+const TabsLayout = () => (
+  <Tabs
+    backBehavior="history"
+    screenOptions={{ headerShown: false }}
+    tabBar={(props) => <TabBar {...props} />}
+  >
+    {TABS.map((tab) => (
+      <Tabs.Screen key={tab.name} name={tab.name} />
+    ))}
+  </Tabs>
+);
+
+export default TabsLayout;

@@ -1,0 +1,40 @@
+import '@/lib/i18n';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect } from 'react';
+import { SplashView } from '@/components/brand/SplashView';
+import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { ToastViewport } from '@/components/ui/ToastViewport';
+import { fontAssets } from '@/constants/theme';
+import { ThemeProvider } from '@/contexts/ThemeContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { restoreSession, useSessionStore } from '@/lib/stores/session';
+
+export { ErrorScreen as ErrorBoundary } from '@/components/ui/ErrorScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+const RootLayout = () => {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  const isSessionRestored = useSessionStore((state) => state.isRestored);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    void restoreSession();
+  }, []);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return (
+    <ThemeProvider>
+      <ToastProvider>
+        {isReady ? <ScreenStack /> : <SplashView />}
+        <ToastViewport />
+      </ToastProvider>
+    </ThemeProvider>
+  );
+};
+
+export default RootLayout;

@@ -1,0 +1,1 @@
+export const CommunitySwitcher = (_props: { placement: 'header' | 'rail' }) => null;

@@ -1,0 +1,1 @@
+export const useLiveUpdates = (): void => undefined;

@@ -1,0 +1,81 @@
+import { ErrorResponseSchema } from '@hourkin/domain/api/common';
+import {
+  buildRouteUrl,
+  parseRouteOutput,
+  type Route,
+  type RouteInput,
+  type RouteOutput,
+  type UntypedRouteInput,
+} from '@hourkin/domain/api/route';
+import * as v from 'valibot';
+import { i18n } from '@/lib/i18n';
+import { endSession, useSessionStore } from '@/lib/stores/session';
+import { ApiError, createOfflineError } from './errors';
+
+/** Empty on the web release, which is served by the API's own origin. */
+export const API_ORIGIN = process.env.EXPO_PUBLIC_API_URL ?? '';
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+const ErrorTextSchema = v.pipe(v.string(), v.parseJson(), ErrorResponseSchema);
+
+export const buildRequestHeaders = (token: string | null): Record<string, string> => ({
+  'Accept-Language': i18n.language,
+  ...(token ? { Authorization: `Bearer ${token}` } : {}),
+});
+
+/** Converts an error response to an ApiError. A 401 for the current `token` ends the session. */
+export const handleErrorResponse = (
+  status: number,
+  text: string,
+  token: string | null,
+): ApiError => {
+  if (status === 401 && token === useSessionStore.getState().token) void endSession();
+
+  const body = v.safeParse(ErrorTextSchema, text);
+  if (!body.success) return new ApiError(status, 'unexpected', i18n.t('api.unexpected'));
+  const { code, message, fields } = body.output.error;
+  return new ApiError(status, code, message, fields);
+};
+
+const sendRequest = async <Body>(
+  route: Route,
+  input: UntypedRouteInput,
+  readBody: (response: Response) => Promise<Body>,
+  idempotencyKey?: string,
+): Promise<Body> => {
+  const { token } = useSessionStore.getState();
+  const controller = new AbortController();
+  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  try {
+    const response = await fetch(API_ORIGIN + buildRouteUrl(route, input), {
+      method: route.method,
+      headers: {
+        ...buildRequestHeaders(token),
+        ...(route.body ? { 'Content-Type': 'application/json' } : {}),
+        ...(idempotencyKey ? { 'Idempotency-Key': idempotencyKey } : {}),
+      },
+      body: route.body && JSON.stringify(input.body),
+      signal: controller.signal,
+    });
+    if (!response.ok) throw handleErrorResponse(response.status, await response.text(), token);
+    return await readBody(response);
+  } catch (error) {
+    throw error instanceof ApiError ? error : createOfflineError();
+  } finally {
+    clearTimeout(timeout);
+  }
+};
+
+/** Calls a JSON route without touching the cache. Throws an ApiError when the call fails. */
+export const callRoute = async <R extends Route>(
+  route: R,
+  input: RouteInput<R>,
+  idempotencyKey?: string,
+): Promise<RouteOutput<R>> => {
+  const text = await sendRequest(route, input, (response) => response.text(), idempotencyKey);
+  return parseRouteOutput(route, text);
+};
+
+/** Calls a route whose response is a file. */
+export const downloadRoute = async <R extends Route>(route: R, input: RouteInput<R>) =>
+  new Uint8Array(await sendRequest(route, input, (response) => response.arrayBuffer()));
