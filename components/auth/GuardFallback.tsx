@@ -11,7 +11,7 @@ interface GuardFallbackProps {
 export const GuardFallback = ({ query }: GuardFallbackProps) => {
   if (!query.errorMessage) return <SplashView />;
   return (
-    <Screen title={query.errorMessage} kind="detail" isTitleHidden>
+    <Screen title={query.errorMessage} kind="detail" isTitleHidden isBackHidden>
       <QueryFallback query={query} />
     </Screen>
   );
