@@ -7,6 +7,7 @@ interface CheckboxRowProps extends FieldProps<boolean> {
   /** Rendered between the box and the label, such as an avatar. */
   leading?: ReactNode;
   isDisabled?: boolean;
+  role?: 'checkbox' | 'switch';
 }
 
 export const CheckboxRow = ({
@@ -15,13 +16,14 @@ export const CheckboxRow = ({
   hint,
   leading,
   isDisabled,
+  role = 'checkbox',
   ...description
 }: CheckboxRowProps) => {
   const field = useField(description);
   return (
     <FieldFrame field={field} hasInlineLabel>
       <SelectableRow
-        role="checkbox"
+        role={role}
         label={description.label}
         hint={hint}
         leading={leading}

@@ -4,7 +4,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { triggerHaptic } from '@/lib/device/haptics';
 
 export interface SelectableProps {
-  role: 'radio' | 'checkbox';
+  role: 'radio' | 'checkbox' | 'switch';
   label: string;
   /** Shared by the radios of one group. */
   groupName?: string;
@@ -15,7 +15,7 @@ export interface SelectableProps {
   children: ReactNode;
 }
 
-/** Gives `children` the behaviour of a radio button or a checkbox. */
+/** Gives `children` the behaviour of a radio button, a checkbox or a switch. */
 export const Selectable = ({
   role,
   label,

@@ -21,7 +21,8 @@ export const Selectable = ({
     <View style={[style, isFocusVisible && [styles.focusRing, { outlineColor: colors.brand }]]}>
       {children}
       <input
-        type={role}
+        type={role === 'radio' ? 'radio' : 'checkbox'}
+        role={role}
         name={groupName}
         aria-label={label}
         checked={isChecked}

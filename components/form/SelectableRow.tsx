@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { Selectable, type SelectableProps } from './Selectable';
@@ -19,7 +20,6 @@ const ICONS_BY_ROLE = {
 export const SelectableRow = ({ hint, leading, ...selectableProps }: SelectableRowProps) => {
   const { t } = useTranslation();
   const { role, label, isChecked, isDisabled } = selectableProps;
-  const icons = ICONS_BY_ROLE[role];
 
   return (
     <Selectable
@@ -27,11 +27,13 @@ export const SelectableRow = ({ hint, leading, ...selectableProps }: SelectableR
       label={hint ? t('form.label_with_hint', { label, hint }) : label}
       style={[styles.row, isDisabled && styles.disabled]}
     >
-      <Icon
-        name={isChecked ? icons.checked : icons.unchecked}
-        size={26}
-        color={isChecked ? 'brand' : 'edge'}
-      />
+      {role !== 'switch' && (
+        <Icon
+          name={ICONS_BY_ROLE[role][isChecked ? 'checked' : 'unchecked']}
+          size={26}
+          color={isChecked ? 'brand' : 'edge'}
+        />
+      )}
       {leading}
       <View style={styles.text}>
         <Text>{label}</Text>
@@ -41,6 +43,7 @@ export const SelectableRow = ({ hint, leading, ...selectableProps }: SelectableR
           </Text>
         )}
       </View>
+      {role === 'switch' && <SwitchIndicator isOn={isChecked} />}
     </Selectable>
   );
 };

@@ -2,7 +2,7 @@ import { useContext, useEffect, useId, useRef, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { FormContext } from './Form';
-import { ScrollToViewContext } from './FormScrollView';
+import { ScrollToViewContext } from './FormScrollContent';
 
 interface FieldDescription {
   label: string;

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { IconBox } from '@/components/ui/IconBox';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 import { Sheet, type SheetProps } from './Sheet';
 
 export interface MenuItem {
@@ -18,37 +18,27 @@ interface MenuSheetProps extends Omit<SheetProps, 'footer' | 'children'> {
   items: readonly (MenuItem | false)[];
 }
 
-export const MenuSheet = ({ items, onClose, ...sheetProps }: MenuSheetProps) => {
-  const { colors } = useTheme();
-  return (
-    <Sheet {...sheetProps} onClose={onClose}>
-      <View>
-        {items
-          .filter((item) => item !== false)
-          .map(({ icon, label, isDestructive, onPress }) => (
-            <Touchable
-              key={label}
-              style={styles.row}
-              onPress={() => {
-                onClose();
-                onPress();
-              }}
-            >
-              <View
-                style={[
-                  styles.iconBox,
-                  { backgroundColor: isDestructive ? colors.dangerSoft : colors.brandSoft },
-                ]}
-              >
-                <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />
-              </View>
-              <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
-            </Touchable>
-          ))}
-      </View>
-    </Sheet>
-  );
-};
+export const MenuSheet = ({ items, onClose, ...sheetProps }: MenuSheetProps) => (
+  <Sheet {...sheetProps} onClose={onClose}>
+    <View>
+      {items
+        .filter((item) => item !== false)
+        .map(({ icon, label, isDestructive, onPress }) => (
+          <Touchable
+            key={label}
+            style={styles.row}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          >
+            <IconBox icon={icon} tone={isDestructive ? 'danger' : 'brand'} />
+            <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+          </Touchable>
+        ))}
+    </View>
+  </Sheet>
+);
 
 const styles = StyleSheet.create({
   row: {
@@ -60,5 +50,4 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     borderRadius: radii.button,
   },
-  iconBox: { padding: spacing.sm, borderRadius: radii.tag },
 });

@@ -1,16 +1,17 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
   Modal,
+  ScrollView,
   StyleSheet,
   View,
   useWindowDimensions,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormContext } from '@/components/form/Form';
-import { FormScrollView } from '@/components/form/FormScrollView';
+import { FormScrollContent } from '@/components/form/FormScrollContent';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ToastViewport } from '@/components/ui/ToastViewport';
@@ -35,6 +36,7 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
   const isDialog = useLayoutSize() !== 'phone';
   const { isVisible, hideModal, handleDismiss } = useModalPresentation(isOpen);
   const { progress, dragHandlers } = useSheetAnimation({
@@ -97,13 +99,16 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
           </View>
           {/* A sheet's fields do not belong to a form on the screen behind it. */}
           <FormContext value={null}>
-            <FormScrollView
+            <ScrollView
+              ref={scrollViewRef}
               alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
               style={styles.scrollView}
-              contentContainerStyle={styles.content}
             >
-              {children}
-            </FormScrollView>
+              <FormScrollContent scrollViewRef={scrollViewRef} style={styles.content}>
+                {children}
+              </FormScrollContent>
+            </ScrollView>
           </FormContext>
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
