@@ -1,0 +1,73 @@
+// `npm run dev`: the API, a mailbox that prints each mail, and Expo for the web and for phones.
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { cp } from 'node:fs/promises';
+import { startServer } from '@hourkin/backend/server';
+import { loadSettings } from '@hourkin/backend/settings';
+import { spawnExpo } from '../scripts/expoCli';
+import { ensureDatabase, getDatabaseUrl } from './database';
+import { apiPort, apiUrl, getServerEnvironment, publicHost, webPort, webUrl } from './environment';
+import { startMailbox } from './mailbox';
+import { isRunning, probePort, waitForStartup } from './network';
+import { SAMPLE_LOGINS, seedSampleCommunity } from './sample';
+
+const exitWithMessage = (message: string): never => {
+  console.error(message);
+  process.exit(1);
+};
+
+const requireFreePort = (port: number, settingName: string): Promise<number> =>
+  probePort(port).catch(() =>
+    exitWithMessage(`Port ${port} is not available. Set ${settingName} to a free port.`),
+  );
+
+const startExpo = async (): Promise<ChildProcess> => {
+  // Expo serves static files only from inside its project root, which is dev/ here.
+  await cp('public', 'dev/.expo/public', { recursive: true });
+  return spawnExpo(['start', 'dev', '--port', String(webPort)], {
+    EXPO_PUBLIC_API_URL: apiUrl,
+    EXPO_PUBLIC_FOLDER: '.expo/public',
+    REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+  });
+};
+
+const printInstructions = (): void => {
+  const logins = SAMPLE_LOGINS.map(
+    ({ email, password, description }) => `  ${email.padEnd(22)}${password}   ${description}`,
+  );
+  console.log(`
+Hourkin is running.
+  Web         ${webUrl}
+  Phone       exp://${publicHost}:${webPort} in Expo Go, on the same network
+  API         ${apiUrl}/api/v1
+
+Test logins
+${logins.join('\n')}
+
+Mail is printed here. Ctrl-C stops everything.
+`);
+};
+
+const databaseUrl = getDatabaseUrl();
+await ensureDatabase(databaseUrl).catch((error: Error) => exitWithMessage(error.message));
+await requireFreePort(apiPort, 'PORT');
+await requireFreePort(webPort, 'WEB_PORT');
+
+const mailbox = await startMailbox({
+  onMail: (mail) => console.log(`\nMail to ${mail.to}: ${mail.subject}\n\n${mail.text}`),
+});
+const server = await startServer(loadSettings(getServerEnvironment(databaseUrl, mailbox.url)));
+await seedSampleCommunity({ serverUrl: server.url, databaseUrl });
+
+const expo = await startExpo();
+const expoExited = once(expo, 'exit');
+// In a terminal Expo reads Ctrl-C itself, so its exit is what stops the rest.
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
+
+await waitForStartup(expo, `${webUrl}/status`);
+if (isRunning(expo)) printInstructions();
+
+await expoExited;
+await server.stop();
+await mailbox.stop();
+process.exitCode = expo.exitCode ?? 0;
