@@ -1,0 +1,5 @@
+import type { Scene } from '../support/scenes';
+
+export const scenes: Scene[] = [
+  { name: 'not-found', account: 'signed-out', path: '/no-such-page' },
+];
