@@ -27,7 +27,7 @@ const lightColors = {
   dangerSoft: '#FCEAE7',
   activeTab: '#14305A',
   /** Translucent tint over a blur; opaque enough for text where blur is unavailable. */
-  frost: 'rgba(251, 250, 246, 0.92)',
+  frost: 'rgba(251, 250, 246, 0.96)',
   hover: 'rgba(110, 135, 180, 0.09)',
   scrim: 'rgba(11, 20, 40, 0.48)',
   shadow: 'rgba(20, 23, 31, 0.22)',
@@ -60,7 +60,7 @@ const darkColors: Colors = {
   danger: '#FF9289',
   dangerSoft: '#3F2535',
   activeTab: '#E9C56A',
-  frost: 'rgba(11, 20, 40, 0.92)',
+  frost: 'rgba(11, 20, 40, 0.96)',
   hover: 'rgba(170, 200, 255, 0.06)',
   scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.5)',

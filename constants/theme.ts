@@ -36,15 +36,18 @@ const createDisplayStyle = (
   lineHeight: number,
 ) => ({ fontFamily, fontSize, lineHeight, letterSpacing: fontSize * -0.025 });
 
+/** Text defaults to tabular figures, which leave gaps inside a title. */
+const proportionalFigures: Pick<TextStyle, 'fontVariant'> = { fontVariant: ['proportional-nums'] };
+
 export const typography = {
   hero: createDisplayStyle('Sora_300Light', 68, 80),
   heroSmall: createDisplayStyle('Sora_300Light', 46, 56),
   screenTitle: createDisplayStyle('Sora_500Medium', 34, 42),
-  detailTitle: createDisplayStyle('Sora_500Medium', 27, 33),
-  sheetTitle: createDisplayStyle('Sora_600SemiBold', 22, 28),
+  detailTitle: { ...createDisplayStyle('Sora_500Medium', 27, 33), ...proportionalFigures },
+  sheetTitle: { ...createDisplayStyle('Sora_600SemiBold', 22, 28), ...proportionalFigures },
   number: createDisplayStyle('Sora_600SemiBold', 23, 30),
   numberSmall: createDisplayStyle('Sora_600SemiBold', 16, 22),
-  headline: createDisplayStyle('Sora_600SemiBold', 19, 25),
+  headline: { ...createDisplayStyle('Sora_600SemiBold', 19, 25), ...proportionalFigures },
   body: { fontSize: 17, lineHeight: 23 },
   bodyStrong: { fontSize: 17, lineHeight: 23, fontWeight: '600' },
   secondary: { fontSize: 15, lineHeight: 20 },

@@ -67,10 +67,10 @@ export const BadgeDial = ({ code, progress, size = 56, label }: BadgeDialProps) 
       <Row gap="none" justify="center" style={StyleSheet.absoluteFill}>
         {text ? (
           <Text
-            variant="numberSmall"
+            variant="headline"
             color={faceColor}
             allowFontScaling={false}
-            style={{ fontSize: size * 0.25, lineHeight: size * 0.36 }}
+            style={{ fontSize: size * 0.26, lineHeight: size * 0.36 }}
           >
             {text}
           </Text>

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   // Inactive tabs stay mounted on the web; this takes them out of the keyboard's focus order.
   unfocused: { visibility: 'hidden' },
   overlay: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
-  sideColumn: { top: 0, bottom: 0, paddingRight: spacing.xxxl },
+  sideColumn: { top: 0, height: '100%', paddingRight: spacing.xxxl },
   sideContent: { gap: spacing.md, paddingBottom: spacing.xxl },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

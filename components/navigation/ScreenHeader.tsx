@@ -26,6 +26,7 @@ export const ScreenHeader = ({ frame, layout, isCollapsed }: ScreenHeaderProps) 
   const goBack = useGoBack(frame.fallbackHref);
   const opacity = useSpringValue(isCollapsed ? 1 : 0);
   const isTab = frame.kind === 'tab';
+  const hasSwitcher = isTab && !layout.isDesktop;
 
   return (
     <View style={[styles.header, { paddingTop: layout.topInset }]}>
@@ -50,7 +51,10 @@ export const ScreenHeader = ({ frame, layout, isCollapsed }: ScreenHeaderProps) 
               </Text>
             </Animated.View>
           )}
-          {isTab && !layout.isDesktop && <View style={styles.shrinkable}>{communitySwitcher}</View>}
+          {hasSwitcher && isCollapsed && (
+            <View style={[styles.separator, { backgroundColor: colors.line }]} />
+          )}
+          {hasSwitcher && <View style={styles.shrinkable}>{communitySwitcher}</View>}
         </Row>
         <Row gap="xs" style={styles.actions}>
           {layout.isDesktop && frame.floatingAction ? (
@@ -67,6 +71,7 @@ export const ScreenHeader = ({ frame, layout, isCollapsed }: ScreenHeaderProps) 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   background: { position: 'absolute', inset: 0, borderBottomWidth: 1 },
+  separator: { width: 1, height: spacing.xl },
   shrinkable: { flexShrink: 1 },
   mainAction: { marginRight: spacing.sm },
   // The negative margins align the glyphs, not their touch targets, with the column.

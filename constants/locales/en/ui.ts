@@ -8,7 +8,7 @@ export const ui = {
   error: { title: 'This did not load' },
   offline: {
     title: "You're offline",
-    message: 'This has not been saved on your device yet. Check your connection and try again.',
+    message: 'This needs a connection to load. Check yours and try again.',
     banner: 'No connection. Showing what was saved.',
   },
   stale: { banner: 'Could not update. Showing what was saved.' },
