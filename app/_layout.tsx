@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { SplashView } from '@/components/brand/SplashView';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { SystemAppearance } from '@/components/ui/SystemAppearance';
 import { ToastViewport } from '@/components/ui/ToastViewport';
 import { fontAssets } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
@@ -29,6 +30,7 @@ const RootLayout = () => {
 
   return (
     <ThemeProvider>
+      <SystemAppearance />
       <ToastProvider>
         {isReady ? <ScreenStack /> : <SplashView />}
         <ToastViewport />

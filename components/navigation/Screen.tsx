@@ -1,6 +1,7 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactNode, type RefObject } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { FormScrollContent } from '@/components/form/FormScrollContent';
 import { Stack } from '@/components/ui/Stack';
 import type { SpacingName } from '@/constants/theme';
 import { ScreenFrame } from './ScreenFrame';
@@ -26,10 +27,10 @@ export const Screen = ({ gap, ref, children, ...frame }: ScreenProps) => {
   return (
     <ScreenFrame frame={frame} layout={layout} isCollapsed={isCollapsed}>
       <ScrollView ref={scrollRef} {...scrollProps}>
-        <View style={layout.columnStyle}>
+        <FormScrollContent scrollViewRef={scrollRef} style={layout.columnStyle}>
           <ScreenTitle frame={frame} isInline={layout.isTitleInline} />
           <Stack gap={gap}>{children}</Stack>
-        </View>
+        </FormScrollContent>
       </ScrollView>
     </ScreenFrame>
   );
