@@ -1,3 +1,4 @@
+import type { RequestStatus } from '@hourkin/domain/requestTransitions';
 import type { Skill } from '@hourkin/domain/skills';
 import { EntitySchema } from 'typeorm';
 import { defineColumn, defineNullableColumn, definePrimaryColumn } from '../db/columns';
@@ -17,9 +18,13 @@ export interface RequestRow {
   due_at: Date | null;
   place: string | null;
   private_details: string | null;
-  status: 'open' | 'accepted' | 'completed' | 'closed' | 'cancelled';
+  status: RequestStatus;
+  revision: number;
+  thread_id: string;
   worked_on: string | null;
   created_at: Date;
+  edited_at: Date | null;
+  declined_at: Date | null;
   accepted_at: Date | null;
   started_at: Date | null;
   completed_at: Date | null;
@@ -45,8 +50,12 @@ export const RequestEntity = new EntitySchema<RequestRow>({
     place: defineNullableColumn('text'),
     private_details: defineNullableColumn('text'),
     status: defineColumn('text'),
+    revision: defineColumn('integer'),
+    thread_id: defineColumn('uuid'),
     worked_on: defineNullableColumn('date'),
     created_at: defineColumn('timestamptz'),
+    edited_at: defineNullableColumn('timestamptz'),
+    declined_at: defineNullableColumn('timestamptz'),
     accepted_at: defineNullableColumn('timestamptz'),
     started_at: defineNullableColumn('timestamptz'),
     completed_at: defineNullableColumn('timestamptz'),

@@ -9,9 +9,17 @@ export const messagesMigration = defineSqlMigration(
     thread_id uuid NOT NULL,
     author_id uuid NOT NULL REFERENCES users,
     body text NOT NULL,
-    created_at timestamptz(3) NOT NULL DEFAULT now()
+    created_at timestamptz(3) NOT NULL DEFAULT clock_timestamp()
   );
   CREATE INDEX ON messages (thread_id, created_at, id);
   CREATE INDEX ON messages (author_id);
+
+  -- read_until is the created_at of the newest message that the member has seen.
+  CREATE TABLE thread_reads (
+    thread_id uuid NOT NULL,
+    user_id uuid NOT NULL REFERENCES users,
+    read_until timestamptz(3) NOT NULL,
+    PRIMARY KEY (thread_id, user_id)
+  );
   `,
 );

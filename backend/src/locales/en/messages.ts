@@ -1,1 +1,3 @@
-export const messages = { errors: {} } as const;
+export const messages = {
+  errors: { message_no_recipient: 'There is nobody to write to here yet.' },
+} as const;

@@ -1,1 +1,24 @@
-export const requests = { errors: {} } as const;
+export const requests = {
+  errors: {
+    request_own: 'You cannot accept your own request.',
+    request_addressed_to_self: 'Choose someone other than yourself.',
+    request_wrong_role: 'That step belongs to someone else on this request.',
+    request_taken: 'Someone else accepted this just before you. Thank you for offering!',
+    request_changed: 'This request has just changed. Please read it again before you go on.',
+    request_is_open: 'Nobody has accepted this request yet.',
+    request_is_accepted: 'This request is accepted, and the work is not marked complete yet.',
+    request_is_completed: 'This work is already marked complete.',
+    request_is_closed: 'This request is closed and its hours are credited.',
+    request_is_cancelled: 'This request was cancelled.',
+    request_terms_fixed: 'Someone has accepted, so only the time and place can change now.',
+    request_already_public: 'Everyone can already see this request.',
+    request_already_declined: 'You have already said that you cannot help with this.',
+    request_already_started: 'The work has already started.',
+    request_hours_confirmed: 'These hours are already confirmed, so they cannot change.',
+    request_worked_in_future: 'Choose today or an earlier day.',
+    request_confirmation_missing: 'Confirm the hours to credit.',
+    request_confirmation_too_high: 'You can confirm up to the {{hours}} h that were logged.',
+    request_review_exists: 'That review has already been written.',
+    request_thread_private: 'Messages are between the person who asked and their volunteer.',
+  },
+} as const;
