@@ -34,3 +34,15 @@ export const SKILL_LEVEL_THRESHOLD_MINUTES: Record<SkillLevel, number> = {
 export const getSkillLevel = (clockMinutes: number): SkillLevel =>
   SKILL_LEVELS.findLast((level) => clockMinutes >= SKILL_LEVEL_THRESHOLD_MINUTES[level]) ??
   'beginner';
+
+/** The level after the one that `clockMinutes` earns, or null at the highest level. */
+export const getNextSkillLevel = (clockMinutes: number) => {
+  const level = SKILL_LEVELS.find((name) => clockMinutes < SKILL_LEVEL_THRESHOLD_MINUTES[name]);
+  if (!level) return null;
+  const thresholdMinutes = SKILL_LEVEL_THRESHOLD_MINUTES[level];
+  return {
+    level,
+    remainingMinutes: thresholdMinutes - clockMinutes,
+    progress: clockMinutes / thresholdMinutes,
+  };
+};

@@ -23,13 +23,24 @@ export const buildSkillMinutesSql = (
   WHERE given.community_id = ${communityIdSql} AND given.user_id = ${userIdSql}
     AND given.side = 'given' AND given.skill = ${skillSql})`;
 
+/** The columns `given_minutes` and `received_minutes`, aggregated over ledger_entries rows. */
+export const SIDE_TOTALS_SQL = `
+  coalesce(sum(minutes) FILTER (WHERE side = 'given'), 0) AS given_minutes,
+  coalesce(-sum(minutes) FILTER (WHERE side = 'received'), 0) AS received_minutes`;
+
+/** A one-row subquery of a member's `given_minutes`, `received_minutes` and `balance_minutes`. */
+export const buildWalletTotalsSql = (communityIdSql: string, userIdSql: string): string => `(
+  SELECT ${SIDE_TOTALS_SQL}, coalesce(sum(minutes), 0) AS balance_minutes
+  FROM ledger_entries WHERE community_id = ${communityIdSql} AND user_id = ${userIdSql})`;
+
 const selectBadgeMetrics = defineQuery<BadgeMetrics>(`
   SELECT coalesce(sum(net_minutes), 0)::bigint AS "givenMinutes",
     count(*) FILTER (WHERE subject_type = 'request' AND net_minutes > 0) AS "helpCount",
     count(*) FILTER (WHERE subject_type = 'class' AND net_minutes > 0) AS "classCount",
     (SELECT count(*) ${buildRatedReviewsSql('$1', '$2')}
       AND rated.stars = 5
-      AND EXISTS (SELECT FROM ledger_entries WHERE ref_id = rated.subject_id AND minutes > 0)
+      AND (SELECT sum(minutes) FROM ledger_entries
+        WHERE subject_id = rated.subject_id AND side = 'given') > 0
     ) AS "fiveStarCount"
   FROM (
     SELECT subject_type, sum(minutes) AS net_minutes FROM ledger_entries
@@ -37,7 +48,7 @@ const selectBadgeMetrics = defineQuery<BadgeMetrics>(`
     GROUP BY subject_id, subject_type
   ) exchanges`);
 
-/** An exchange that was confirmed at zero minutes counts toward no badge. */
+/** An exchange that was confirmed at, or corrected to, zero minutes counts toward no badge. */
 export const getBadgeMetrics = async (
   { db, communityId }: CommunityScope,
   userId: string,

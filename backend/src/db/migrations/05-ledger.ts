@@ -53,9 +53,11 @@ export const ledgerMigration = defineSqlMigration(
   );
   CREATE UNIQUE INDEX ledger_single_credit ON ledger_entries (subject_id)
     WHERE reason IN ('service_given', 'class_taught');
-  CREATE INDEX ON ledger_entries (subject_id) WHERE reason = 'correction';
+  CREATE INDEX ON ledger_entries (subject_id);
   CREATE INDEX ON ledger_entries (community_id, user_id, created_at, id) INCLUDE (side, minutes);
-  CREATE INDEX ON ledger_entries (community_id, worked_on);
+  CREATE INDEX ON ledger_entries (community_id, user_id, skill) INCLUDE (clock_minutes)
+    WHERE side = 'given';
+  CREATE INDEX ON ledger_entries (community_id, worked_on, created_at, ref_id, id);
 
   CREATE FUNCTION reject_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
@@ -75,6 +77,15 @@ export const ledgerMigration = defineSqlMigration(
     IF total_minutes <> 0 THEN
       RAISE EXCEPTION 'ledger_entries for ref_id % sum to %, expected 0', NEW.ref_id, total_minutes
         USING ERRCODE = 'check_violation';
+    END IF;
+
+    IF NEW.reason = 'correction' THEN
+      SELECT sum(minutes) INTO total_minutes FROM ledger_entries
+      WHERE subject_id = NEW.subject_id AND user_id = NEW.user_id AND side = NEW.side;
+      IF sign(total_minutes) = sign(NEW.minutes) THEN
+        RAISE EXCEPTION 'correction % exceeds the credit of subject_id %', NEW.ref_id, NEW.subject_id
+          USING ERRCODE = 'check_violation';
+      END IF;
     END IF;
     RETURN NULL;
   END $$;

@@ -1,0 +1,24 @@
+import { formatHours } from '@hourkin/domain/hours';
+import type { Skill } from '@hourkin/domain/skills';
+import { getTranslator, type Language } from '../i18n';
+import { drawBarChart, drawHeading } from './blocks';
+import type { PdfDocument } from './document';
+
+/** Draws the "Hours by category" section, or nothing when `categories` is empty. */
+export const drawCategoryChart = (
+  document: PdfDocument,
+  language: Language,
+  categories: readonly { skill: Skill; clock_minutes: number }[],
+): void => {
+  if (categories.length === 0) return;
+  const t = getTranslator(language);
+  drawHeading(document, t('wallet.pdf.byCategory'));
+  drawBarChart(
+    document,
+    categories.map(({ skill, clock_minutes }) => ({
+      label: t(`skills.${skill}`),
+      value: clock_minutes,
+      valueText: formatHours(clock_minutes, language),
+    })),
+  );
+};

@@ -1,0 +1,64 @@
+import type { DateRange } from '@hourkin/domain/api/dateRange';
+import { getCalendarDate } from '@hourkin/domain/dates';
+import type { CommunityRow } from '../communities/entities';
+import { getTranslator, type Language } from '../i18n';
+import { drawParagraph } from './blocks';
+import {
+  createPdf,
+  drawBrandMark,
+  finishPdf,
+  PDF_MARGIN,
+  setTextStyle,
+  type PdfDocument,
+} from './document';
+
+interface ReportOptions {
+  title: string;
+  subtitle: string;
+  range: DateRange;
+  community: CommunityRow;
+  language: Language;
+}
+
+const MARK_SIZE = 28;
+
+/** Returns a function that formats a `YYYY-MM-DD` or `YYYY-MM` value without shifting its day. */
+export const createDateFormatter = (language: Language, options: Intl.DateTimeFormatOptions) => {
+  const formatter = new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
+  return (calendarDate: string): string => formatter.format(new Date(calendarDate));
+};
+
+/** Renders a branded title block, the content that `drawContent` adds, and numbered footers. */
+export const renderReport = (
+  { title, subtitle, range, community, language }: ReportOptions,
+  drawContent: (document: PdfDocument) => void,
+): Promise<Buffer> => {
+  const t = getTranslator(language);
+  const formatDate = createDateFormatter(language, { dateStyle: 'long' });
+  const document = createPdf(title, language);
+
+  drawBrandMark(document, PDF_MARGIN, PDF_MARGIN, MARK_SIZE);
+  setTextStyle(document, 'subtitle').text('Hourkin', PDF_MARGIN + MARK_SIZE + 9, PDF_MARGIN + 6);
+  document.y = PDF_MARGIN + 2 * MARK_SIZE;
+  drawParagraph(document, 'title', title);
+  drawParagraph(document, 'subtitle', subtitle);
+  const period = t('wallet.pdf.period', { from: formatDate(range.from), to: formatDate(range.to) });
+  drawParagraph(document, 'body', period);
+
+  drawContent(document);
+
+  const issueDate = formatDate(getCalendarDate(new Date(), community.time_zone));
+  const pageCount = document.bufferedPageRange().count;
+  for (let index = 0; index < pageCount; index += 1) {
+    document.switchToPage(index);
+    // pdfkit starts a new page for any text below the bottom margin.
+    document.page.margins.bottom = 0;
+    const top = document.page.height - PDF_MARGIN + 16;
+    setTextStyle(document, 'caption')
+      .text(t('wallet.pdf.issued', { date: issueDate }), PDF_MARGIN, top)
+      .text(t('wallet.pdf.page', { page: index + 1, pageCount }), PDF_MARGIN, top, {
+        align: 'right',
+      });
+  }
+  return finishPdf(document);
+};

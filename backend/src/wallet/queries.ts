@@ -1,0 +1,101 @@
+import type { MemberSummary, Page, PageQuery } from '@hourkin/domain/api/common';
+import type {
+  BadgeProgress,
+  LedgerEntry,
+  PendingExchange,
+  Wallet,
+} from '@hourkin/domain/api/wallet';
+import { BADGE_CODES, BADGE_RULES } from '@hourkin/domain/badges';
+import {
+  buildMemberSummarySql,
+  serializeMember,
+  type MemberSummaryRow,
+} from '../communities/memberSummary';
+import type { MemberContext } from '../context';
+import { loadPage, mapPage } from '../db/pagination';
+import { defineQuery } from '../db/query';
+import { requireFound } from '../errors';
+import { BadgeEntity } from '../ledger/entities';
+import { ENTRY_TEXT_COLUMNS_SQL } from '../ledger/entryColumns';
+import { buildWalletTotalsSql, getBadgeMetrics, SIDE_TOTALS_SQL } from '../ledger/totals';
+import { PENDING_EXCHANGES_SQL } from './pendingExchanges';
+
+type ExchangeRow<Exchange> = Omit<Exchange, 'counterparty'> & {
+  counterparty: MemberSummaryRow | null;
+};
+type WalletRow = Omit<Wallet, 'pending' | 'pending_minutes' | 'badge_progress'> & {
+  pending: ExchangeRow<PendingExchange>[];
+};
+
+const CHART_MONTH_COUNT = 6;
+
+/** One statement has one snapshot, so an exchange that closes meanwhile is counted exactly once. */
+const selectWallet = defineQuery<WalletRow>(`
+  SELECT totals.given_minutes, totals.received_minutes, totals.balance_minutes,
+    ${PENDING_EXCHANGES_SQL} AS pending,
+    (SELECT json_agg(monthly ORDER BY month) FROM (
+      SELECT month, coalesce(given_minutes, 0) AS given_minutes,
+        coalesce(received_minutes, 0) AS received_minutes
+      FROM (
+        SELECT to_char(now() AT TIME ZONE time_zone - age * interval '1 month', 'YYYY-MM') AS month
+        FROM communities, generate_series(0, ${CHART_MONTH_COUNT - 1}) age WHERE id = $1
+      ) recent
+      LEFT JOIN (
+        SELECT to_char(worked_on, 'YYYY-MM') AS month, ${SIDE_TOTALS_SQL}
+        FROM ledger_entries WHERE community_id = $1 AND user_id = $2 GROUP BY 1
+      ) worked USING (month)
+    ) monthly) AS months
+  FROM ${buildWalletTotalsSql('$1', '$2')} totals`);
+
+const selectLedgerPage = defineQuery<ExchangeRow<LedgerEntry>>(`
+  SELECT entry.id, entry.community_id, entry.user_id, entry.minutes, entry.reason, entry.ref_id,
+    entry.side, entry.subject_type, entry.subject_id, entry.skill, entry.worked_on,
+    entry.created_at, ${ENTRY_TEXT_COLUMNS_SQL},
+    ${buildMemberSummarySql('entry.counterparty_id')} AS counterparty
+  FROM ledger_entries entry
+  WHERE entry.community_id = $1 AND entry.user_id = $2 AND (entry.created_at, entry.id) < ($3, $4)
+  ORDER BY entry.created_at DESC, entry.id DESC LIMIT $5`);
+
+const serializeExchange = <Row extends { counterparty: MemberSummaryRow | null }>(
+  context: MemberContext,
+  { counterparty, ...row }: Row,
+): Omit<Row, 'counterparty'> & { counterparty: MemberSummary | null } => ({
+  ...row,
+  counterparty: counterparty && serializeMember(context, counterparty),
+});
+
+const listBadgeProgress = async (context: MemberContext): Promise<BadgeProgress[]> => {
+  const { db, communityId, userId } = context;
+  const metrics = await getBadgeMetrics(context, userId);
+  const badges = await db.findBy(BadgeEntity, { community_id: communityId, user_id: userId });
+  return BADGE_CODES.map((code) => ({
+    code,
+    value: metrics[BADGE_RULES[code].metric],
+    target: BADGE_RULES[code].target,
+    earned_at: badges.find((badge) => badge.code === code)?.earned_at.toISOString() ?? null,
+  }));
+};
+
+export const getWallet = async (context: MemberContext): Promise<Wallet> => {
+  const [row] = await selectWallet(context.db, [context.communityId, context.userId]);
+  const { pending, ...totals } = requireFound(row);
+  return {
+    ...totals,
+    pending_minutes: pending.reduce((sum, exchange) => sum + exchange.minutes, 0),
+    pending: pending.map((exchange) => serializeExchange(context, exchange)),
+    badge_progress: await listBadgeProgress(context),
+  };
+};
+
+export const listLedgerEntries = async (
+  context: MemberContext,
+  query: PageQuery,
+): Promise<Page<LedgerEntry>> => {
+  const { db, communityId, userId } = context;
+  const page = await loadPage(query, {
+    order: 'timeDescending',
+    selectRows: (bounds) => selectLedgerPage(db, [communityId, userId, ...bounds]),
+    getSortValue: (row) => row.created_at,
+  });
+  return mapPage(page, (row) => serializeExchange(context, row));
+};
