@@ -56,7 +56,8 @@ export const drawFigures = (
       document.roundedRect(left, top, tileWidth, FIGURE_HEIGHT, 10).fill(PDF_COLORS.well);
 
       const valueWidth = setTextStyle(document, 'figure').widthOfString(value);
-      document.save().scale(Math.min(1, textWidth / valueWidth), { origin: [textLeft, top + 28] });
+      const scale = Math.min(1, textWidth / valueWidth);
+      document.save().scale(scale, scale, { origin: [textLeft, top + 28] });
       document.text(value, textLeft, top + 11, { lineBreak: false }).restore();
       setTextStyle(document, 'caption').text(label, textLeft, top + 35, { width: textWidth });
     });
