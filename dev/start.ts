@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import { cp } from 'node:fs/promises';
 import { startServer } from '@hourkin/backend/server';
 import { loadSettings } from '@hourkin/backend/settings';
+import { renderUnicodeCompact } from 'uqr';
 import { spawnExpo } from '../scripts/expoCli';
 import { ensureDatabase, getDatabaseUrl } from './database';
 import { apiPort, apiUrl, getServerEnvironment, publicHost, webPort, webUrl } from './environment';
@@ -32,13 +33,16 @@ const startExpo = async (): Promise<ChildProcess> => {
 };
 
 const printInstructions = (): void => {
+  const phoneUrl = `exp://${publicHost}:${webPort}`;
   const logins = SAMPLE_LOGINS.map(
     ({ email, password, description }) => `  ${email.padEnd(22)}${password}   ${description}`,
   );
   console.log(`
+${renderUnicodeCompact(phoneUrl)}
+
 Hourkin is running.
   Web         ${webUrl}
-  Phone       exp://${publicHost}:${webPort} in Expo Go, on the same network
+  Phone       ${phoneUrl} in Expo Go on the same network, or scan the code
   API         ${apiUrl}/api/v1
 
 Test logins
@@ -61,7 +65,7 @@ await seedSampleCommunity({ serverUrl: server.url, databaseUrl });
 
 const expo = await startExpo();
 const expoExited = once(expo, 'exit');
-// In a terminal Expo reads Ctrl-C itself, so its exit is what stops the rest.
+// Expo's exit, whatever its cause, stops the API and the mailbox.
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 
 await waitForStartup(expo, `${webUrl}/status`);
