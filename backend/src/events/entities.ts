@@ -1,3 +1,5 @@
+import type { EventType } from '@hourkin/domain/api/eventFields';
+import type { EventStatus, RsvpAnswer } from '@hourkin/domain/api/events';
 import { EntitySchema } from 'typeorm';
 import { defineColumn, defineNullableColumn, definePrimaryColumn } from '../db/columns';
 
@@ -5,8 +7,8 @@ export interface EventRow {
   id: string;
   community_id: string;
   committee_id: string | null;
-  type: 'event' | 'fundraiser' | 'meeting';
-  status: 'proposed' | 'declined' | 'published' | 'cancelled';
+  type: EventType;
+  status: EventStatus;
   title: string;
   description: string;
   starts_at: Date;
@@ -14,6 +16,8 @@ export interface EventRow {
   location: string | null;
   goal_amount: string | null;
   donation_url: string | null;
+  decline_note: string | null;
+  sequence: number;
   created_by: string;
   created_at: Date;
 }
@@ -33,6 +37,8 @@ export const EventEntity = new EntitySchema<EventRow>({
     location: defineNullableColumn('text'),
     goal_amount: defineNullableColumn('numeric'),
     donation_url: defineNullableColumn('text'),
+    decline_note: defineNullableColumn('text'),
+    sequence: defineColumn('integer'),
     created_by: defineColumn('uuid'),
     created_at: defineColumn('timestamptz'),
   },
@@ -41,7 +47,7 @@ export const EventEntity = new EntitySchema<EventRow>({
 export interface RsvpRow {
   event_id: string;
   user_id: string;
-  answer: 'yes' | 'no' | 'maybe';
+  answer: RsvpAnswer;
   answered_at: Date;
 }
 

@@ -1,1 +1,3 @@
-export const committees = { errors: {} } as const;
+export const committees = {
+  errors: { committee_name_taken: 'There is already a committee with this name.' },
+} as const;

@@ -1,0 +1,105 @@
+import type { Page } from '@hourkin/domain/api/common';
+import type { CommunityEvent, eventRoutes } from '@hourkin/domain/api/events';
+import type { RouteQuery } from '@hourkin/domain/api/route';
+import {
+  buildMemberSummarySql,
+  serializeMember,
+  type MemberSummaryRow,
+} from '../communities/memberSummary';
+import type { MemberContext } from '../context';
+import { loadPage, mapPage } from '../db/pagination';
+import { defineQuery } from '../db/query';
+import { requireFound } from '../errors';
+
+type EventViewRow = Omit<CommunityEvent, 'author' | 'first_attendees'> & {
+  author: MemberSummaryRow;
+  first_attendees: MemberSummaryRow[];
+};
+
+const IS_PUBLIC = "e.status IN ('published', 'cancelled')";
+
+/** Selects the events that the caller may see. Takes the values of `getViewerValues`. */
+const SELECT_EVENTS = `
+  SELECT e.id, e.community_id, e.committee_id, e.type, e.status, e.title, e.description,
+    e.starts_at, e.ends_at, e.location, trim_scale(e.goal_amount) AS goal_amount, e.donation_url,
+    e.decline_note, e.sequence, e.created_by, e.created_at,
+    ${buildMemberSummarySql('e.created_by')} AS author,
+    (SELECT currency FROM communities WHERE id = $1) AS currency,
+    (SELECT json_build_object('id', id, 'name', name, 'chair_id', chair_id)
+      FROM committees WHERE id = e.committee_id) AS committee,
+    (SELECT trim_scale(coalesce(sum(amount), 0)) FROM donations WHERE event_id = e.id)
+      AS raised_amount,
+    (SELECT json_build_object(
+        'yes', count(*) FILTER (WHERE answer = 'yes'),
+        'maybe', count(*) FILTER (WHERE answer = 'maybe'),
+        'no', count(*) FILTER (WHERE answer = 'no'))
+      FROM rsvps WHERE event_id = e.id) AS rsvp_counts,
+    to_json(ARRAY(
+      SELECT ${buildMemberSummarySql('r.user_id')} FROM rsvps r
+      WHERE r.event_id = e.id AND r.answer = 'yes'
+      ORDER BY r.answered_at, r.user_id LIMIT 3)) AS first_attendees,
+    (SELECT answer FROM rsvps WHERE event_id = e.id AND user_id = $2) AS my_answer
+  FROM events e
+  WHERE e.community_id = $1 AND (${IS_PUBLIC} OR e.created_by = $2 OR $3)`;
+
+const getViewerValues = ({ communityId, userId, role }: MemberContext) => [
+  communityId,
+  userId,
+  role === 'admin',
+];
+
+const selectEventsByIds = defineQuery<EventViewRow>(`${SELECT_EVENTS} AND e.id = ANY($4)`);
+
+const defineEventList = (conditionSql: string, order: 'timeAscending' | 'timeDescending') => {
+  const [comparison, direction] = order === 'timeAscending' ? ['>', 'ASC'] : ['<', 'DESC'];
+  const selectRows = defineQuery<EventViewRow>(`
+    ${SELECT_EVENTS} AND (${conditionSql})
+      AND ($4::uuid IS NULL OR e.committee_id = $4) AND e.ends_at > $5 AND e.starts_at < $6
+      AND (e.starts_at, e.id) ${comparison} ($7, $8)
+    ORDER BY e.starts_at ${direction}, e.id ${direction} LIMIT $9`);
+  return { order, selectRows };
+};
+
+const EVENT_LISTS = {
+  upcoming: defineEventList(`${IS_PUBLIC} AND e.ends_at > now()`, 'timeAscending'),
+  past: defineEventList(`${IS_PUBLIC} AND e.ends_at <= now()`, 'timeDescending'),
+  all: defineEventList(IS_PUBLIC, 'timeAscending'),
+  proposals: defineEventList(
+    "e.status = 'proposed' OR (e.status = 'declined' AND e.created_by = $2 AND e.ends_at > now())",
+    'timeAscending',
+  ),
+};
+
+const serializeEvent = (context: MemberContext, row: EventViewRow): CommunityEvent => ({
+  ...row,
+  author: serializeMember(context, row.author),
+  first_attendees: row.first_attendees.map((member) => serializeMember(context, member)),
+});
+
+/** Loads events by id. Ids of other communities and of others' proposals are omitted. */
+export const loadEventsByIds = async (
+  context: MemberContext,
+  eventIds: readonly string[],
+): Promise<Map<string, CommunityEvent>> => {
+  if (eventIds.length === 0) return new Map();
+  const rows = await selectEventsByIds(context.db, [...getViewerValues(context), eventIds]);
+  return new Map(rows.map((row) => [row.id, serializeEvent(context, row)]));
+};
+
+export const getEvent = async (context: MemberContext, eventId: string): Promise<CommunityEvent> =>
+  requireFound((await loadEventsByIds(context, [eventId])).get(eventId));
+
+export const listEvents = async (
+  context: MemberContext,
+  query: RouteQuery<typeof eventRoutes.listEvents>,
+): Promise<Page<CommunityEvent>> => {
+  const { order, selectRows } = EVENT_LISTS[query.filter];
+  const filterValues = [query.committee_id, query.from ?? '-infinity', query.to ?? 'infinity'];
+  const page = await loadPage(query, {
+    order,
+    selectRows: (bounds) =>
+      selectRows(context.db, [...getViewerValues(context), ...filterValues, ...bounds]),
+    getSortValue: (row) => row.starts_at,
+  });
+  return mapPage(page, (row) => serializeEvent(context, row));
+};
