@@ -1,3 +1,4 @@
+import type { Route } from './api/route';
 import { isCalendarDate } from './dates';
 
 const MINUTE_MS = 60_000;
@@ -16,6 +17,13 @@ export interface CalendarEntry {
   isCancelled: boolean;
   /** The revision number. A calendar replaces an imported copy that has a lower one. */
   sequence?: number;
+}
+
+/** A route that serves one entry as an iCalendar file. Its parent path is the entry's page. */
+export interface IcsRoute extends Route {
+  path: `/${'events' | 'offers' | 'requests'}/:id/ics`;
+  access: 'member';
+  responseType: 'text/calendar';
 }
 
 const addMinutes = (start: string, minutes: number): string =>

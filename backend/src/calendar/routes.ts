@@ -1,13 +1,7 @@
-import type { Route } from '@hourkin/domain/api/route';
-import type { CalendarEntry } from '@hourkin/domain/calendar';
+import type { CalendarEntry, IcsRoute } from '@hourkin/domain/calendar';
 import type { MemberContext } from '../context';
 import { handleHttp, type RouteHandler } from '../http/handlers';
 import { buildIcs } from './ics';
-
-interface IcsRoute extends Route {
-  path: `/${'events' | 'offers' | 'requests'}/:id/ics`;
-  access: 'member';
-}
 
 /** Answers a `/:id/ics` route with the iCalendar file of the entry that `loadEntry` returns. */
 export const handleIcs = (
