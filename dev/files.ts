@@ -52,7 +52,7 @@ export const createImage = async ({
   name,
   mimeType: IMAGE_MIME_TYPES[extension],
   buffer: await sharp({ create: { width, height, channels: 3, background: color } })
-    .toFormat(extension)
+    .toFormat(extension === 'jpg' ? 'jpeg' : extension)
     .toBuffer(),
 });
 

@@ -1,6 +1,6 @@
 import { detectCfbf } from '@file-type/cfbf';
 import { getFileExtension, isFileExtension, type FileExtension } from '@hourkin/domain/media';
-import { FileTypeParser, type Detector } from 'file-type';
+import { FileTypeParser, type Detector } from 'file-type/node';
 import { ApiError } from '../errors';
 
 const COMPOUND_FILE_EXTENSIONS = ['doc', 'xls', 'ppt'];

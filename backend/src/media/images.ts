@@ -41,7 +41,7 @@ const encodeVariants = async (inputPath: string, extension: ImageExtension) => {
   // sharp writes no EXIF, XMP or IPTC metadata. Some cameras' JPEGs cause harmless warnings.
   const full = await sharp(inputPath, { animated: true, autoOrient: true, failOn: 'error' })
     .resize(fitInside(FULL_EDGE))
-    .toFormat(extension, extension === 'gif' ? { effort: 1 } : {})
+    .toFormat(extension === 'jpg' ? 'jpeg' : extension, extension === 'gif' ? { effort: 1 } : {})
     .timeout({ seconds: ENCODING_TIMEOUT_SECONDS })
     .toFile(paths.full);
   await sharp(paths.full).resize(fitInside(FEED_EDGE)).webp({ effort: 2 }).toFile(paths.feed);
