@@ -1,12 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/navigation/Screen';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { REQUEST_TABS, RequestsScreen } from '@/components/requests/RequestsScreen';
 
 const RequestsRoute = () => {
-  const { t } = useTranslation();
+  const router = useRouter();
+  const params = useLocalSearchParams<{ filter?: string }>();
   return (
-    <Screen kind="tab" title={t('navigation.tabs.requests')}>
-      {null}
-    </Screen>
+    <RequestsScreen
+      filter={REQUEST_TABS.find((tab) => tab === params.filter) ?? 'open'}
+      onFilterChange={(filter) => router.setParams({ filter })}
+    />
   );
 };
 

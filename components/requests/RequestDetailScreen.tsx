@@ -1,0 +1,88 @@
+import type { HelpRequest } from '@hourkin/domain/api/requests';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconLabel } from '@/components/ui/IconLabel';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { SKILL_ICONS } from '@/constants/icons';
+import { useCurrentUser } from '@/contexts/AccountContext';
+import { useRequestActions } from '@/hooks/requests/useRequestActions';
+import { useRequestSheets } from '@/hooks/requests/useRequestSheets';
+import type { QueryState } from '@/lib/api/queryState';
+import { PersonCard } from './PersonCard';
+import { PrivateDetailsTile } from './PrivateDetailsTile';
+import { RequestProgress } from './RequestProgress';
+import { RequestReviews } from './RequestReviews';
+import { RequestSheets } from './RequestSheets';
+import { RequestSummary } from './RequestSummary';
+
+interface RequestDetailScreenProps {
+  request: HelpRequest;
+  query: QueryState<HelpRequest>;
+}
+
+export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps) => {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const sheets = useRequestSheets(request);
+  const { mainAction, stepAction, menuItems } = useRequestActions(request, sheets.openSheet);
+  const { category, requester } = request;
+  const helper = request.volunteer ?? request.addressee;
+
+  return (
+    <>
+      <Screen
+        kind="detail"
+        title={request.title}
+        eyebrow={<IconLabel icon={SKILL_ICONS[category]} label={t(`skills.${category}`)} />}
+        fallbackHref="/requests"
+        onRefresh={query.refetch}
+        headerAction={
+          menuItems.some(Boolean) && (
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('requests.detail.menu')}
+              onPress={() => sheets.openSheet('menu')}
+            />
+          )
+        }
+        footer={
+          mainAction && (
+            <Button
+              variant={mainAction.key === 'edit' ? 'secondary' : 'primary'}
+              label={mainAction.label}
+              onPress={mainAction.onPress}
+            />
+          )
+        }
+      >
+        <OfflineBanner query={query} />
+        <RequestSummary request={request} />
+        <RequestProgress
+          request={request}
+          stepAction={
+            stepAction && (
+              <Button
+                variant="secondary"
+                isCompact
+                icon={stepAction.icon}
+                label={stepAction.label}
+                onPress={stepAction.onPress}
+              />
+            )
+          }
+        />
+        {requester.id !== user.id && <PersonCard request={request} member={requester} />}
+        {helper && helper.id !== user.id && <PersonCard request={request} member={helper} />}
+        <PrivateDetailsTile request={request} />
+        <RequestReviews
+          reviews={request.reviews}
+          isClosed={request.status === 'closed'}
+          onEdit={() => sheets.openSheet('review')}
+        />
+      </Screen>
+      <RequestSheets request={request} controls={sheets} menuItems={menuItems} />
+    </>
+  );
+};
