@@ -23,7 +23,7 @@ import {
   formatSignedHoursNumber,
   formatSignedHoursWithUnit,
 } from '@/lib/format/hours';
-import { getBadgePostHref } from './badgeLinks';
+import { getBadgePostHref } from './links';
 
 interface CelebrationCardProps {
   change: BalanceChange;
@@ -58,8 +58,8 @@ const NewBadge = ({ code, onShare }: NewBadgeProps) => {
         variant="ghost"
         isCompact
         icon="megaphone-outline"
-        label={t('profile.celebration.share')}
-        aria-label={t('profile.celebration.shareLabel', { badge })}
+        label={t('profile.badges.share')}
+        aria-label={t('profile.badges.shareLabel', { badge })}
         onPress={onShare}
       />
     </Card>

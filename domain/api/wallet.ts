@@ -58,10 +58,13 @@ const WalletSchema = v.object({
 });
 export type Wallet = v.InferOutput<typeof WalletSchema>;
 
+export const CategoryHoursSchema = v.object({ skill: SkillSchema, clock_minutes: v.number() });
+export type CategoryHours = v.InferOutput<typeof CategoryHoursSchema>;
+
 const StatementSchema = v.object({
   clock_minutes: v.number(),
   day_count: v.number(),
-  categories: v.array(v.object({ skill: SkillSchema, clock_minutes: v.number() })),
+  categories: v.array(CategoryHoursSchema),
 });
 export type StatementSummary = v.InferOutput<typeof StatementSchema>;
 

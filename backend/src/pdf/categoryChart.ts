@@ -1,5 +1,5 @@
+import type { CategoryHours } from '@hourkin/domain/api/wallet';
 import { formatHours } from '@hourkin/domain/hours';
-import type { Skill } from '@hourkin/domain/skills';
 import { getTranslator, type Language } from '../i18n';
 import { drawBarChart, drawHeading } from './blocks';
 import type { PdfDocument } from './document';
@@ -8,7 +8,7 @@ import type { PdfDocument } from './document';
 export const drawCategoryChart = (
   document: PdfDocument,
   language: Language,
-  categories: readonly { skill: Skill; clock_minutes: number }[],
+  categories: readonly CategoryHours[],
 ): void => {
   if (categories.length === 0) return;
   const t = getTranslator(language);

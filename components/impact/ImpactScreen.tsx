@@ -1,0 +1,89 @@
+import { impactRoutes, type ImpactReport } from '@hourkin/domain/api/impact';
+import { IMPACT_METHOD_NOTES } from '@hourkin/domain/impactFigures';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/components/navigation/QueryView';
+import { Screen } from '@/components/navigation/Screen';
+import { CategoryChart } from '@/components/profile/CategoryChart';
+import { DateRangeFields } from '@/components/profile/DateRangeFields';
+import { HoursGivenCard } from '@/components/profile/HoursGivenCard';
+import { BarChart } from '@/components/ui/BarChart';
+import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { useCurrentCommunity } from '@/contexts/AccountContext';
+import { useDateRange } from '@/hooks/profile/useDateRange';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useQuery } from '@/hooks/useQuery';
+import { formatMonthYear } from '@/lib/format/dates';
+import { formatHoursWithUnit } from '@/lib/format/hours';
+import { ImpactDownloads } from './ImpactDownloads';
+import { ImpactFigures } from './ImpactFigures';
+
+const ImpactCharts = ({ report }: { report: ImpactReport }) => {
+  const { t } = useTranslation();
+  if (report.clock_minutes === 0) return <Callout tone="neutral" message={t('impact.noHours')} />;
+  return (
+    <>
+      <Tile label={t('impact.byMonth')}>
+        <BarChart
+          bars={report.months.map(({ month, clock_minutes }) => ({
+            label: formatMonthYear(month),
+            value: clock_minutes,
+            valueText: formatHoursWithUnit(clock_minutes),
+          }))}
+        />
+      </Tile>
+      <CategoryChart categories={report.categories} />
+    </>
+  );
+};
+
+export const ImpactScreen = () => {
+  const { t } = useTranslation();
+  const { id, name } = useCurrentCommunity();
+  const isDesktop = useLayoutSize() === 'desktop';
+  const rangeState = useDateRange();
+  const { range } = rangeState;
+  const query = useQuery(impactRoutes.getImpactReport, range && { params: { id }, query: range });
+
+  const appendix = (
+    <>
+      {range && <ImpactDownloads range={range} />}
+      <Tile label={t('impact.method.title')}>
+        {IMPACT_METHOD_NOTES.map((note) => (
+          <Text key={note} variant="caption" color="muted">
+            {t(`impact.method.${note}`)}
+          </Text>
+        ))}
+      </Tile>
+    </>
+  );
+
+  return (
+    <Screen
+      kind="detail"
+      title={t('impact.title')}
+      fallbackHref="/admin"
+      gap="lg"
+      sideColumn={appendix}
+      onRefresh={query.refetch}
+    >
+      <DateRangeFields state={rangeState} />
+      {range && (
+        <QueryView query={query}>
+          {(report) => (
+            <>
+              <HoursGivenCard
+                minutes={report.clock_minutes}
+                caption={t('impact.summary', { community: name })}
+              />
+              <ImpactFigures report={report} />
+              <ImpactCharts report={report} />
+            </>
+          )}
+        </QueryView>
+      )}
+      {!isDesktop && appendix}
+    </Screen>
+  );
+};

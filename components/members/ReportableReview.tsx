@@ -1,0 +1,1 @@
+export { ReviewCard as ReportableReview } from '@/components/reviews/ReviewCard';

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
+import { ReviewsSection } from '@/components/members/ReviewsSection';
+import { QueryView } from '@/components/navigation/QueryView';
+import { Screen } from '@/components/navigation/Screen';
+import { IconButton } from '@/components/ui/IconButton';
+import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
+import { useWallet } from '@/hooks/profile/useWallet';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { invalidateQueries } from '@/lib/api/queries';
+import { formatHoursWithUnit } from '@/lib/format/hours';
+import { BadgesTile } from './BadgesTile';
+import { BalanceHero } from './BalanceHero';
+import { FigureTiles } from './FigureTiles';
+import { LedgerTile } from './LedgerTile';
+import { MonthsTile } from './MonthsTile';
+import { ProfileMenu } from './ProfileMenu';
+import { SkillsTile } from './SkillsTile';
+
+export const ProfileScreen = () => {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const isAdmin = useCurrentCommunity().role === 'admin';
+  const isDesktop = useLayoutSize() === 'desktop';
+  const walletQuery = useWallet();
+
+  const refreshTiles = () => {
+    invalidateQueries(['wallet']);
+    return walletQuery.refetch();
+  };
+
+  return (
+    <Screen
+      kind="tab"
+      title={t('navigation.tabs.profile')}
+      isTitleHidden={!isDesktop}
+      backdrop={<SkyBackdrop />}
+      sideColumn={<ProfileMenu />}
+      onRefresh={refreshTiles}
+      headerAction={
+        isAdmin &&
+        !isDesktop && (
+          <IconButton
+            icon="shield-checkmark-outline"
+            label={t('profile.menu.adminShortcut')}
+            href="/admin"
+          />
+        )
+      }
+    >
+      <QueryView query={walletQuery}>
+        {(wallet) => (
+          <>
+            <BalanceHero wallet={wallet} />
+            <FigureTiles
+              figures={[
+                {
+                  label: t('profile.balance.given'),
+                  value: formatHoursWithUnit(wallet.given_minutes),
+                },
+                {
+                  label: t('profile.balance.received'),
+                  value: formatHoursWithUnit(wallet.received_minutes),
+                },
+              ]}
+            />
+            <BadgesTile badges={wallet.badge_progress} />
+            <LedgerTile />
+            <MonthsTile months={wallet.months} />
+            <SkillsTile userId={user.id} />
+            <ReviewsSection userId={user.id} />
+          </>
+        )}
+      </QueryView>
+      {!isDesktop && <ProfileMenu />}
+    </Screen>
+  );
+};

@@ -1,0 +1,15 @@
+import type { BadgeCode } from '@hourkin/domain/badges';
+import type { ExchangeType } from '@hourkin/domain/ledger';
+import type { Href } from 'expo-router';
+
+/** The post composer, prepared with a member's badge. */
+export const getBadgePostHref = (code: BadgeCode, userId: string): Href =>
+  `/posts/new?badge=${code}&member=${userId}`;
+
+export const getExchangeHref = (exchange: {
+  subject_type: ExchangeType;
+  subject_id: string;
+}): Href =>
+  exchange.subject_type === 'class'
+    ? `/offers/${exchange.subject_id}`
+    : `/requests/${exchange.subject_id}`;
