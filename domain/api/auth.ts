@@ -34,6 +34,10 @@ const SignInResultSchema = v.object({
 });
 export type SignInResult = v.InferOutput<typeof SignInResultSchema>;
 
+/** Why a code is requested. It selects the mail's wording and the page that its link opens. */
+export const CodeIntentSchema = v.picklist(['sign_in', 'confirm', 'reset', 'verify']);
+export type CodeIntent = v.InferOutput<typeof CodeIntentSchema>;
+
 export const authRoutes = {
   signUp: defineRoute({
     method: 'POST',
@@ -57,7 +61,11 @@ export const authRoutes = {
     path: '/auth/magic-link',
     summary: 'Without `code`: mail a code and answer an empty 202. With `code`: sign in',
     access: 'public',
-    body: v.object({ email: EmailSchema, code: v.optional(SignInCodeSchema) }),
+    body: v.object({
+      email: EmailSchema,
+      code: v.optional(SignInCodeSchema),
+      intent: v.optional(CodeIntentSchema, 'sign_in'),
+    }),
     output: v.optional(SignInResultSchema),
   }),
   signOut: defineRoute({

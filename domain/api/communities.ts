@@ -11,6 +11,9 @@ import { messageKey } from '../validation';
 import { createPageSchema, PageQuerySchema } from './common';
 import { defineRoute } from './route';
 
+export const DEFAULT_TIME_ZONE = 'UTC';
+export const DEFAULT_CURRENCY = 'USD';
+
 export const RoleSchema = v.picklist(['member', 'admin']);
 export type Role = v.InferOutput<typeof RoleSchema>;
 
@@ -23,6 +26,7 @@ export const CommunitySchema = v.object({
   description: v.string(),
   logo_url: v.nullable(v.string()),
   join_code: v.optional(v.pipe(v.string(), v.description('Present for admins only.'))),
+  join_url: v.optional(v.pipe(v.string(), v.description('Present for admins only.'))),
   time_zone: v.string(),
   currency: v.string(),
   created_by: v.string(),
@@ -33,6 +37,13 @@ export const CommunitySchema = v.object({
   joined_at: v.string(),
 });
 export type Community = v.InferOutput<typeof CommunitySchema>;
+
+const InvitationSchema = v.object({
+  ...v.pick(CommunitySchema, ['id', 'name', 'description', 'logo_url', 'member_count']).entries,
+  is_member: v.boolean(),
+});
+/** What the holder of a joining code sees of its community before joining. */
+export type Invitation = v.InferOutput<typeof InvitationSchema>;
 
 const CommunityNameSchema = v.pipe(
   NameSchema,
@@ -63,8 +74,8 @@ export const communityRoutes = {
     body: v.object({
       name: CommunityNameSchema,
       description: v.optional(DescriptionSchema, ''),
-      time_zone: v.optional(TimeZoneSchema, 'UTC'),
-      currency: v.optional(CurrencySchema, 'USD'),
+      time_zone: v.optional(TimeZoneSchema, DEFAULT_TIME_ZONE),
+      currency: v.optional(CurrencySchema, DEFAULT_CURRENCY),
     }),
     status: 201,
     ...communityResult,
@@ -76,6 +87,15 @@ export const communityRoutes = {
     access: 'user',
     body: v.object({ code: TypedCodeSchema }),
     ...communityResult,
+  }),
+  getInvitation: defineRoute({
+    method: 'GET',
+    path: '/invitation',
+    summary: 'Describe the community of a joining code. A wrong code counts as a wrong join',
+    access: 'user',
+    query: v.object({ code: TypedCodeSchema }),
+    output: InvitationSchema,
+    topics: ['community'],
   }),
   getCommunity: defineRoute({
     method: 'GET',
@@ -106,6 +126,13 @@ export const communityRoutes = {
     summary: 'Replace the joining code',
     access: 'admin',
     ...communityResult,
+  }),
+  getInvitationPdf: defineRoute({
+    method: 'GET',
+    path: '/communities/:id/invitation.pdf',
+    summary: 'Download a printable invitation with the joining code and its QR code',
+    access: 'admin',
+    responseType: 'application/pdf',
   }),
   streamChanges: defineRoute({
     method: 'GET',

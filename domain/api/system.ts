@@ -9,6 +9,13 @@ export const systemRoutes = {
     access: 'public',
     output: v.object({ status: v.literal('ok') }),
   }),
+  getOperator: defineRoute({
+    method: 'GET',
+    path: '/operator',
+    summary: 'Get the name and contact of whoever runs this server',
+    access: 'public',
+    output: v.object({ name: v.string(), contact: v.string() }),
+  }),
   getOpenApiDocument: defineRoute({
     method: 'GET',
     path: '/openapi.json',

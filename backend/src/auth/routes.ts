@@ -9,7 +9,7 @@ export const authHandlers: RouteHandler[] = [
   handleJson(authRoutes.signIn, (context, { body }) => signInWithPassword(context, body)),
   handleHttp(authRoutes.signInByMagicLink, async (context, { body }, { response }) => {
     if (body.code === undefined) {
-      await requestSignInCode(context, body.email);
+      await requestSignInCode(context, body);
       response.status(202).end();
     } else {
       response.json(await signInWithCode(context, body.email, body.code));

@@ -70,9 +70,12 @@ export const signInWithPassword = async (
   });
 };
 
-export const requestSignInCode = async (context: RequestContext, email: string): Promise<void> => {
+export const requestSignInCode = async (
+  context: RequestContext,
+  { email, intent }: RouteBody<typeof authRoutes.signInByMagicLink>,
+): Promise<void> => {
   await consumeMailRateLimit(context, email);
-  await sendSignInMail(context, { email, language: context.language, template: 'signIn' });
+  await sendSignInMail(context, { email, language: context.language, intent });
 };
 
 export const signInWithCode = async (

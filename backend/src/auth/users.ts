@@ -3,7 +3,7 @@ import type { RouteBody } from '@hourkin/domain/api/route';
 import type { ServiceContext, UserContext } from '../context';
 import { ApiError, requireFound } from '../errors';
 import { signAvatarUrl } from '../media/fileUrls';
-import { UserEntity } from './entities';
+import { SessionEntity, UserEntity } from './entities';
 import { hashPassword, verifyPassword } from './passwords';
 import { findCallerToken, hasRecentlyVerifiedCode, revokeAllSessions } from './sessions';
 
@@ -44,10 +44,13 @@ export const requireCurrentPassword = async (
 
 export const changePassword = async (
   context: UserContext,
-  { current_password = '', password }: RouteBody<typeof authRoutes.changePassword>,
+  { current_password, password }: RouteBody<typeof authRoutes.changePassword>,
 ): Promise<void> => {
   const { db, userId, sessionId } = context;
   if (!(await hasRecentlyVerifiedCode(context))) {
+    if (current_password === undefined) {
+      throw new ApiError(400, 'password_or_code_required', { field: 'current_password' });
+    }
     await requireCurrentPassword(context, current_password, 'current_password');
   }
   await db.update(UserEntity, { id: userId }, { password_hash: await hashPassword(password) });
@@ -55,4 +58,5 @@ export const changePassword = async (
   // The update waited for any concurrent revocation, which must not be undone by this write.
   if (!(await findCallerToken(context, userId))) throw new ApiError(401, 'unauthenticated');
   await revokeAllSessions(db, userId, sessionId);
+  await db.update(SessionEntity, { id: sessionId }, { code_verified_at: null });
 };

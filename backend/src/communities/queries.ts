@@ -1,13 +1,15 @@
 import type { Page, PageQuery } from '@hourkin/domain/api/common';
-import type { Community } from '@hourkin/domain/api/communities';
+import type { Community, Invitation } from '@hourkin/domain/api/communities';
 import type { CommunityScope, UserContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 import { signAvatarUrl } from '../media/fileUrls';
 import { CommunityEntity, MembershipEntity, type CommunityRow } from './entities';
+import { buildJoinUrl, findCommunityByCode } from './joinCodes';
 
-type CommunityViewRow = Omit<Community, 'logo_url'> & { logo_key: string | null };
+type CommunityViewRow = Omit<Community, 'logo_url' | 'join_url'> &
+  Pick<CommunityRow, 'logo_key' | 'join_code'>;
 
 const SELECT_COMMUNITIES = `
   SELECT c.id, c.name, c.description, c.logo_key, c.join_code, c.time_zone, c.currency,
@@ -29,7 +31,7 @@ const serializeCommunity = (
 ): Community => ({
   ...community,
   logo_url: signAvatarUrl(settings, logo_key),
-  join_code: community.role === 'admin' ? join_code : undefined,
+  ...(community.role === 'admin' && { join_code, join_url: buildJoinUrl(settings, join_code) }),
 });
 
 export const getCommunity = async (
@@ -60,3 +62,16 @@ export const isActiveMember = (
   userId: string,
 ): Promise<boolean> =>
   db.existsBy(MembershipEntity, { community_id: communityId, user_id: userId, status: 'active' });
+
+export const getInvitation = async (context: UserContext, code: string): Promise<Invitation> => {
+  const { db, settings, userId } = context;
+  const { id, name, description, logo_key } = await findCommunityByCode(context, code);
+  return {
+    id,
+    name,
+    description,
+    logo_url: signAvatarUrl(settings, logo_key),
+    member_count: await db.countBy(MembershipEntity, { community_id: id, status: 'active' }),
+    is_member: await isActiveMember({ db, communityId: id }, userId),
+  };
+};

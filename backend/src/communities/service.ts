@@ -1,28 +1,12 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { communityRoutes } from '@hourkin/domain/api/communities';
 import type { RouteBody } from '@hourkin/domain/api/route';
-import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@hourkin/domain/codes';
-import type { EntityManager } from 'typeorm';
 import type { MemberContext, UserContext } from '../context';
-import type { RateLimit } from '../db/rateLimiter';
 import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { recordAdminAction } from './adminLog';
 import { CommunityEntity, MembershipEntity } from './entities';
-
-const WRONG_JOIN_CODE_LIMIT: RateLimit = {
-  name: 'wrong_join_code',
-  points: 20,
-  durationSeconds: 3600,
-};
-
-const generateUnusedJoinCode = async (db: EntityManager): Promise<string> => {
-  const code = Array.from({ length: JOIN_CODE_LENGTH }, () =>
-    JOIN_CODE_ALPHABET.charAt(randomInt(JOIN_CODE_ALPHABET.length)),
-  ).join('');
-  const isUsed = await db.existsBy(CommunityEntity, { join_code: code });
-  return isUsed ? generateUnusedJoinCode(db) : code;
-};
+import { findCommunityByCode, generateUnusedJoinCode } from './joinCodes';
 
 export const createCommunity = async (
   { db, userId }: UserContext,
@@ -40,14 +24,9 @@ export const createCommunity = async (
   return communityId;
 };
 
-export const joinCommunity = async (
-  { db, userId, rateLimiter }: UserContext,
-  code: string,
-): Promise<string> => {
-  await rateLimiter.consume(WRONG_JOIN_CODE_LIMIT, userId);
-  const community = await db.findOneBy(CommunityEntity, { join_code: code });
-  if (!community) throw new ApiError(404, 'code_not_found', { field: 'code' });
-  await rateLimiter.refund(WRONG_JOIN_CODE_LIMIT, userId);
+export const joinCommunity = async (context: UserContext, code: string): Promise<string> => {
+  const { db, userId } = context;
+  const community = await findCommunityByCode(context, code);
 
   const membershipKey = { community_id: community.id, user_id: userId };
   await db

@@ -9,6 +9,9 @@ export const systemHandlers: RouteHandler[] = [
     await db.query('SELECT 1');
     return { status: 'ok' as const };
   }),
+  handleJson(systemRoutes.getOperator, ({ settings }) =>
+    Promise.resolve({ name: settings.OPERATOR_NAME, contact: settings.OPERATOR_CONTACT }),
+  ),
   handleJson(systemRoutes.getOpenApiDocument, () => {
     openApiDocument ??= buildOpenApiDocument();
     return Promise.resolve(openApiDocument);

@@ -48,8 +48,9 @@ describe('joining', () => {
   });
 
   it('hides the code from members', async () => {
-    const { params, priya } = await createTestCommunity(server.url);
-    expect(await priya.call(getCommunity, { params })).not.toHaveProperty('join_code');
+    const { community, params, priya } = await createTestCommunity(server.url);
+    const response = await priya.send(getCommunity, { params });
+    expect(await response.text()).not.toContain(community.join_code);
   });
 
   it('keeps the role of someone who joins twice', async () => {
@@ -83,6 +84,45 @@ describe('joining', () => {
     const { community, params, admin } = await createTestCommunity(server.url);
     await Promise.all(Array.from({ length: 100 }, () => addMember(server.url, community)));
     expect((await admin.call(getCommunity, { params })).member_count).toBe(103);
+  });
+});
+
+describe('invitations', () => {
+  const { getInvitation, getInvitationPdf } = communityRoutes;
+
+  it('builds the link on PUBLIC_URL', async () => {
+    const { community } = await createTestCommunity(server.url);
+    expect(community.join_url).toBe(`http://127.0.0.1/join/${community.join_code}`);
+  });
+
+  it('describes the community without joining it', async () => {
+    const { community } = await createTestCommunity(server.url);
+    const user = await signUpUser(server.url);
+    expect(await user.call(getInvitation, { query: { code: community.join_code } })).toMatchObject({
+      name: 'Riverside Helpers',
+      member_count: 3,
+      is_member: false,
+    });
+  });
+
+  it('counts wrong codes toward the limit for joining', async () => {
+    const user = await signUpUser(server.url);
+    const query = { code: '000000' };
+    await Promise.all(Array.from({ length: 20 }, () => user.send(getInvitation, { query })));
+    await expect(joinWithCode(user, query.code)).rejects.toMatchObject({ status: 429 });
+  });
+
+  it('prints the longest name on one page', async () => {
+    const admin = await signUpUser(server.url);
+    const { id } = await admin.call(createCommunity, { body: { name: 'W'.repeat(60) } });
+    const response = await admin.send(getInvitationPdf, { params: { id } });
+    expect(response.headers.get('Content-Type')).toBe('application/pdf');
+    expect((await response.text()).match(/\/Type \/Page\b/g)).toHaveLength(1);
+  });
+
+  it('gives the PDF to admins only', async () => {
+    const { params, priya } = await createTestCommunity(server.url);
+    expect((await priya.send(getInvitationPdf, { params })).status).toBe(403);
   });
 });
 

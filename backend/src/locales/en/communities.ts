@@ -4,4 +4,12 @@ export const communities = {
     member_removed: 'You were removed from this community. An admin can restore you.',
   },
   formerMember: 'Former member',
+  invitation: {
+    title: 'Invitation to {{name}}',
+    heading: 'You are invited to join',
+    explanation:
+      'Help a neighbour for an hour and earn an hour to spend with anyone. You need no credit to ask for help.',
+    scan: 'Scan this with your phone’s camera',
+    typeCode: 'Or go to {{host}}, sign up and type the code',
+  },
 } as const;
