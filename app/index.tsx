@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
+import { useHasSession } from '@/lib/stores/session';
 
-const IndexRoute = () => <Redirect href="/feed" />;
+const IndexRoute = () => <Redirect href={useHasSession() ? '/feed' : '/sign-in'} />;
 
 export default IndexRoute;

@@ -1,21 +1,29 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
-import { Redirect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { CurrentUserContext } from '@/contexts/AccountContext';
 import { useQuery } from '@/hooks/useQuery';
-import { useSessionStore } from '@/lib/stores/session';
+import { useHasSession } from '@/lib/stores/session';
 import { GuardFallback } from './GuardFallback';
+import { NameScreen } from './NameScreen';
+import { SignInRedirect } from './SignInRedirect';
 
 interface SessionGuardProps {
   children: ReactNode;
 }
 
-/** Provides the current user to `children`, and redirects to Sign in when there is no session. */
+/** Provides the current user to `children`, once there is a session and the user has a name. */
 export const SessionGuard = ({ children }: SessionGuardProps) => {
-  const hasSession = useSessionStore((state) => state.token !== null);
+  const hasSession = useHasSession();
+  const isFocused = useIsFocused();
   const userQuery = useQuery(authRoutes.getCurrentUser, hasSession ? {} : null);
+  const user = userQuery.data;
 
-  if (!hasSession) return <Redirect href="/sign-in" />;
-  if (!userQuery.data) return <GuardFallback query={userQuery} />;
-  return <CurrentUserContext value={userQuery.data}>{children}</CurrentUserContext>;
+  if (!hasSession) return isFocused ? <SignInRedirect /> : null;
+  if (!user) return <GuardFallback query={userQuery} />;
+  return (
+    <CurrentUserContext value={user}>
+      {user.display_name ? children : <NameScreen />}
+    </CurrentUserContext>
+  );
 };

@@ -8,17 +8,24 @@ import { storeEntry } from './cache';
 import { deleteCache, openCache } from './cachePersistence';
 import { loadDrafts } from './drafts';
 
+type SessionEndReason = 'expired' | 'signedOut';
+
 interface SessionState {
   isRestored: boolean;
   token: string | null;
   selectedCommunityId: string | null;
+  /** Why the previous session ended, if it ended since the app started. */
+  endReason: SessionEndReason | null;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
   isRestored: false,
   token: null,
   selectedCommunityId: null,
+  endReason: null,
 }));
+
+export const useHasSession = (): boolean => useSessionStore((state) => state.token !== null);
 
 /** Loads the token, the cache and the drafts from the device at start-up. */
 export const restoreSession = async (): Promise<void> => {
@@ -38,22 +45,24 @@ export const selectCommunity = (communityId: string | null): void => {
 };
 
 export const startSession = async ({ token, user }: SignInResult): Promise<void> => {
+  const previousToken = useSessionStore.getState().token;
   // Entering a mailed code while signed in returns the current token.
-  if (token !== useSessionStore.getState().token) {
+  if (token !== previousToken) {
     await writeToken(token);
     await openCache(token);
-    selectCommunity(null);
+    if (previousToken) selectCommunity(null);
   }
   const userRoute = authRoutes.getCurrentUser;
   storeEntry(buildRouteUrl(userRoute, {}), userRoute.resource, user);
-  useSessionStore.setState({ token });
+  useSessionStore.setState({ token, endReason: null });
 };
 
-/** Removes the token and the cache from the device. Drafts are kept. */
-export const endSession = async (): Promise<void> => {
+/** Removes the token and the cache. Drafts stay, and so does the community that they are for. */
+export const endSession = async (endReason: SessionEndReason = 'expired'): Promise<void> => {
   const { token } = useSessionStore.getState();
-  useSessionStore.setState({ token: null });
-  selectCommunity(null);
+  // A sign-out overrides an expiry: a deleted account's stream can answer 401 first.
+  if (token === null && endReason === 'expired') return;
+  useSessionStore.setState({ token: null, endReason });
   await deleteCache();
   // Another browser tab may have stored a newer token.
   if ((await readToken()) === token) await deleteToken();

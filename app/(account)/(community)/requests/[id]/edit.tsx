@@ -4,7 +4,11 @@ import { EditRequestScreen } from '@/components/requests/EditRequestScreen';
 
 const EditRequestRoute = () => {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RequestLoader requestId={id}>{(request) => <EditRequestScreen request={request} />}</RequestLoader>;
+  return (
+    <RequestLoader requestId={id}>
+      {(request) => <EditRequestScreen request={request} />}
+    </RequestLoader>
+  );
 };
 
 export default EditRequestRoute;

@@ -4,7 +4,11 @@ import { RequestThreadScreen } from '@/components/requests/RequestThreadScreen';
 
 const RequestThreadRoute = () => {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <RequestLoader requestId={id}>{(request) => <RequestThreadScreen request={request} />}</RequestLoader>;
+  return (
+    <RequestLoader requestId={id}>
+      {(request) => <RequestThreadScreen request={request} />}
+    </RequestLoader>
+  );
 };
 
 export default RequestThreadRoute;

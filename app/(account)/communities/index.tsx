@@ -1,0 +1,1 @@
+export { CommunityPickerScreen as default } from '@/components/communities/CommunityPickerScreen';

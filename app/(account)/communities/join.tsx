@@ -1,0 +1,1 @@
+export { JoinCommunityScreen as default } from '@/components/communities/JoinCommunityScreen';

@@ -1,0 +1,5 @@
+import { LegalScreen } from '@/components/legal/LegalScreen';
+
+const AboutRoute = () => <LegalScreen page="about" />;
+
+export default AboutRoute;

@@ -1,0 +1,5 @@
+import { LegalScreen } from '@/components/legal/LegalScreen';
+
+const PrivacyRoute = () => <LegalScreen page="privacy" />;
+
+export default PrivacyRoute;

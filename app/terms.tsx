@@ -1,0 +1,5 @@
+import { LegalScreen } from '@/components/legal/LegalScreen';
+
+const TermsRoute = () => <LegalScreen page="terms" />;
+
+export default TermsRoute;

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
+import { Wordmark } from '@/components/brand/Wordmark';
+import { Screen } from '@/components/navigation/Screen';
+import type { ScreenFrameProps } from '@/components/navigation/screenProps';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { HowItWorks } from './HowItWorks';
+import { WelcomePanel } from './WelcomePanel';
+
+interface WelcomeScreenProps extends Omit<
+  ScreenFrameProps,
+  'kind' | 'eyebrow' | 'backdrop' | 'isNarrow'
+> {
+  intro?: string;
+  /** Explains hours under the content. Desktop always explains them in the side panel. */
+  hasExplanation?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of the screens that come before a community: signing in, the picker, invitations. */
+export const WelcomeScreen = ({
+  intro,
+  hasExplanation = false,
+  children,
+  ...frame
+}: WelcomeScreenProps) => {
+  const isDesktop = useLayoutSize() === 'desktop';
+  return (
+    <View style={styles.columns}>
+      {isDesktop && <WelcomePanel />}
+      <Screen
+        {...frame}
+        kind="detail"
+        gap="xl"
+        isNarrow
+        backdrop={<SkyBackdrop />}
+        eyebrow={
+          <View style={styles.wordmark}>
+            <Wordmark size={48} />
+          </View>
+        }
+      >
+        {intro ? (
+          <Text color="muted" style={styles.intro}>
+            {intro}
+          </Text>
+        ) : null}
+        {children}
+        {hasExplanation && !isDesktop && (
+          <Card>
+            <HowItWorks />
+          </Card>
+        )}
+      </Screen>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  wordmark: { paddingTop: spacing.xs, paddingBottom: spacing.xxl },
+  intro: { marginTop: -spacing.xs },
+});

@@ -1,0 +1,39 @@
+import type { Community } from '@hourkin/domain/api/communities';
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryView } from '@/components/navigation/QueryView';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SkeletonCards } from '@/components/ui/SkeletonCards';
+import { useCommunities } from '@/hooks/communities/useCommunities';
+
+interface CommunityListProps {
+  label?: string;
+  renderRow: (community: Community) => ReactElement;
+}
+
+/** The user's communities as a group of rows. Renders nothing if there are none. */
+export const CommunityList = ({ label, renderRow }: CommunityListProps) => {
+  const { t } = useTranslation();
+  const query = useCommunities();
+  return (
+    <QueryView query={query} skeleton={<SkeletonCards count={1} />}>
+      {(communities) =>
+        communities.length > 0 && (
+          <RowGroup label={label}>
+            {communities.map((community) => (
+              <Fragment key={community.id}>{renderRow(community)}</Fragment>
+            ))}
+            {query.hasNextPage && (
+              <Button
+                label={t('navigation.showMore')}
+                variant="ghost"
+                onPress={query.fetchNextPage}
+              />
+            )}
+          </RowGroup>
+        )
+      }
+    </QueryView>
+  );
+};
