@@ -5,6 +5,7 @@ import {
   type NotificationKind,
   type NotificationSubjectType,
 } from '@hourkin/domain/notifications';
+import { In } from 'typeorm';
 import * as v from 'valibot';
 import { MembershipEntity } from '../communities/entities';
 import type { CommunityScope } from '../context';
@@ -12,6 +13,7 @@ import { defineQuery } from '../db/query';
 import { runInTransaction } from '../db/transaction';
 import { defineJob } from '../jobs/job';
 import { publishChange } from '../live/messages';
+import { NotificationEntity } from './entities';
 
 interface NotificationContent {
   kind: NotificationKind;
@@ -50,6 +52,20 @@ export const notifyMembers = async (
   ]);
   const notifiedIds = rows.map((row) => row.user_id);
   await publishChange(scope, 'notification', content.subjectId, notifiedIds);
+};
+
+/** Deletes notifications that no longer apply to `recipientIds`. */
+export const retractNotifications = async (
+  scope: CommunityScope,
+  recipientIds: readonly string[],
+  { kind, subjectId }: Pick<NotificationContent, 'kind' | 'subjectId'>,
+): Promise<void> => {
+  await scope.db.delete(NotificationEntity, {
+    user_id: In(recipientIds),
+    kind,
+    subject_id: subjectId,
+  });
+  await publishChange(scope, 'notification', subjectId, recipientIds);
 };
 
 const listMemberIds = async ({ db, communityId }: CommunityScope, filter?: { role: 'admin' }) => {
