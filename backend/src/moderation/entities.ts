@@ -1,3 +1,4 @@
+import type { ReportReason, ReportSubjectType } from '@hourkin/domain/api/moderation';
 import { EntitySchema } from 'typeorm';
 import { defineColumn, defineNullableColumn, definePrimaryColumn } from '../db/columns';
 
@@ -5,8 +6,10 @@ export interface ReportRow {
   id: string;
   community_id: string;
   reporter_id: string;
-  subject_type: 'post' | 'reply' | 'request' | 'review' | 'member';
+  reported_id: string;
+  subject_type: ReportSubjectType;
   subject_id: string;
+  reason: ReportReason;
   note: string | null;
   created_at: Date;
   resolved_at: Date | null;
@@ -18,8 +21,10 @@ export const ReportEntity = new EntitySchema<ReportRow>({
     id: definePrimaryColumn('uuid'),
     community_id: defineColumn('uuid'),
     reporter_id: defineColumn('uuid'),
+    reported_id: defineColumn('uuid'),
     subject_type: defineColumn('text'),
     subject_id: defineColumn('uuid'),
+    reason: defineColumn('text'),
     note: defineNullableColumn('text'),
     created_at: defineColumn('timestamptz'),
     resolved_at: defineNullableColumn('timestamptz'),
