@@ -113,6 +113,7 @@ export const sendMessage = async (
     author_id: userId,
     body,
   });
+  await advanceReadPosition(db, [thread.id, userId, id]);
   await db.delete(NotificationEntity, buildUnreadNoticeFilter(thread, recipientIds));
   await notifyMembers(context, recipientIds, {
     kind: 'message',
