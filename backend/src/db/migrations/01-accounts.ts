@@ -6,9 +6,12 @@ export const accountsMigration = defineSqlMigration(
   CREATE EXTENSION IF NOT EXISTS unaccent;
 
   -- Folds case, width and accents for search, in any script and under any database locale.
+  -- The pattern matches Hebrew and Arabic vowel marks, which unaccent keeps.
   CREATE FUNCTION fold_text(input text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE STRICT
-    RETURN upper(unaccent('unaccent', normalize(input, NFKD)) COLLATE "und-x-icu");
+    RETURN upper(unaccent('unaccent', regexp_replace(
+      normalize(input, NFKD), '[\\u0591-\\u05C7\\u0640\\u064B-\\u065F\\u0670]', '', 'g'
+    )) COLLATE "und-x-icu");
 
   CREATE TABLE users (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -26,6 +29,7 @@ export const accountsMigration = defineSqlMigration(
     CHECK ((deleted_at IS NULL) = (email IS NOT NULL)),
     CHECK ((deleted_at IS NULL) = (display_name IS NOT NULL))
   );
+  CREATE INDEX ON users (display_name COLLATE "und-x-icu", id);
 
   CREATE TABLE sessions (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
