@@ -7,6 +7,7 @@ import {
   type PdfTextStyle,
 } from './document';
 
+export const PARAGRAPH_GAP = 4;
 const BLOCK_GAP = 10;
 const FIGURES_PER_ROW = 3;
 const FIGURE_HEIGHT = 58;
@@ -27,7 +28,7 @@ export const reserveHeight = (document: PdfDocument, height: number): boolean =>
 
 export const drawParagraph = (document: PdfDocument, style: PdfTextStyle, text: string): void => {
   setTextStyle(document, style).text(text, PDF_MARGIN, document.y, { lineGap: 2 });
-  document.y += 4;
+  document.y += PARAGRAPH_GAP;
 };
 
 /** A section heading behind a gold tick. */

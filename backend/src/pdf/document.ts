@@ -61,7 +61,7 @@ export const drawBrandMark = (document: PdfDocument, x: number, y: number, size:
   document.restore();
 };
 
-const TEXT_STYLES = {
+export const PDF_TEXT_STYLES = {
   title: { font: 'bold', size: 24, color: 'brand' },
   figure: { font: 'bold', size: 18, color: 'brand' },
   subtitle: { font: 'bold', size: 14, color: 'text' },
@@ -70,9 +70,9 @@ const TEXT_STYLES = {
   label: { font: 'bold', size: 9, color: 'muted' },
   caption: { font: 'regular', size: 9, color: 'muted' },
 } as const;
-export type PdfTextStyle = keyof typeof TEXT_STYLES;
+export type PdfTextStyle = keyof typeof PDF_TEXT_STYLES;
 
 export const setTextStyle = (document: PdfDocument, style: PdfTextStyle): PdfDocument => {
-  const { font, size, color } = TEXT_STYLES[style];
+  const { font, size, color } = PDF_TEXT_STYLES[style];
   return document.font(PDF_FONTS[font]).fontSize(size).fillColor(PDF_COLORS[color]);
 };

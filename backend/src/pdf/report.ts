@@ -1,4 +1,4 @@
-import type { DateRange } from '@hourkin/domain/api/dateRange';
+import { EARLIEST_DATE, type DateRange } from '@hourkin/domain/api/dateRange';
 import { getCalendarDate } from '@hourkin/domain/dates';
 import type { CommunityRow } from '../communities/entities';
 import { getTranslator, type Language } from '../i18n';
@@ -11,6 +11,7 @@ import {
   setTextStyle,
   type PdfDocument,
 } from './document';
+import { drawUserText } from './userText';
 
 interface ReportOptions {
   title: string;
@@ -28,26 +29,34 @@ export const createDateFormatter = (language: Language, options: Intl.DateTimeFo
   return (calendarDate: string): string => formatter.format(new Date(calendarDate));
 };
 
-/** Renders a branded title block, the content that `drawContent` adds, and numbered footers. */
-export const renderReport = (
-  { title, subtitle, range, community, language }: ReportOptions,
-  drawContent: (document: PdfDocument) => void,
-): Promise<Buffer> => {
+/** A period that is still running ends at `today`, since the report covers no later day. */
+const formatPeriod = ({ from, to }: DateRange, today: string, language: Language): string => {
   const t = getTranslator(language);
   const formatDate = createDateFormatter(language, { dateStyle: 'long' });
+  const isRunning = from <= today && today < to;
+  const dates = { from: formatDate(from), to: formatDate(isRunning ? today : to) };
+  return t(from === EARLIEST_DATE ? 'wallet.pdf.openPeriod' : 'wallet.pdf.period', dates);
+};
+
+/** Renders a branded title block, the content that `drawContent` adds, and numbered footers. */
+export const renderReport = async (
+  { title, subtitle, range, community, language }: ReportOptions,
+  drawContent: (document: PdfDocument) => void | Promise<void>,
+): Promise<Buffer> => {
+  const t = getTranslator(language);
+  const today = getCalendarDate(new Date(), community.time_zone);
+  const issueDate = createDateFormatter(language, { dateStyle: 'long' })(today);
   const document = createPdf(title, language);
 
   drawBrandMark(document, PDF_MARGIN, PDF_MARGIN, MARK_SIZE);
   setTextStyle(document, 'subtitle').text('Hourkin', PDF_MARGIN + MARK_SIZE + 9, PDF_MARGIN + 6);
   document.y = PDF_MARGIN + 2 * MARK_SIZE;
   drawParagraph(document, 'title', title);
-  drawParagraph(document, 'subtitle', subtitle);
-  const period = t('wallet.pdf.period', { from: formatDate(range.from), to: formatDate(range.to) });
-  drawParagraph(document, 'body', period);
+  await drawUserText(document, 'subtitle', subtitle);
+  drawParagraph(document, 'body', formatPeriod(range, today, language));
 
-  drawContent(document);
+  await drawContent(document);
 
-  const issueDate = formatDate(getCalendarDate(new Date(), community.time_zone));
   const pageCount = document.bufferedPageRange().count;
   for (let index = 0; index < pageCount; index += 1) {
     document.switchToPage(index);

@@ -4,7 +4,7 @@ import { getUser } from '../auth/users';
 import { getCommunityRow } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { getTranslator } from '../i18n';
-import { drawFigures, drawHeading, drawParagraph, reserveHeight } from '../pdf/blocks';
+import { drawFigures, drawHeading, reserveHeight } from '../pdf/blocks';
 import { drawCategoryChart } from '../pdf/categoryChart';
 import {
   getContentWidth,
@@ -15,6 +15,7 @@ import {
 } from '../pdf/document';
 import { createDateFormatter, renderReport } from '../pdf/report';
 import { drawTable } from '../pdf/table';
+import { drawUserText } from '../pdf/userText';
 import { listStatementLines, summarizeStatement } from './statement';
 
 const CONFIRMATION_HEIGHT = 150;
@@ -47,13 +48,13 @@ export const renderStatementPdf = async (
   const textValues = { name: user.display_name, community: community.name, hours };
   const title = t('wallet.statement.title');
 
-  const drawContent = (document: PdfDocument) => {
+  const drawContent = async (document: PdfDocument) => {
     drawFigures(document, [
       { label: t('wallet.statement.hoursGiven'), value: hours },
       { label: t('wallet.statement.days'), value: day_count.toLocaleString(language) },
       { label: t('wallet.statement.categories'), value: String(categories.length) },
     ]);
-    drawParagraph(document, 'body', t('wallet.statement.introduction', textValues));
+    await drawUserText(document, 'body', t('wallet.statement.introduction', textValues));
     drawCategoryChart(document, language, categories);
 
     drawHeading(document, t('wallet.statement.byDay'));
@@ -75,7 +76,7 @@ export const renderStatementPdf = async (
 
     if (!reserveHeight(document, CONFIRMATION_HEIGHT)) document.moveDown();
     drawHeading(document, t('wallet.statement.confirmation'));
-    drawParagraph(document, 'body', t('wallet.statement.confirmationText', textValues));
+    await drawUserText(document, 'body', t('wallet.statement.confirmationText', textValues));
     drawSignatureLines(document, [
       t('wallet.statement.signature'),
       t('wallet.statement.signatoryName'),

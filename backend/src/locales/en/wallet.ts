@@ -2,6 +2,7 @@ export const wallet = {
   errors: {},
   pdf: {
     period: '{{from}} to {{to}}',
+    openPeriod: 'All records up to {{to}}',
     issued: 'Made with Hourkin on {{date}}',
     page: 'Page {{page, number}} of {{pageCount, number}}',
     byCategory: 'Hours by category',
