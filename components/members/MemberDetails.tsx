@@ -64,9 +64,14 @@ export const MemberDetails = ({ member }: MemberDetailsProps) => {
               <SettingsRow
                 icon="mail-outline"
                 label={t('profile.member.email')}
-                value={member.email}
+                description={member.email}
               />
             ) : null}
+            <SettingsRow
+              icon="shield-checkmark-outline"
+              label={t('profile.member.manage')}
+              href={`/admin/members/${member.id}`}
+            />
           </DividedList>
         </Tile>
       )}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useMemberProfile } from '@/hooks/members/useMembers';
 import { MemberDetails } from './MemberDetails';
+import { MemberMenu } from './MemberMenu';
 
 interface MemberScreenProps {
   userId: string;
@@ -31,6 +32,7 @@ export const MemberScreen = ({ userId }: MemberScreenProps) => {
       isTitleHidden
       backdrop={<SkyBackdrop />}
       fallbackHref="/members"
+      headerAction={!isOwn && member?.status === 'active' && <MemberMenu member={member} />}
       footer={mainAction}
       onRefresh={query.refetch}
     >

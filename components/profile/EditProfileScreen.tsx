@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
+import { AvatarEditor } from '@/components/media/AvatarEditor';
 import { Screen } from '@/components/navigation/Screen';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useToast } from '@/contexts/ToastContext';
@@ -38,6 +39,7 @@ export const EditProfileScreen = () => {
       gap="xl"
       footer={<SubmitButton form={form} label={t('profile.edit.save')} />}
     >
+      <AvatarEditor />
       <Form form={form}>
         <TextField
           {...form.getFieldProps('display_name')}
