@@ -3,5 +3,6 @@ export const STORAGE_KEYS = {
   token: 'hourkin.token',
   selectedCommunity: 'hourkin.community',
   cache: 'hourkin.cache.v1',
+  balanceSnapshots: 'hourkin.balances.v1',
   draftPrefix: 'hourkin.draft.v1.',
 } as const;

@@ -1,20 +1,13 @@
-import * as v from 'valibot';
+import type { BalanceSnapshot } from './api/wallet';
 import { BADGE_CODES, type BadgeCode } from './badges';
-
-export const BalanceSnapshotSchema = v.object({
-  user_id: v.string(),
-  community_id: v.string(),
-  given_minutes: v.number(),
-  balance_minutes: v.number(),
-  badges: v.array(v.object({ code: v.picklist(BADGE_CODES) })),
-});
-export type BalanceSnapshot = v.InferOutput<typeof BalanceSnapshotSchema>;
 
 export interface BalanceChange {
   kind: 'credited' | 'debited' | 'exchanged' | 'corrected' | 'badge';
   previousMinutes: number;
   currentMinutes: number;
   newBadges: BadgeCode[];
+  /** The last exchange that moved the balance. Null when only the badges changed. */
+  exchange: BalanceSnapshot['last_exchange'];
 }
 
 const getChangeKind = (givenDelta: number, receivedDelta: number): BalanceChange['kind'] => {
@@ -23,25 +16,25 @@ const getChangeKind = (givenDelta: number, receivedDelta: number): BalanceChange
   return receivedDelta > 0 ? 'debited' : 'badge';
 };
 
-/** Returns null when nothing changed, or when the snapshots belong to different memberships. */
+/** Returns null when the totals are equal and `current` has no new badge. */
 export const getBalanceChange = (
-  previous: BalanceSnapshot | null,
+  previous: BalanceSnapshot,
   current: BalanceSnapshot,
 ): BalanceChange | null => {
-  if (previous?.user_id !== current.user_id || previous.community_id !== current.community_id) {
-    return null;
-  }
-  const givenDelta = current.given_minutes - previous.given_minutes;
-  const receivedDelta = givenDelta - (current.balance_minutes - previous.balance_minutes);
-  const newBadges = current.badges
-    .map((badge) => badge.code)
-    .filter((code) => !previous.badges.some((badge) => badge.code === code));
-  if (givenDelta === 0 && receivedDelta === 0 && newBadges.length === 0) return null;
+  const kind = getChangeKind(
+    current.given_minutes - previous.given_minutes,
+    current.received_minutes - previous.received_minutes,
+  );
+  const newBadges = BADGE_CODES.filter(
+    (code) => current.badges.includes(code) && !previous.badges.includes(code),
+  );
+  if (kind === 'badge' && newBadges.length === 0) return null;
 
   return {
-    kind: getChangeKind(givenDelta, receivedDelta),
-    previousMinutes: previous.balance_minutes,
-    currentMinutes: current.balance_minutes,
+    kind,
+    previousMinutes: previous.given_minutes - previous.received_minutes,
+    currentMinutes: current.given_minutes - current.received_minutes,
     newBadges,
+    exchange: kind === 'badge' ? null : current.last_exchange,
   };
 };

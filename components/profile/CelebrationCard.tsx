@@ -1,6 +1,6 @@
 import type { BadgeCode } from '@hourkin/domain/badges';
 import type { BalanceChange } from '@hourkin/domain/balanceChange';
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Animated, ScrollView, StyleSheet } from 'react-native';
@@ -23,7 +23,7 @@ import {
   formatSignedHoursNumber,
   formatSignedHoursWithUnit,
 } from '@/lib/format/hours';
-import { getBadgePostHref } from './links';
+import { getBadgePostHref, getRequestPostHref } from './links';
 
 interface CelebrationCardProps {
   change: BalanceChange;
@@ -32,14 +32,12 @@ interface CelebrationCardProps {
 
 interface NewBadgeProps {
   code: BadgeCode;
-  onShare: () => void;
 }
 
-const NewBadge = ({ code, onShare }: NewBadgeProps) => {
+const NewBadge = ({ code }: NewBadgeProps) => {
   const { t } = useTranslation();
   const scale = useSpringValue(1, 0);
   const rotate = scale.interpolate({ inputRange: [0, 1], outputRange: ['-180deg', '0deg'] });
-  const badge = t(`badges.${code}`);
 
   return (
     <Card variant="well">
@@ -51,23 +49,26 @@ const NewBadge = ({ code, onShare }: NewBadgeProps) => {
           <Text variant="label" color="accentText">
             {t('profile.celebration.newBadge')}
           </Text>
-          <Text variant="headline">{badge}</Text>
+          <Text variant="headline">{t(`badges.${code}`)}</Text>
         </Stack>
       </Row>
-      <Button
-        variant="ghost"
-        isCompact
-        icon="megaphone-outline"
-        label={t('profile.badges.share')}
-        aria-label={t('profile.badges.shareLabel', { badge })}
-        onPress={onShare}
-      />
     </Card>
   );
 };
 
+/** The composer for the last new badge, or else for the closed request. */
+const getShareHref = (
+  { kind, newBadges, exchange }: BalanceChange,
+  userId: string,
+): Href | null => {
+  const badgeCode = newBadges.at(-1);
+  if (badgeCode) return getBadgePostHref(badgeCode, userId);
+  if (kind === 'corrected' || exchange?.subject_type !== 'request') return null;
+  return getRequestPostHref(exchange.subject_id);
+};
+
 export const CelebrationCard = ({ change, onDone }: CelebrationCardProps) => {
-  const { kind, previousMinutes, currentMinutes, newBadges } = change;
+  const { kind, previousMinutes, currentMinutes, newBadges, exchange } = change;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const router = useRouter();
@@ -84,10 +85,11 @@ export const CelebrationCard = ({ change, onDone }: CelebrationCardProps) => {
     AccessibilityInfo.announceForAccessibility(title);
   }, [kind, title]);
 
-  const shareBadge = (code: BadgeCode) => {
+  const shareHref = getShareHref(change, user.id);
+  const openComposer = (href: Href) => {
     onDone();
     // A push keeps the current screen, and any form on it, mounted underneath.
-    router.push(getBadgePostHref(code, user.id));
+    router.push(href);
   };
 
   return (
@@ -109,6 +111,11 @@ export const CelebrationCard = ({ change, onDone }: CelebrationCardProps) => {
             <Text variant="sheetTitle" align="center" headingLevel={2}>
               {title}
             </Text>
+            {exchange && (
+              <Text variant="secondaryStrong" align="center" numberOfLines={2}>
+                {exchange.title}
+              </Text>
+            )}
             <Text variant="secondary" color="muted" align="center">
               {t(`profile.celebration.messages.${kind}`)}
             </Text>
@@ -128,8 +135,16 @@ export const CelebrationCard = ({ change, onDone }: CelebrationCardProps) => {
             </Stack>
           </Stack>
           {newBadges.map((code) => (
-            <NewBadge key={code} code={code} onShare={() => shareBadge(code)} />
+            <NewBadge key={code} code={code} />
           ))}
+          {shareHref && (
+            <Button
+              variant="secondary"
+              icon="megaphone-outline"
+              label={t('profile.badges.share')}
+              onPress={() => openComposer(shareHref)}
+            />
+          )}
         </ScrollView>
         <Button label={t('profile.celebration.done')} onPress={onDone} />
       </InkCard>

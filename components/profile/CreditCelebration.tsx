@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
-import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
+import { useCurrentCommunity } from '@/contexts/AccountContext';
 import {
   dismissBalanceChange,
   useBalanceChangeStore,
@@ -15,12 +15,11 @@ import { CelebrationCard } from './CelebrationCard';
  * it takes neither focus nor the keyboard, and leaves the header and the tab bar usable.
  */
 export const CreditCelebration = () => {
-  const user = useCurrentUser();
   const community = useCurrentCommunity();
   const insets = useSafeAreaInsets();
   const change = useBalanceChangeStore((state) => state.change);
 
-  useEffect(() => watchBalance(community.id, user.id), [community.id, user.id]);
+  useEffect(() => watchBalance(community.id), [community.id]);
 
   return (
     <View

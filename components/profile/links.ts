@@ -6,6 +6,9 @@ import type { Href } from 'expo-router';
 export const getBadgePostHref = (code: BadgeCode, userId: string): Href =>
   `/posts/new?badge=${code}&member=${userId}`;
 
+/** The post composer, prepared with a closed request. */
+export const getRequestPostHref = (requestId: string): Href => `/posts/new?request=${requestId}`;
+
 export const getExchangeHref = (exchange: {
   subject_type: ExchangeType;
   subject_id: string;

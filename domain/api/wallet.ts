@@ -58,6 +58,14 @@ const WalletSchema = v.object({
 });
 export type Wallet = v.InferOutput<typeof WalletSchema>;
 
+export const BalanceSnapshotSchema = v.object({
+  given_minutes: v.number(),
+  received_minutes: v.number(),
+  badges: v.array(v.picklist(BADGE_CODES)),
+  last_exchange: v.nullable(v.pick(LedgerEntrySchema, ['subject_type', 'subject_id', 'title'])),
+});
+export type BalanceSnapshot = v.InferOutput<typeof BalanceSnapshotSchema>;
+
 export const CategoryHoursSchema = v.object({ skill: SkillSchema, clock_minutes: v.number() });
 export type CategoryHours = v.InferOutput<typeof CategoryHoursSchema>;
 
@@ -76,6 +84,14 @@ export const walletRoutes = {
     access: 'member',
     output: WalletSchema,
     topics: ['wallet', 'request', 'offer'],
+  }),
+  getBalanceSnapshot: defineRoute({
+    method: 'GET',
+    path: '/communities/:id/balance',
+    summary: "Get the caller's totals, badges and last credited exchange, all as of one instant",
+    access: 'member',
+    output: BalanceSnapshotSchema,
+    topics: ['wallet'],
   }),
   listLedgerEntries: defineRoute({
     method: 'GET',

@@ -1,43 +1,49 @@
-import { memberRoutes } from '@hourkin/domain/api/members';
 import {
   BalanceSnapshotSchema,
-  getBalanceChange,
-  type BalanceChange,
+  walletRoutes,
   type BalanceSnapshot,
-} from '@hourkin/domain/balanceChange';
+} from '@hourkin/domain/api/wallet';
+import { getBalanceChange, type BalanceChange } from '@hourkin/domain/balanceChange';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { fetchQuery, getQuery, observeQuery } from '@/lib/api/queries';
 import { useCacheStore } from './cache';
 import { useSessionStore } from './session';
 
 interface BalanceChangeState {
-  /** The last totals that this device received. Stored, so that a change is shown exactly once. */
-  latest: BalanceSnapshot | null;
-  /** The totals from before `change`. A further credit extends a change that is still shown. */
+  /** The last snapshot received, by community id. Stored, so that a change is shown only once. */
+  snapshots: Record<string, BalanceSnapshot>;
+  /** The snapshot from before `change`. A further credit extends a change that is still shown. */
   baseline: BalanceSnapshot | null;
   change: BalanceChange | null;
 }
 
-const INITIAL_STATE: BalanceChangeState = { latest: null, baseline: null, change: null };
-const StoredStateSchema = v.object({ latest: BalanceSnapshotSchema });
+const INITIAL_STATE: BalanceChangeState = { snapshots: {}, baseline: null, change: null };
+const StoredStateSchema = v.object({ snapshots: v.record(v.string(), BalanceSnapshotSchema) });
 
 export const useBalanceChangeStore = create<BalanceChangeState>()(
   persist(() => INITIAL_STATE, {
-    name: 'hourkin.balance',
+    name: STORAGE_KEYS.balanceSnapshots,
     storage: createJSONStorage(() => AsyncStorage),
-    partialize: ({ latest }) => ({ latest }),
+    partialize: ({ snapshots }) => ({ snapshots }),
     merge: (storedState, state) =>
-      v.is(StoredStateSchema, storedState) ? { ...state, latest: storedState.latest } : state,
+      v.is(StoredStateSchema, storedState)
+        ? { ...state, snapshots: { ...storedState.snapshots, ...state.snapshots } }
+        : state,
   }),
 );
 
-const recordSnapshot = (snapshot: BalanceSnapshot): void => {
+const recordSnapshot = (communityId: string, snapshot: BalanceSnapshot): void => {
   useBalanceChangeStore.setState((state) => {
-    const baseline = state.change ? state.baseline : state.latest;
-    return { latest: snapshot, baseline, change: getBalanceChange(baseline, snapshot) };
+    const baseline = state.change ? state.baseline : (state.snapshots[communityId] ?? null);
+    return {
+      snapshots: { ...state.snapshots, [communityId]: snapshot },
+      baseline,
+      change: baseline && getBalanceChange(baseline, snapshot),
+    };
   });
 };
 
@@ -46,15 +52,15 @@ export const dismissBalanceChange = (): void => {
 };
 
 /**
- * Records each server response for the member's own profile until the returned function is called.
- * The copy that is already cached is ignored, because it may be older than `latest`.
+ * Records each snapshot that the server sends until the returned function is called. The copy
+ * that is already cached is ignored, because it may be older than the stored snapshot.
  */
-export const watchBalance = (communityId: string, userId: string): (() => void) => {
-  const query = getQuery(memberRoutes.getMember, { params: { id: communityId, user_id: userId } });
+export const watchBalance = (communityId: string): (() => void) => {
+  const query = getQuery(walletRoutes.getBalanceSnapshot, { params: { id: communityId } });
   const unsubscribe = useCacheStore.subscribe(({ entries }, previousState) => {
     if (entries[query.url] === previousState.entries[query.url]) return;
-    const snapshot = v.safeParse(BalanceSnapshotSchema, entries[query.url]?.data);
-    if (snapshot.success) recordSnapshot(snapshot.output);
+    const snapshot = entries[query.url]?.data;
+    if (v.is(BalanceSnapshotSchema, snapshot)) recordSnapshot(communityId, snapshot);
   });
   const stopObserving = observeQuery(query);
   void fetchQuery(query);
@@ -67,5 +73,6 @@ export const watchBalance = (communityId: string, userId: string): (() => void) 
 };
 
 useSessionStore.subscribe(({ token }, previousState) => {
-  if (previousState.token && !token) useBalanceChangeStore.setState(INITIAL_STATE);
+  const hasSessionEnded = previousState.token !== null && token !== previousState.token;
+  if (hasSessionEnded) useBalanceChangeStore.setState(INITIAL_STATE);
 });

@@ -1,6 +1,7 @@
 import type { MemberSummary, Page, PageQuery } from '@hourkin/domain/api/common';
 import type {
   BadgeProgress,
+  BalanceSnapshot,
   LedgerEntry,
   PendingExchange,
   Wallet,
@@ -47,6 +48,18 @@ const selectWallet = defineQuery<WalletRow>(`
     ) monthly) AS months
   FROM ${buildWalletTotalsSql('$1', '$2')} totals`);
 
+const selectBalanceSnapshot = defineQuery<BalanceSnapshot>(`
+  SELECT totals.given_minutes, totals.received_minutes,
+    ARRAY(SELECT code FROM badges WHERE community_id = $1 AND user_id = $2) AS badges,
+    (SELECT json_build_object('subject_type', subject_type, 'subject_id', subject_id, 'title', title)
+      FROM (
+        SELECT entry.subject_type, entry.subject_id, ${ENTRY_TEXT_COLUMNS_SQL}
+        FROM ledger_entries entry
+        WHERE entry.community_id = $1 AND entry.user_id = $2 AND entry.minutes <> 0
+        ORDER BY entry.created_at DESC, entry.id DESC LIMIT 1
+      ) latest) AS last_exchange
+  FROM ${buildWalletTotalsSql('$1', '$2')} totals`);
+
 const selectLedgerPage = defineQuery<ExchangeRow<LedgerEntry>>(`
   SELECT entry.id, entry.community_id, entry.user_id, entry.minutes, entry.reason, entry.ref_id,
     entry.side, entry.subject_type, entry.subject_id, entry.skill, entry.worked_on,
@@ -85,6 +98,11 @@ export const getWallet = async (context: MemberContext): Promise<Wallet> => {
     pending: pending.map((exchange) => serializeExchange(context, exchange)),
     badge_progress: await listBadgeProgress(context),
   };
+};
+
+export const getBalanceSnapshot = async (context: MemberContext): Promise<BalanceSnapshot> => {
+  const [row] = await selectBalanceSnapshot(context.db, [context.communityId, context.userId]);
+  return requireFound(row);
 };
 
 export const listLedgerEntries = async (

@@ -1,11 +1,12 @@
 import { walletRoutes } from '@hourkin/domain/api/wallet';
 import { handleHttp, handleJson, type RouteHandler } from '../http/handlers';
-import { getWallet, listLedgerEntries } from './queries';
+import { getBalanceSnapshot, getWallet, listLedgerEntries } from './queries';
 import { listStatementLines, summarizeStatement } from './statement';
 import { renderStatementPdf } from './statementPdf';
 
 export const walletHandlers: RouteHandler[] = [
   handleJson(walletRoutes.getWallet, getWallet),
+  handleJson(walletRoutes.getBalanceSnapshot, getBalanceSnapshot),
   handleJson(walletRoutes.listLedgerEntries, (context, { query }) =>
     listLedgerEntries(context, query),
   ),
