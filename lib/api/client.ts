@@ -15,6 +15,8 @@ import { ApiError, createOfflineError } from './errors';
 /** Empty on the web release, which is served by the API's own origin. */
 export const API_ORIGIN = process.env.EXPO_PUBLIC_API_URL ?? '';
 export const REQUEST_TIMEOUT_MS = 15_000;
+/** Applies to the body of a file, which can be large, once its headers have arrived. */
+const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 
 const ErrorTextSchema = v.pipe(v.string(), v.parseJson(), ErrorResponseSchema);
 
@@ -45,7 +47,7 @@ const sendRequest = async <Body>(
 ): Promise<Body> => {
   const { token } = useSessionStore.getState();
   const controller = new AbortController();
-  const timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  let timeout = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await fetch(API_ORIGIN + buildRouteUrl(route, input), {
       method: route.method,
@@ -58,6 +60,10 @@ const sendRequest = async <Body>(
       signal: controller.signal,
     });
     if (!response.ok) throw handleErrorResponse(response.status, await response.text(), token);
+    if (route.responseType) {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
+    }
     return await readBody(response);
   } catch (error) {
     throw error instanceof ApiError ? error : createOfflineError();
