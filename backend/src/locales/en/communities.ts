@@ -1,9 +1,11 @@
+import { sharedEnglish } from '@hourkin/domain/locales/en/index';
+
 export const communities = {
   errors: {
     code_not_found: 'Code not found',
     member_removed: 'You were removed from this community. An admin can restore you.',
   },
-  formerMember: 'Former member',
+  formerMember: sharedEnglish.formerMember,
   invitation: {
     title: 'Invitation to {{name}}',
     heading: 'You are invited to join',
