@@ -7,7 +7,8 @@ import type { ServiceContext } from './context';
 import { createAuxiliaryPool, createDataSource } from './db/dataSource';
 import { migrateDatabase } from './db/migrate';
 import { createRateLimiter } from './db/rateLimiter';
-import { createWorkerLogger, startWorker } from './jobs/worker';
+import { createWorkerLogger } from './jobs/runner';
+import { startWorker } from './jobs/worker';
 import { startChangeListener } from './live/listener';
 import { createStreamRegistry } from './live/streamRegistry';
 import { createLogger } from './logger';
@@ -17,6 +18,8 @@ import type { Settings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
+/** Above the 60 s for which proxies reuse a connection, so that they never write to a closed one. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   url: string;
@@ -44,10 +47,10 @@ export const startServer = async (
     streams: createStreamRegistry(),
   };
   const listener = await startChangeListener(services);
-  const worker = await startWorker(services, auxiliaryPool);
+  const worker = startWorker(services, auxiliaryPool);
 
-  const httpServer = createServer(createApp(services)).listen(settings.PORT, settings.HOST);
-  await once(httpServer, 'listening');
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(services));
+  await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   const { address, family, port } = httpServer.address() as AddressInfo;
 
   const closeHttpServer = async () => {

@@ -17,11 +17,16 @@ import { reviewEntities } from '../reviews/entities';
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
 
-const CONNECT_TIMEOUT_MS = 10_000;
+export const CONNECT_TIMEOUT_MS = 10_000;
 const AUXILIARY_POOL_SIZE = 6;
 
 const createErrorLogger = (logger: Logger) => (error: Error) =>
   logger.warn({ err: error }, 'Database connection failed');
+
+/** The pool does not listen to a checked-out client, whose unhandled error would end the process. */
+const createClientSetup = (logger: Logger) => (client: pg.ClientBase) => {
+  client.on('error', createErrorLogger(logger));
+};
 
 export const createDataSource = (settings: Settings, logger: Logger): DataSource =>
   new DataSource({
@@ -31,6 +36,7 @@ export const createDataSource = (settings: Settings, logger: Logger): DataSource
     poolSize: settings.DATABASE_POOL_SIZE,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     poolErrorHandler: createErrorLogger(logger),
+    extra: { onConnect: createClientSetup(logger) },
     installExtensions: false,
     entities: [
       ...authEntities,
@@ -57,8 +63,7 @@ export const createAuxiliaryPool = (settings: Settings, logger: Logger): pg.Pool
     max: AUXILIARY_POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
   });
-  const logError = createErrorLogger(logger);
-  pool.on('error', logError);
-  pool.on('connect', (client) => client.on('error', logError));
+  pool.on('error', createErrorLogger(logger));
+  pool.on('connect', createClientSetup(logger));
   return pool;
 };

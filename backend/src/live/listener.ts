@@ -1,9 +1,12 @@
 import pg from 'pg';
 import * as v from 'valibot';
 import type { ServiceContext } from '../context';
+import { CONNECT_TIMEOUT_MS } from '../db/dataSource';
 import { LIVE_CHANNEL, LiveMessageSchema } from './messages';
 
 const RECONNECT_DELAY_MS = 500;
+/** The connection only receives, so TCP probes are what detects a peer that has vanished. */
+const KEEP_ALIVE_DELAY_MS = 30_000;
 const PayloadSchema = v.pipe(v.string(), v.parseJson(), LiveMessageSchema);
 
 /** Forwards NOTIFY messages to this process's streams, and reconnects when the connection ends. */
@@ -27,7 +30,12 @@ export const startChangeListener = async ({ settings, logger, streams }: Service
   };
 
   const connectClient = async () => {
-    client = new pg.Client({ connectionString: settings.DATABASE_URL, keepAlive: true });
+    client = new pg.Client({
+      connectionString: settings.DATABASE_URL,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    });
     client.on('error', logError);
     client.on('notification', forwardNotification);
     client.once('end', scheduleReconnect);

@@ -9,6 +9,7 @@ import { eventsMigration } from './08-events';
 import { mediaMigration } from './09-media';
 import { postsMigration } from './10-posts';
 import { moderationMigration } from './11-moderation';
+import { jobsMigration } from './12-jobs';
 
 export const migrations = [
   accountsMigration,
@@ -22,4 +23,5 @@ export const migrations = [
   mediaMigration,
   postsMigration,
   moderationMigration,
+  jobsMigration,
 ];
