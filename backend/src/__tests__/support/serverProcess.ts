@@ -1,24 +1,32 @@
 import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
+import { text } from 'node:stream/consumers';
+import { build } from 'esbuild';
+import { onTestFinished } from 'vitest';
+import { runSql } from '../../../../dev/database';
+import { SERVER_BUILD_OPTIONS } from '../../../../scripts/serverBundle';
+import { createTestEnvironment, waitForDueJobs } from './testEnvironment';
 
-const MAIN_PATH = fileURLToPath(new URL('../../main.ts', import.meta.url));
+/** The bundle is written inside the repository, from where it resolves its npm packages. */
+const buildReleaseServer = async (): Promise<string> => {
+  const outdir = path.join('.cache', `server-${randomUUID()}`);
+  onTestFinished(() => rm(outdir, { recursive: true, force: true }));
+  await build({ ...SERVER_BUILD_OPTIONS, outdir, outExtension: { '.js': '.mjs' } });
+  return path.join(outdir, 'main.mjs');
+};
 
-/** Starts the server's entry point as a child process. The caller must call `stop`. */
-export const startServerProcess = async (environment: Record<string, string>) => {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN_PATH], {
-    env: { ...process.env, ...environment, HOST: '127.0.0.1', LOG_LEVEL: 'info' },
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+/**
+ * Runs the release bundle as a child process until the current test ends. If the process exits
+ * before it listens, this rejects with its exit code and standard error.
+ */
+export const startServerProcess = async (environment: Record<string, string | undefined>) => {
+  const child = spawn(process.execPath, [await buildReleaseServer()], { env: environment });
+  const errorOutput = text(child.stderr);
   const exited = once(child, 'exit');
-
-  const url = await new Promise<string>((resolve, reject) => {
-    createInterface({ input: child.stdout }).on('line', (line) => {
-      if (line.includes('Server is listening')) resolve(JSON.parse(line).url);
-    });
-    child.once('exit', (exitCode) => reject(new Error(`Server exited with code ${exitCode}`)));
-  });
 
   /** Sends `signal` and resolves with the exit code. */
   const stop = async (signal: NodeJS.Signals = 'SIGTERM') => {
@@ -26,6 +34,31 @@ export const startServerProcess = async (environment: Record<string, string>) =>
     const [exitCode] = await exited;
     return exitCode;
   };
+  onTestFinished(() => stop('SIGKILL'));
+
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface({ input: child.stdout }).on('line', (line) => {
+      if (line.includes('Server is listening')) resolve(JSON.parse(line).url);
+    });
+    child.once('exit', async (exitCode) => {
+      reject(new Error(`Server exited with code ${exitCode}: ${await errorOutput}`));
+    });
+  });
 
   return { url, stop };
+};
+
+/** Creates an environment for server processes, which is removed when the current test ends. */
+export const createDeployment = async (environmentOverrides = {}) => {
+  const { environment, removeEnvironment } = await createTestEnvironment(environmentOverrides);
+  onTestFinished(removeEnvironment);
+  const runDeploymentSql = (sql: string, values?: unknown[]) =>
+    runSql(environment.DATABASE_URL, sql, values);
+
+  return {
+    environment,
+    startProcess: () => startServerProcess(environment),
+    runSql: runDeploymentSql,
+    waitForJobs: () => waitForDueJobs(runDeploymentSql),
+  };
 };

@@ -1,6 +1,6 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { communityRoutes } from '@hourkin/domain/api/communities';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import { openChangeStream } from '../../__tests__/support/changeStream';
 import { startServerProcess } from '../../__tests__/support/serverProcess';
 import {
@@ -16,7 +16,6 @@ const { db } = server.services;
 it('delivers a change that another server process committed', async () => {
   const { community, params, admin, priya } = await createTestCommunity(server.url);
   const otherServer = await startServerProcess(server.environment);
-  onTestFinished(() => otherServer.stop());
   const stream = await openChangeStream(priya, community.id);
 
   await createApiClient(otherServer.url, admin.token).call(communityRoutes.updateCommunity, {
