@@ -75,7 +75,9 @@ export const EditRequestScreen = ({ request }: EditRequestScreenProps) => {
         ) : (
           <Callout
             tone="brand"
-            message={t('requests.form.rescheduleNote', { name: getCounterpartName(request, user.id) })}
+            message={t('requests.form.rescheduleNote', {
+              name: getCounterpartName(request, user.id),
+            })}
           />
         )}
         <RequestScheduleFields form={form} />

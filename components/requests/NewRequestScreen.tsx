@@ -84,7 +84,10 @@ export const NewRequestScreen = ({ addresseeId, original }: NewRequestScreenProp
         message={t(isDraftRestored ? 'requests.form.draftRestored' : 'requests.form.noCredit')}
       />
       <Form form={form}>
-        <AddresseeField {...form.getFieldProps('addressee_id')} label={t('requests.form.audience')} />
+        <AddresseeField
+          {...form.getFieldProps('addressee_id')}
+          label={t('requests.form.audience')}
+        />
         <RequestTermsFields form={form} />
         <RequestScheduleFields form={form} />
       </Form>

@@ -27,13 +27,20 @@ export const RequestCard = ({ request }: RequestCardProps) => {
     <Card href={`/requests/${request.id}`}>
       <Row align="flex-start" gap="md">
         <Stack gap="xs" flex={1}>
-          <IconLabel variant="caption" icon={SKILL_ICONS[category]} label={t(`skills.${category}`)} />
+          <IconLabel
+            variant="caption"
+            icon={SKILL_ICONS[category]}
+            label={t(`skills.${category}`)}
+          />
           <Text variant="bodyStrong">{request.title}</Text>
           <Text variant="secondary" color="muted">
             {place ? t('requests.dateAndPlace', { date, place }) : date}
           </Text>
         </Stack>
-        <HoursFigure color="brand" value={formatShortHours(request.est_minutes, getFormatLocale())} />
+        <HoursFigure
+          color="brand"
+          value={formatShortHours(request.est_minutes, getFormatLocale())}
+        />
       </Row>
       <Row>
         <Avatar member={request.requester} size={28} />

@@ -1,5 +1,7 @@
-import type { HelpRequest } from '@hourkin/domain/api/requests';
+import { requestRoutes, type HelpRequest } from '@hourkin/domain/api/requests';
+import { getRequestCalendarEntry } from '@hourkin/domain/requestSchedule';
 import { useTranslation } from 'react-i18next';
+import { AddToCalendarButton } from '@/components/calendar/AddToCalendarButton';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -26,7 +28,13 @@ export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps
   const { t } = useTranslation();
   const user = useCurrentUser();
   const sheets = useRequestSheets(request);
-  const { mainAction, stepAction, menuItems } = useRequestActions(request, sheets.openSheet);
+  const { mainAction, fallbackAction, stepAction, menuItems } = useRequestActions(
+    request,
+    sheets.openSheet,
+  );
+  // One button serves every state, so that keyboard focus returns to it when a sheet closes.
+  const footerAction = mainAction || fallbackAction;
+  const calendarEntry = request.completed_at ? null : getRequestCalendarEntry(request, user.id);
   const { category, requester } = request;
   const helper = request.volunteer ?? request.addressee;
 
@@ -48,11 +56,11 @@ export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps
           )
         }
         footer={
-          mainAction && (
+          footerAction && (
             <Button
-              variant={mainAction.key === 'edit' ? 'secondary' : 'primary'}
-              label={mainAction.label}
-              onPress={mainAction.onPress}
+              variant={mainAction ? 'primary' : 'secondary'}
+              label={footerAction.label}
+              onPress={footerAction.onPress}
             />
           )
         }
@@ -76,6 +84,9 @@ export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps
         {requester.id !== user.id && <PersonCard request={request} member={requester} />}
         {helper && helper.id !== user.id && <PersonCard request={request} member={helper} />}
         <PrivateDetailsTile request={request} />
+        {calendarEntry && (
+          <AddToCalendarButton entry={calendarEntry} icsRoute={requestRoutes.getRequestIcs} />
+        )}
         <RequestReviews
           reviews={request.reviews}
           isClosed={request.status === 'closed'}

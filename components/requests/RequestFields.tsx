@@ -66,7 +66,11 @@ export const RequestScheduleFields = ({ form }: RequestFieldsProps) => {
             label={t('requests.form.date')}
             hint={form.values.addressee_id ? t('requests.form.pastDateHint') : undefined}
           />
-          <TimeField {...form.getFieldProps('due_time')} label={t('requests.form.time')} isOptional />
+          <TimeField
+            {...form.getFieldProps('due_time')}
+            label={t('requests.form.time')}
+            isOptional
+          />
         </>
       )}
       <TextField

@@ -8,7 +8,7 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { radii, spacing } from '@/constants/theme';
-import { useCurrentUser } from '@/contexts/AccountContext';
+import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { listProgressSteps, type ProgressStep } from './progressSteps';
 
@@ -43,7 +43,7 @@ const StepMarker = ({ state }: Pick<ProgressStep, 'state'>) => {
 export const RequestProgress = ({ request, stepAction }: RequestProgressProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const steps = listProgressSteps(request, useCurrentUser().id);
+  const steps = listProgressSteps(request, useCurrentUser().id, useCurrentCommunity().time_zone);
 
   return (
     <Tile label={t('requests.progress.label')} trailing={t(`requests.statuses.${request.status}`)}>
@@ -59,7 +59,10 @@ export const RequestProgress = ({ request, stepAction }: RequestProgressProps) =
                 {!isLast && <View style={[styles.line, { backgroundColor: lineColor }]} />}
               </Stack>
               <Stack gap="none" flex={1} style={!isLast && styles.spacedStep}>
-                <Text variant={isUpcoming ? 'body' : 'bodyStrong'} color={isUpcoming ? 'muted' : 'text'}>
+                <Text
+                  variant={isUpcoming ? 'body' : 'bodyStrong'}
+                  color={isUpcoming ? 'muted' : 'text'}
+                >
                   {title}
                 </Text>
                 {caption ? (
@@ -67,7 +70,9 @@ export const RequestProgress = ({ request, stepAction }: RequestProgressProps) =
                     {caption}
                   </Text>
                 ) : null}
-                {state === 'current' && stepAction ? <Row style={styles.action}>{stepAction}</Row> : null}
+                {state === 'current' && stepAction ? (
+                  <Row style={styles.action}>{stepAction}</Row>
+                ) : null}
               </Stack>
             </Row>
           );

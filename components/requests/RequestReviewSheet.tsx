@@ -3,6 +3,7 @@ import { ReviewInputSchema } from '@hourkin/domain/api/reviews';
 import { ConfirmedDurationSchema } from '@hourkin/domain/fields';
 import { findReviewBy } from '@hourkin/domain/requestParties';
 import { messageKey } from '@hourkin/domain/validation';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
@@ -29,7 +30,11 @@ interface RequestReviewSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'>
   snapshot: HelpRequest;
 }
 
-export const RequestReviewSheet = ({ request, snapshot, ...sheetProps }: RequestReviewSheetProps) => {
+export const RequestReviewSheet = ({
+  request,
+  snapshot,
+  ...sheetProps
+}: RequestReviewSheetProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { showToast } = useToast();
@@ -43,6 +48,11 @@ export const RequestReviewSheet = ({ request, snapshot, ...sheetProps }: Request
     ConfirmedDurationSchema,
     v.maxValue(loggedMinutes, messageKey('hours_above_logged')),
   );
+
+  // Ignores the revision of the close, so a retry after a lost reply keeps its idempotency key.
+  const [revision, setRevision] = useState(request.revision);
+  if (request.status === 'completed' && request.revision !== revision)
+    setRevision(request.revision);
 
   const form = useSchemaForm({
     schema: v.object({
@@ -59,7 +69,7 @@ export const RequestReviewSheet = ({ request, snapshot, ...sheetProps }: Request
     draftName: `review.${request.id}`,
     toInput: (values) => (isRequester ? values : { ...values, confirmed_minutes: null }),
     onSubmit: async (body) => {
-      const query = isRequester ? { expected_revision: request.revision } : {};
+      const query = isRequester ? { expected_revision: revision } : {};
       const { status } = await sendReview({ params: { id: request.id }, query, body });
       sheetProps.onClose();
       if (status !== 'closed') showToast({ message: t('requests.review.sent'), tone: 'success' });
@@ -96,7 +106,10 @@ export const RequestReviewSheet = ({ request, snapshot, ...sheetProps }: Request
       />
     </>
   ) : (
-    <SubmitButton form={form} label={t(ownReview ? 'requests.review.save' : 'requests.review.send')} />
+    <SubmitButton
+      form={form}
+      label={t(ownReview ? 'requests.review.save' : 'requests.review.send')}
+    />
   );
 
   return (
@@ -111,7 +124,9 @@ export const RequestReviewSheet = ({ request, snapshot, ...sheetProps }: Request
             />
           )}
         </ReviewFields>
-        {isEffectShown && <BalanceEffect volunteerName={name} confirmedMinutes={confirmed_minutes} />}
+        {isEffectShown && (
+          <BalanceEffect volunteerName={name} confirmedMinutes={confirmed_minutes} />
+        )}
         <Text variant="caption" color="muted">
           {t('requests.review.blind')}
         </Text>

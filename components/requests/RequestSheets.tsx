@@ -28,7 +28,12 @@ export const RequestSheets = ({ request, controls, menuItems }: RequestSheetsPro
     <>
       <MenuSheet {...getSheetProps('menu')} title={request.title} items={menuItems} />
       {CONFIRMED_ACTIONS.map((action) => (
-        <TransitionSheet key={action} {...getSheetProps(action)} action={action} request={snapshot} />
+        <TransitionSheet
+          key={action}
+          {...getSheetProps(action)}
+          action={action}
+          request={snapshot}
+        />
       ))}
       <CompleteSheet {...completeSheetProps} request={snapshot} onLogged={handleLogged} />
       <RequestReviewSheet {...getSheetProps('review')} request={request} snapshot={snapshot} />

@@ -1,10 +1,11 @@
 import type { HelpRequest } from '@hourkin/domain/api/requests';
 import { isReviewDue } from '@hourkin/domain/requestParties';
+import { isExpired } from '@hourkin/domain/requestSchedule';
 import { getRequestRole } from '@hourkin/domain/requestTransitions';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/ui/Tag';
 import type { Tone } from '@/constants/colors';
-import { useCurrentUser } from '@/contexts/AccountContext';
+import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
 import { formatHoursWithUnit } from '@/lib/format/hours';
 import { getCounterpartName } from '@/lib/format/requests';
 
@@ -48,7 +49,11 @@ const getTagName = (request: HelpRequest, userId: string): keyof typeof TAG_TONE
 export const RequestStatusTag = ({ request }: RequestStatusTagProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const community = useCurrentCommunity();
 
+  if (isExpired(request, community.time_zone)) {
+    return <Tag tone="neutral" label={t('requests.tags.expired')} />;
+  }
   if (getRequestRole(request, user.id) === 'member') {
     const isOfferedSkill = user.offered_skills.includes(request.category);
     return isOfferedSkill ? <Tag tone="accent" label={t('requests.tags.offeredSkill')} /> : null;

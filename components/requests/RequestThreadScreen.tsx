@@ -20,7 +20,12 @@ export const RequestThreadScreen = ({ request }: RequestThreadScreenProps) => {
 
   if (!counterpart || !request.volunteer || !isParty(request, user.id)) {
     return (
-      <Screen kind="detail" title={t('messages.title')} eyebrow={request.title} fallbackHref={requestHref}>
+      <Screen
+        kind="detail"
+        title={t('messages.title')}
+        eyebrow={request.title}
+        fallbackHref={requestHref}
+      >
         <EmptyState
           icon="chatbubbles-outline"
           title={t('requests.thread.closedTitle')}

@@ -27,7 +27,9 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
   const isOpenTab = filter === 'open';
   const isSearching = isOpenTab && (searchText !== '' || search !== '' || category !== 'all');
   const query = useRequestList(
-    isOpenTab ? { filter, search, category: category === 'all' ? undefined : category } : { filter },
+    isOpenTab
+      ? { filter, search, category: category === 'all' ? undefined : category }
+      : { filter },
   );
 
   const clearSearch = () => {
@@ -59,7 +61,10 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
         <>
           <SegmentedControl
             label={t('requests.filters.label')}
-            options={REQUEST_TABS.map((value) => ({ value, label: t(`requests.filters.${value}`) }))}
+            options={REQUEST_TABS.map((value) => ({
+              value,
+              label: t(`requests.filters.${value}`),
+            }))}
             value={filter}
             onChange={onFilterChange}
           />

@@ -11,6 +11,7 @@ const REASON_ICONS: Record<WaitingReason, IconName> = {
   answer: 'hand-right-outline',
   declined: 'people-outline',
   overdue: 'time-outline',
+  expired: 'calendar-outline',
 };
 
 export const WaitingCallouts = () => {

@@ -1,6 +1,7 @@
 import type { MemberSummary } from '@hourkin/domain/api/common';
 import type { HelpRequest } from '@hourkin/domain/api/requests';
 import { findReviewBy, isReviewDue } from '@hourkin/domain/requestParties';
+import { isExpired } from '@hourkin/domain/requestSchedule';
 import { formatRelativeDateTime, formatShortDate } from '@/lib/format/dates';
 import { toDateString } from '@/lib/format/dateValues';
 import { formatHoursWithUnit } from '@/lib/format/hours';
@@ -14,7 +15,7 @@ export interface ProgressStep {
   caption?: string;
 }
 
-type StepBuilder = (request: HelpRequest, userId: string) => ProgressStep;
+type StepBuilder = (request: HelpRequest, userId: string, timeZone: string) => ProgressStep;
 
 const getName = (member: MemberSummary | null): string => getFirstName(member?.display_name ?? '');
 
@@ -24,10 +25,12 @@ const buildDoneStep = (title: string, time: string): ProgressStep => ({
   caption: formatRelativeDateTime(time),
 });
 
-const getOpenTurn = ({ declined_at, addressee_id }: HelpRequest, isRequester: boolean) => {
-  if (declined_at) return isRequester ? 'declined' : 'youDeclined';
-  if (addressee_id) return isRequester ? 'awaitingAnswer' : 'yourAnswer';
-  return isRequester ? 'awaitingVolunteer' : 'needsVolunteer';
+const getOpenTurn = (request: HelpRequest, userId: string, timeZone: string) => {
+  const isRequester = request.requester_id === userId;
+  if (request.declined_at) return isRequester ? 'declined' : 'youDeclined';
+  if (request.addressee_id) return isRequester ? 'awaitingAnswer' : 'yourAnswer';
+  if (!isRequester) return 'needsVolunteer';
+  return isExpired(request, timeZone) ? 'expired' : 'awaitingVolunteer';
 };
 
 const buildAskStep: StepBuilder = (request, userId) => {
@@ -36,13 +39,13 @@ const buildAskStep: StepBuilder = (request, userId) => {
   return buildDoneStep(title, request.created_at);
 };
 
-const buildAcceptStep: StepBuilder = (request, userId) => {
+const buildAcceptStep: StepBuilder = (request, userId, timeZone) => {
   const name = getName(request.volunteer ?? request.addressee);
   if (request.accepted_at) {
     const key = request.volunteer_id === userId ? 'youAccepted' : 'accepted';
     return buildDoneStep(i18n.t(`requests.progress.${key}`, { name }), request.accepted_at);
   }
-  const turn = getOpenTurn(request, request.requester_id === userId);
+  const turn = getOpenTurn(request, userId, timeZone);
   return {
     state: 'current',
     title: i18n.t(`requests.progress.${turn}`, { name }),
@@ -128,10 +131,18 @@ const buildCreditStep: StepBuilder = (request, userId) => {
 };
 
 /** The steps as `userId` sees them. An unfinished request has exactly one current step. */
-export const listProgressSteps = (request: HelpRequest, userId: string): ProgressStep[] => {
-  const steps = [buildAskStep, buildAcceptStep, buildWorkStep, buildReviewStep, buildCreditStep].map(
-    (buildStep) => buildStep(request, userId),
-  );
+export const listProgressSteps = (
+  request: HelpRequest,
+  userId: string,
+  timeZone: string,
+): ProgressStep[] => {
+  const steps = [
+    buildAskStep,
+    buildAcceptStep,
+    buildWorkStep,
+    buildReviewStep,
+    buildCreditStep,
+  ].map((buildStep) => buildStep(request, userId, timeZone));
   if (!request.cancelled_at) return steps;
 
   const lastStep = buildDoneStep(i18n.t('requests.progress.cancelled'), request.cancelled_at);

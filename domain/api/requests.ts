@@ -128,6 +128,13 @@ export const requestRoutes = {
     path: '/requests/:id',
     summary: 'Get a request, with the reviews that the caller may see',
   }),
+  getRequestIcs: defineRoute({
+    method: 'GET',
+    path: '/requests/:id/ics',
+    summary: 'Get a dated request as an iCalendar file',
+    access: 'member',
+    responseType: 'text/calendar',
+  }),
   createRequest: defineRoute({
     ...requestResult,
     method: 'POST',

@@ -28,6 +28,7 @@ const ACTION_ICONS = {
   withdraw: 'exit-outline',
   unassign: 'person-remove-outline',
   cancel: 'close-circle-outline',
+  browse: 'list-outline',
   report: 'flag-outline',
 } satisfies Record<string, IconName>;
 
@@ -50,7 +51,6 @@ export const useRequestActions = (
 
   const buildAction = (key: keyof typeof ACTION_ICONS, isShown: boolean, onPress: () => unknown) =>
     isShown && {
-      key,
       icon: ACTION_ICONS[key],
       label: t(`requests.actions.${key}`, { name }),
       isDestructive: key === 'cancel',
@@ -70,13 +70,18 @@ export const useRequestActions = (
   const openEditor = () => router.push(`/requests/${request.id}/edit`);
 
   const edit = buildAction('edit', isAllowed('edit'), openEditor);
+  const reschedule = buildAction('reschedule', isAllowed('reschedule'), openEditor);
   const publish = buildAction('publish', isAllowed('publish'), () => openSheet('publish'));
   const decline = buildAction('decline', isAllowed('decline'), () => openSheet('decline'));
   const askAgain = buildAction('askAgain', isRequester && isFinished, () =>
     router.push(`/requests/new?copy=${request.id}`),
   );
+  const editReview = buildAction('editReview', isAllowed('review') && !isDue, () =>
+    openSheet('review'),
+  );
 
   return {
+    /** The step that waits on the user. */
     mainAction:
       buildAction('accept', isAllowed('accept'), acceptRequest) ||
       buildAction('complete', isAllowed('complete'), () => openSheet('complete')) ||
@@ -84,16 +89,21 @@ export const useRequestActions = (
       buildAction('thank', isRequester && Boolean(request.credited_minutes), () =>
         router.push(`/posts/new?request=${request.id}`),
       ) ||
-      (request.declined_at !== null && publish) ||
+      (request.declined_at !== null && publish),
+    /** Takes the main action's position while nothing waits on the user. */
+    fallbackAction:
       edit ||
-      askAgain,
+      reschedule ||
+      editReview ||
+      askAgain ||
+      buildAction('browse', true, () => router.dismissTo('/requests?filter=open')),
     /** Shown beside the current step of the progress. */
     stepAction: buildAction('start', isAllowed('start'), startRequest) || decline,
     menuItems: [
-      edit || buildAction('reschedule', isAllowed('reschedule'), openEditor),
+      edit || reschedule,
       publish,
       buildAction('correctHours', isAllowed('correctHours'), () => openSheet('complete')),
-      buildAction('editReview', isAllowed('review') && !isDue, () => openSheet('review')),
+      editReview,
       askAgain,
       decline,
       buildAction('withdraw', isAllowed('withdraw'), () => openSheet('withdraw')),

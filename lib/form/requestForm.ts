@@ -77,6 +77,7 @@ export const createRequestFormSchema = (savedDate: string | null = null) =>
     ),
     v.transform(({ due_date, due_time, ...fields }) => ({
       ...fields,
-      due_at: due_date && due_time ? combineDateAndTime(due_date, due_time).toISOString() : due_date,
+      due_at:
+        due_date && due_time ? combineDateAndTime(due_date, due_time).toISOString() : due_date,
     })),
   );

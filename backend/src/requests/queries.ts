@@ -10,6 +10,7 @@ import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
+import { buildNotBlockedSql } from '../moderation/blockChecks';
 import {
   buildVisibleReviewsSql,
   serializeReview,
@@ -36,9 +37,10 @@ const CREDITED_MINUTES_SQL = `(
 
 const UNREAD_MESSAGE_COUNT_SQL = `(
   SELECT count(*) FROM messages
-  WHERE thread_id = r.thread_id AND author_id <> $2 AND created_at > coalesce(
-    (SELECT read_until FROM thread_reads WHERE thread_id = r.thread_id AND user_id = $2),
-    '-infinity'))`;
+  WHERE thread_id = r.thread_id AND author_id <> $2 AND ${buildNotBlockedSql('$2', 'author_id')}
+    AND created_at > coalesce(
+      (SELECT read_until FROM thread_reads WHERE thread_id = r.thread_id AND user_id = $2),
+      '-infinity'))`;
 
 const SELECT_VISIBLE_REQUESTS = `
   SELECT r.id, r.community_id, r.requester_id, r.volunteer_id, r.addressee_id, r.title,
@@ -70,7 +72,8 @@ const IS_WAITING_ON_VIEWER_SQL = `
   OR (r.status = 'completed' AND r.volunteer_id = $2 AND NOT ${buildHasReviewedSql('$2')})
   OR (r.status = 'accepted' AND r.volunteer_id = $2 AND ${IS_OVERDUE_SQL})
   OR (r.status = 'open' AND r.addressee_id = $2 AND r.declined_at IS NULL)
-  OR (r.status = 'open' AND r.requester_id = $2 AND r.declined_at IS NOT NULL)`;
+  OR (r.status = 'open' AND r.requester_id = $2 AND r.declined_at IS NOT NULL)
+  OR (r.status = 'open' AND r.requester_id = $2 AND r.addressee_id IS NULL AND ${IS_OVERDUE_SQL})`;
 
 /** A search ($4) matches when each of its words occurs in the title, description or place. */
 const definePageQuery = (filterSql: string) =>

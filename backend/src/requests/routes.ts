@@ -1,4 +1,7 @@
 import { requestRoutes, type RequestTransitionRoute } from '@hourkin/domain/api/requests';
+import { getRequestCalendarEntry } from '@hourkin/domain/requestSchedule';
+import { handleIcs } from '../calendar/routes';
+import { requireFound } from '../errors';
 import { handleCommand, handleJson, type RouteHandler } from '../http/handlers';
 import {
   acceptRequest,
@@ -24,6 +27,9 @@ const handleTransition = (route: RequestTransitionRoute, command: RequestCommand
 export const requestHandlers: RouteHandler[] = [
   handleJson(requestRoutes.listRequests, (context, { query }) => listRequests(context, query)),
   handleJson(requestRoutes.getRequest, (context, { params }) => getRequest(context, params.id)),
+  handleIcs(requestRoutes.getRequestIcs, async (context, requestId) =>
+    requireFound(getRequestCalendarEntry(await getRequest(context, requestId), context.userId)),
+  ),
   handleCommand(requestRoutes.createRequest, {
     execute: (context, { body }) => createRequest(context, body),
     load: getRequest,

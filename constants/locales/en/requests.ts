@@ -37,6 +37,7 @@ export const requests = {
   tags: {
     offeredSkill: 'Your skill',
     open: 'No volunteer yet',
+    expired: 'Date passed',
     askedYou: 'Asked only you',
     asked: 'Asked only {{name}}',
     declined: '{{name}} can’t help',
@@ -57,6 +58,8 @@ export const requests = {
     declined_other: '{{count}} of your requests need someone else.',
     overdue_one: 'Finished? Log your hours.',
     overdue_other: '{{count}} requests are waiting for your hours.',
+    expired_one: 'The date has passed. Still need a hand?',
+    expired_other: '{{count}} of your requests need a new date.',
     theirHours: '{{name}} is waiting for the hours.',
     yourHours: 'Review {{name}} to receive your hours.',
     startWith: 'Start with “{{title}}”.',
@@ -72,7 +75,8 @@ export const requests = {
     startAgain: 'Start again',
     discardTitle: 'Start again?',
     discardMessage: 'What you have written for this request will be cleared.',
-    rescheduleNote: '{{name}} has accepted, so only the time and place can change now. We will tell {{name}} if they do.',
+    rescheduleNote:
+      '{{name}} has accepted, so only the time and place can change now. We will tell {{name}} if they do.',
     title: 'Title',
     titlePlaceholder: 'What do you need a hand with?',
     description: 'Description',
@@ -111,7 +115,8 @@ export const requests = {
     send: 'Send review',
     save: 'Save review',
     sent: 'Thank you. Your review is saved.',
-    blind: 'Reviews stay hidden until both are in. Then members can read them and the hours are credited.',
+    blind:
+      'Reviews stay hidden until both are in. Then members can read them and the hours are credited.',
     effect: '{{name}} gains {{hours}} and your balance becomes {{balance}}.',
     effectBelowZero:
       '{{name}} gains {{hours}} and your balance becomes {{balance}}. Going below zero is how a time bank starts.',
