@@ -4,5 +4,6 @@ export const STORAGE_KEYS = {
   selectedCommunity: 'hourkin.community',
   cache: 'hourkin.cache.v1',
   balanceSnapshots: 'hourkin.balances.v1',
+  calendar: 'hourkin.calendar',
   draftPrefix: 'hourkin.draft.v1.',
 } as const;

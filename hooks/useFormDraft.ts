@@ -37,6 +37,7 @@ export const useFormDraft = <Values extends object>(
 
   return {
     initialValues: mergeDraft(defaultValues, restoredDraft),
+    hasRestoredDraft: restoredDraft !== undefined,
     saveDraft: (values: Values) => {
       if (name) storage.saveDraft(Object.fromEntries(Object.entries(values)));
     },

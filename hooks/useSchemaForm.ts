@@ -60,6 +60,8 @@ export interface SchemaForm<Values> extends FormController {
   setValue: <Name extends DeepKeys<Values>>(name: Name, value: DeepValue<Values, Name>) => void;
   /** Shows the errors of one step of a stepwise form, and returns whether that step is valid. */
   validateFields: (names: DeepKeys<Values>[]) => boolean;
+  /** True when the values came from a stored draft, until `reset` is called. */
+  hasRestoredDraft: boolean;
   /** Restores `defaultValues` and deletes the draft. */
   reset: () => void;
 }
@@ -76,10 +78,8 @@ export const useSchemaForm = <Schema extends v.GenericSchema, Defaults extends o
   type Values = FormValues<Defaults, v.InferInput<Schema>>;
 
   const { t } = useTranslation();
-  const { initialValues, saveDraft, deleteDraft, discardDraft } = useFormDraft<Values>(
-    draftName,
-    defaultValues,
-  );
+  const { initialValues, hasRestoredDraft, saveDraft, deleteDraft, discardDraft } =
+    useFormDraft<Values>(draftName, defaultValues);
   const [fieldRegistry] = useState(createFieldRegistry);
   const [serverErrors, setServerErrors] = useState<FieldErrors>({});
   const [formError, setFormError] = useState<string>();
@@ -175,6 +175,7 @@ export const useSchemaForm = <Schema extends v.GenericSchema, Defaults extends o
     setValue,
     validateFields,
     submit,
+    hasRestoredDraft,
     reset,
   };
 };

@@ -27,6 +27,14 @@ const getDayOptions = (value: DateValue): Intl.DateTimeFormatOptions => ({
 export const formatDate = (value: DateValue): string =>
   formatWithOptions(value, { weekday: 'short', ...getDayOptions(value) });
 
+/** `Saturday 13 March`, with the year unless it is the current one. */
+export const formatLongDate = (value: DateValue): string =>
+  formatWithOptions(value, { ...getDayOptions(value), weekday: 'long', month: 'long' });
+
+/** `Sat`. */
+export const formatWeekday = (value: DateValue): string =>
+  formatWithOptions(value, { weekday: 'short' });
+
 /** `27 Feb`, with the year unless it is the current one. */
 export const formatShortDate = (value: DateValue): string =>
   formatWithOptions(value, getDayOptions(value));
@@ -48,7 +56,7 @@ export const formatDateBlock = (value: DateValue): { month: string; day: string 
 /** `Sat 10:00`, for use beside a date block. */
 export const formatWeekdayTime = (value: DateValue): string =>
   i18n.t('form.format.weekday_time', {
-    weekday: formatWithOptions(value, { weekday: 'short' }),
+    weekday: formatWeekday(value),
     time: formatTime(value),
   });
 

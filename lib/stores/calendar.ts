@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { STORAGE_KEYS } from '@/constants/storageKeys';
 import type { DeviceEventReference } from '@/lib/device/calendar';
 
 /** A record outlives its entry's end, because a past event can still be rescheduled. */
@@ -24,7 +25,7 @@ const CalendarStateSchema = v.object({
 /** What was added to this device's calendar, by entry id. Like that calendar, it survives sign-out. */
 export const useCalendarStore = create<v.InferOutput<typeof CalendarStateSchema>>()(
   persist(() => ({ records: {} }), {
-    name: 'hourkin.calendar',
+    name: STORAGE_KEYS.calendar,
     storage: createJSONStorage(() => AsyncStorage),
     merge: (storedState, currentState) =>
       v.is(CalendarStateSchema, storedState) ? storedState : currentState,

@@ -27,6 +27,12 @@ export const form = {
   star_word_3: 'Good',
   star_word_4: 'Very good',
   star_word_5: 'Wonderful',
+  draft: {
+    restored: 'This is what you typed last time.',
+    discard: 'Start again',
+    discard_title: 'Start again?',
+    discard_message: 'What you typed in this form will be cleared.',
+  },
   format: {
     hours: '{{hours}}\u00A0h',
     today: 'Today',

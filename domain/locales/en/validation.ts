@@ -28,6 +28,5 @@ export const validation = {
   time_zone: 'Choose a time zone from the list.',
   currency: 'Choose a currency from the list.',
   money: 'Enter an amount, like 250 or 1,250.50.',
-  money_ambiguous: 'This could mean two amounts. Type it without the thousands mark, like 1250.',
   post_empty: 'Write something, or add a photo or a document.',
 } as const;
