@@ -1,14 +1,33 @@
+import type { Achievement } from '@hourkin/domain/api/posts';
+import type { BadgeCode } from '@hourkin/domain/badges';
+import type { PostType } from '@hourkin/domain/posts';
 import { EntitySchema } from 'typeorm';
-import { defineColumn, defineNullableColumn, definePrimaryColumn } from '../db/columns';
+import {
+  defineArrayColumn,
+  defineColumn,
+  defineNullableColumn,
+  definePrimaryColumn,
+} from '../db/columns';
+
+export type AchievementFacts = Pick<
+  Achievement,
+  'minutes' | 'neighbour_count' | 'first_worked_on' | 'skill'
+>;
 
 export interface PostRow {
   id: string;
   community_id: string;
   author_id: string;
-  type: 'message' | 'achievement' | 'event';
+  type: PostType;
   body: string;
+  mentions: { user_id: string; offset: number }[];
+  notified_ids: string[];
   committee_id: string | null;
   event_id: string | null;
+  celebrated_id: string | null;
+  badge_code: BadgeCode | null;
+  request_id: string | null;
+  achievement_facts: AchievementFacts | null;
   hidden: boolean;
   pinned_at: Date | null;
   created_at: Date;
@@ -23,8 +42,14 @@ export const PostEntity = new EntitySchema<PostRow>({
     author_id: defineColumn('uuid'),
     type: defineColumn('text'),
     body: defineColumn('text'),
+    mentions: defineColumn('jsonb'),
+    notified_ids: defineArrayColumn('uuid'),
     committee_id: defineNullableColumn('uuid'),
     event_id: defineNullableColumn('uuid'),
+    celebrated_id: defineNullableColumn('uuid'),
+    badge_code: defineNullableColumn('text'),
+    request_id: defineNullableColumn('uuid'),
+    achievement_facts: defineNullableColumn('jsonb'),
     hidden: defineColumn('boolean'),
     pinned_at: defineNullableColumn('timestamptz'),
     created_at: defineColumn('timestamptz'),

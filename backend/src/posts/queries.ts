@@ -1,0 +1,139 @@
+import type { Page, PageQuery } from '@hourkin/domain/api/common';
+import type { CommunityEvent } from '@hourkin/domain/api/events';
+import type { Post, postRoutes } from '@hourkin/domain/api/posts';
+import type { RouteQuery } from '@hourkin/domain/api/route';
+import { PAGE_MAX_LIMIT } from '@hourkin/domain/limits';
+import { serializeMember, type MemberSummaryRow } from '../communities/memberSummary';
+import type { MemberContext } from '../context';
+import { loadPage } from '../db/pagination';
+import { defineQuery } from '../db/query';
+import { requireFound } from '../errors';
+import { loadEventsByIds } from '../events/queries';
+import {
+  buildAttachmentsSql,
+  serializeAttachments,
+  type AttachmentViewRow,
+} from '../media/attachments';
+import { buildNotBlockedSql } from '../moderation/blockChecks';
+import { buildAchievementSql, serializeAchievement, type AchievementViewRow } from './achievements';
+import { buildMentionNamesSql, renderPostText, type PostTextRow } from './mentions';
+import { requireReadablePost } from './postLocks';
+
+type EmbeddedField = 'author' | 'mentions' | 'attachments' | 'event' | 'achievement';
+
+interface PostViewRow
+  extends Omit<Post, EmbeddedField | 'community_id'>, Omit<MemberSummaryRow, 'id'>, PostTextRow {
+  attachments: AttachmentViewRow[] | null;
+  achievement: AchievementViewRow | null;
+}
+
+/** `$1` is the caller's id. A CASE on a stored counter skips the subquery for most rows. */
+const buildPostsSql = (sourceSql: string): string => `
+  SELECT p.id, p.author_id, author.display_name, author.avatar_key, p.type, p.body, p.mentions,
+    p.committee_id, p.event_id, p.hidden, p.pinned_at IS NOT NULL AS is_pinned,
+    p.reply_count, p.thanks_count, p.created_at, p.edited_at,
+    ${buildMentionNamesSql('p')} AS mention_names,
+    ${buildAchievementSql('p')} AS achievement,
+    CASE WHEN p.attachment_count > 0 THEN ${buildAttachmentsSql('p')} END AS attachments,
+    CASE WHEN p.committee_id IS NOT NULL
+      THEN (SELECT name FROM committees WHERE id = p.committee_id) END AS committee_name,
+    CASE WHEN p.thanks_count > 0
+      THEN (SELECT true FROM post_thanks WHERE post_id = p.id AND user_id = $1)
+      END IS TRUE AS has_thanked
+  FROM ${sourceSql} p JOIN users author ON author.id = p.author_id`;
+
+const selectPost = defineQuery<PostViewRow>(`${buildPostsSql('posts')} WHERE p.id = $2`);
+
+/**
+ * The constant inner LIMIT bounds the generic plan's cost. With only `LIMIT $5`, PostgreSQL
+ * estimates a tenth of the table, rejects that plan, and plans the statement again on every call.
+ */
+const definePostList = (conditionSql: string) => {
+  const selectRows = defineQuery<PostViewRow>(`
+    ${buildPostsSql(`(
+      SELECT * FROM posts
+      WHERE community_id = $2 AND ${conditionSql} AND (created_at, id) < ($3, $4)
+      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_MAX_LIMIT + 1})`)}
+    ORDER BY p.created_at DESC, p.id DESC LIMIT $5`);
+
+  /** `filterValues` are the parameters of `conditionSql`, from `$6`. */
+  return async (
+    context: MemberContext,
+    query: PageQuery,
+    filterValues: unknown[] = [],
+  ): Promise<Page<Post>> => {
+    const { db, userId, communityId } = context;
+    const page = await loadPage(query, {
+      order: 'timeDescending',
+      selectRows: (bounds) => selectRows(db, [userId, communityId, ...bounds, ...filterValues]),
+      getSortValue: (row) => row.created_at,
+    });
+    return { ...page, items: await serializePosts(context, page.items) };
+  };
+};
+
+const serializePost = (
+  context: MemberContext,
+  row: PostViewRow,
+  eventsById: Map<string, CommunityEvent>,
+): Post => {
+  const { author_id, display_name, avatar_key } = row;
+  const { body, mentions } = renderPostText(context, row);
+  return {
+    id: row.id,
+    community_id: context.communityId,
+    author_id,
+    author: serializeMember(context, { id: author_id, display_name, avatar_key }),
+    type: row.type,
+    body,
+    mentions,
+    attachments: serializeAttachments(context, row.attachments ?? []),
+    committee_id: row.committee_id,
+    committee_name: row.committee_name,
+    event_id: row.event_id,
+    event: row.event_id ? (eventsById.get(row.event_id) ?? null) : null,
+    achievement: row.achievement && serializeAchievement(context, row.achievement),
+    hidden: row.hidden,
+    is_pinned: row.is_pinned,
+    reply_count: row.reply_count,
+    thanks_count: row.thanks_count,
+    has_thanked: row.has_thanked,
+    created_at: row.created_at,
+    edited_at: row.edited_at,
+  };
+};
+
+/** Runs one more statement only when `rows` include an event post. */
+const serializePosts = async (context: MemberContext, rows: PostViewRow[]): Promise<Post[]> => {
+  const eventIds = rows.map((row) => row.event_id).filter((id) => id !== null);
+  const eventsById = await loadEventsByIds(context, eventIds);
+  return rows.map((row) => serializePost(context, row, eventsById));
+};
+
+export const getPost = async (context: MemberContext, postId: string): Promise<Post> => {
+  const [row] = await selectPost(context.db, [context.userId, postId]);
+  const [post] = await serializePosts(context, [requireReadablePost(context, row)]);
+  return requireFound(post);
+};
+
+const IS_NOT_BLOCKED = buildNotBlockedSql('$1', 'author_id');
+const IS_IN_FEED = `NOT hidden AND ${IS_NOT_BLOCKED}`;
+
+// Each filter has its own statement, so that its generic plan uses the matching index.
+const listAllPosts = definePostList(IS_IN_FEED);
+const listPostsByType = definePostList(`${IS_IN_FEED} AND type = $6`);
+const listPostsByCommittee = definePostList(
+  `${IS_IN_FEED} AND committee_id = $6 AND (type = $7) IS NOT FALSE`,
+);
+
+export const listPinnedPosts = definePostList(`pinned_at IS NOT NULL AND ${IS_NOT_BLOCKED}`);
+export const listHiddenPosts = definePostList('hidden');
+
+export const listPosts = (
+  context: MemberContext,
+  query: RouteQuery<typeof postRoutes.listPosts>,
+): Promise<Page<Post>> => {
+  const { committee_id, type } = query;
+  if (committee_id) return listPostsByCommittee(context, query, [committee_id, type]);
+  return type ? listPostsByType(context, query, [type]) : listAllPosts(context, query);
+};
