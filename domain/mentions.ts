@@ -46,24 +46,6 @@ export const locateMentions = (body: string, targets: readonly MentionTarget[]):
   return mentions;
 };
 
-/** Replaces the name of every mention with `getName`'s result, and recomputes the offsets. */
-export const replaceMentionNames = (
-  text: MentionText,
-  getName: (mentionIndex: number) => string,
-): MentionText => {
-  const mentions: Mention[] = [];
-  let body = '';
-  let readIndex = 0;
-  for (const [mentionIndex, mention] of text.mentions.entries()) {
-    const name = getName(mentionIndex);
-    body += text.body.slice(readIndex, mention.offset);
-    mentions.push({ user_id: mention.user_id, display_name: name, offset: body.length });
-    body += `@${name}`;
-    readIndex = getMentionEnd(mention);
-  }
-  return { body: body + text.body.slice(readIndex), mentions };
-};
-
 export interface MentionQuery {
   /** The index of the "@". */
   offset: number;

@@ -20,7 +20,7 @@ export interface PostRow {
   author_id: string;
   type: PostType;
   body: string;
-  mentions: { user_id: string; offset: number }[];
+  mention_ids: string[];
   notified_ids: string[];
   committee_id: string | null;
   event_id: string | null;
@@ -42,7 +42,7 @@ export const PostEntity = new EntitySchema<PostRow>({
     author_id: defineColumn('uuid'),
     type: defineColumn('text'),
     body: defineColumn('text'),
-    mentions: defineColumn('jsonb'),
+    mention_ids: defineArrayColumn('uuid'),
     notified_ids: defineArrayColumn('uuid'),
     committee_id: defineNullableColumn('uuid'),
     event_id: defineNullableColumn('uuid'),

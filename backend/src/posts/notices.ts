@@ -30,9 +30,9 @@ export const notifyUnlessBlocked = async (
 /** Notifies each mentioned member once in the post's lifetime, and only while it is not hidden. */
 export const notifyMentionedMembers = async (
   context: MemberContext,
-  post: Pick<PostRow, 'id' | 'author_id' | 'hidden' | 'mentions' | 'notified_ids'>,
+  post: Pick<PostRow, 'id' | 'author_id' | 'hidden' | 'mention_ids' | 'notified_ids'>,
 ): Promise<void> => {
-  const mentionedIds = new Set(post.mentions.map((mention) => mention.user_id));
+  const mentionedIds = new Set(post.mention_ids);
   const recipientIds = [...mentionedIds].filter((id) => !post.notified_ids.includes(id));
   if (post.hidden || recipientIds.length === 0) return;
 

@@ -16,7 +16,7 @@ import {
 } from '../media/attachments';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 import { buildAchievementSql, serializeAchievement, type AchievementViewRow } from './achievements';
-import { buildMentionNamesSql, renderPostText, type PostTextRow } from './mentions';
+import { buildMentionsSql, renderPostText, type PostTextRow } from './mentions';
 import { requireReadablePost } from './postLocks';
 
 type EmbeddedField = 'author' | 'mentions' | 'attachments' | 'event' | 'achievement';
@@ -29,10 +29,10 @@ interface PostViewRow
 
 /** `$1` is the caller's id. A CASE on a stored counter skips the subquery for most rows. */
 const buildPostsSql = (sourceSql: string): string => `
-  SELECT p.id, p.author_id, author.display_name, author.avatar_key, p.type, p.body, p.mentions,
+  SELECT p.id, p.author_id, author.display_name, author.avatar_key, p.type, p.body,
     p.committee_id, p.event_id, p.hidden, p.pinned_at IS NOT NULL AS is_pinned,
     p.reply_count, p.thanks_count, p.created_at, p.edited_at,
-    ${buildMentionNamesSql('p')} AS mention_names,
+    ${buildMentionsSql('p')} AS mentions,
     ${buildAchievementSql('p')} AS achievement,
     CASE WHEN p.attachment_count > 0 THEN ${buildAttachmentsSql('p')} END AS attachments,
     CASE WHEN p.committee_id IS NOT NULL

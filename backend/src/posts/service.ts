@@ -90,7 +90,7 @@ export const updatePost = async (
 
   const columns = {
     committee_id,
-    ...(await buildStoredText(context, body, mentions, row.mentions)),
+    ...(await buildStoredText(context, body, mentions, row.mention_ids)),
   };
   const editedRow = { ...row, ...columns };
   const haveFilesChanged = await setPostAttachments(context, postId, attachments);

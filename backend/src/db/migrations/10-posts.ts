@@ -3,7 +3,7 @@ import { defineSqlMigration } from './sqlMigration';
 export const postsMigration = defineSqlMigration(
   'Posts1799000000010',
   `
-  -- body holds a bare "@" for each mention; mentions lists their {user_id, offset}.
+  -- body holds one U+FFFC for each of mention_ids, so it never stores a mentioned member's name.
   -- notified_ids are the members who were ever notified of this post.
   -- achievement_facts are computed from the ledger once, when the post is published.
   CREATE TABLE posts (
@@ -12,7 +12,7 @@ export const postsMigration = defineSqlMigration(
     author_id uuid NOT NULL REFERENCES users,
     type text NOT NULL DEFAULT 'message' CHECK (type IN ('message', 'achievement', 'event')),
     body text NOT NULL,
-    mentions jsonb NOT NULL DEFAULT '[]',
+    mention_ids uuid[] NOT NULL DEFAULT '{}',
     notified_ids uuid[] NOT NULL DEFAULT '{}',
     committee_id uuid REFERENCES committees ON DELETE SET NULL,
     event_id uuid REFERENCES events,
