@@ -31,7 +31,7 @@ interface ListScreenProps<Item>
   empty: EmptyStateProps | ReactElement;
   skeleton?: ReactNode;
   /** `gap` suits cards and `divider` suits ListRow items. */
-  separator?: 'gap' | 'divider';
+  separator?: 'gap' | 'divider' | 'none';
   ref?: RefObject<FlashListRef<Item> | null>;
 }
 

@@ -5,6 +5,7 @@ export const ui = {
   hoursUnit: 'h',
   chartBar: '{{label}}: {{value}}',
   firstBadgeFace: '1st',
+  stepStates: { done: 'Done', current: 'Now', upcoming: 'Later', cancelled: 'Stopped' },
   error: { title: 'This did not load' },
   offline: {
     title: "You're offline",
