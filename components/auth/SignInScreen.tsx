@@ -15,6 +15,7 @@ import { callRoute } from '@/lib/api/client';
 import { useSessionStore } from '@/lib/stores/session';
 import { AlternativeLink } from './AlternativeLink';
 import { EmailField } from './EmailField';
+import { WelcomeBanner } from './WelcomeBanner';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export const SignInScreen = () => {
@@ -29,7 +30,12 @@ export const SignInScreen = () => {
   const params = form.values.email ? { email: form.values.email } : {};
 
   return (
-    <WelcomeScreen title={t('auth.signIn.title')} intro={t('auth.signIn.intro')} isBackHidden>
+    <WelcomeScreen
+      title={t('auth.signIn.title')}
+      intro={t('auth.signIn.intro')}
+      banner={<WelcomeBanner />}
+      isBackHidden
+    >
       {hasSessionExpired && <Callout message={t('auth.signIn.expired')} />}
       <Form form={form}>
         <EmailField {...form.getFieldProps('email')} />

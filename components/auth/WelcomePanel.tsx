@@ -1,26 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { InkCard } from '@/components/brand/InkCard';
-import { RingIllustration } from '@/components/brand/RingIllustration';
 import { Stack } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { HowItWorks } from './HowItWorks';
+import { SkillClock } from './SkillClock';
+import { Tagline } from './Tagline';
+
+const CLOCK_MAX_SIZE = 340;
+const CLOCK_TO_WINDOW_RATIO = 0.35;
 
 /** The brand's side of a welcome screen on desktop. */
 export const WelcomePanel = () => {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const clockSize = Math.min(CLOCK_MAX_SIZE, height * CLOCK_TO_WINDOW_RATIO);
   return (
     <InkCard role="complementary" aria-label={t('legal.about.title')} style={styles.panel}>
       <ScrollView contentContainerStyle={styles.scrollContent}>
         <Stack gap="xxxl" style={styles.column}>
-          <RingIllustration icon="people-outline" />
-          <Stack gap="none">
-            <Text variant="heroSmall">{t('auth.tagline.give')}</Text>
-            <Text variant="heroSmall" color="accentText">
-              {t('auth.tagline.get')}
-            </Text>
-          </Stack>
+          <SkillClock size={clockSize} />
+          <Tagline variant="heroSmall" />
           <HowItWorks />
         </Stack>
       </ScrollView>

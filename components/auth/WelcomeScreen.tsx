@@ -16,6 +16,8 @@ interface WelcomeScreenProps extends Omit<
   'kind' | 'eyebrow' | 'backdrop' | 'isNarrow'
 > {
   intro?: string;
+  /** Replaces the wordmark where there is no side panel. It covers the header, so hide Back. */
+  banner?: ReactNode;
   /** Explains hours under the content. Desktop always explains them in the side panel. */
   hasExplanation?: boolean;
   children: ReactNode;
@@ -24,11 +26,21 @@ interface WelcomeScreenProps extends Omit<
 /** The frame of the screens that come before a community: signing in, the picker, invitations. */
 export const WelcomeScreen = ({
   intro,
+  banner,
   hasExplanation = false,
   children,
   ...frame
 }: WelcomeScreenProps) => {
   const isDesktop = useLayoutSize() === 'desktop';
+  const eyebrow =
+    banner && !isDesktop ? (
+      <View style={styles.banner}>{banner}</View>
+    ) : (
+      <View style={styles.wordmark}>
+        <Wordmark size={isDesktop ? 48 : 40} />
+      </View>
+    );
+
   return (
     <View style={styles.columns}>
       {isDesktop && <WelcomePanel />}
@@ -37,12 +49,8 @@ export const WelcomeScreen = ({
         kind="detail"
         gap="xl"
         isNarrow
-        backdrop={<SkyBackdrop />}
-        eyebrow={
-          <View style={styles.wordmark}>
-            <Wordmark size={48} />
-          </View>
-        }
+        backdrop={!isDesktop && <SkyBackdrop />}
+        eyebrow={eyebrow}
       >
         {intro ? (
           <Text color="muted" style={styles.intro}>
@@ -62,6 +70,7 @@ export const WelcomeScreen = ({
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
+  banner: { marginTop: -spacing.xxxl, paddingBottom: spacing.xl },
   wordmark: { paddingTop: spacing.xs, paddingBottom: spacing.xxl },
   intro: { marginTop: -spacing.xs },
 });

@@ -1,7 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { InkCard } from '@/components/brand/InkCard';
 import { Screen } from '@/components/navigation/Screen';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { Button } from '@/components/ui/Button';
@@ -10,13 +9,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useInvitationActions } from '@/hooks/communities/useInvitationActions';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
-import { JoinCodeText } from './JoinCodeText';
-import { QrCode } from './QrCode';
+import { JoinCodeCard } from './JoinCodeCard';
 
 interface CodeScreenProps {
   /** The screen is the last step of creating the community. */
@@ -33,7 +29,6 @@ export const CodeScreen = ({ isNewCommunity }: CodeScreenProps) => {
     kind: 'detail',
     title: t('communities.code.title'),
     eyebrow: name,
-    isNarrow: true,
   } as const;
 
   if (!join_code || !join_url) {
@@ -64,13 +59,7 @@ export const CodeScreen = ({ isNewCommunity }: CodeScreenProps) => {
           message={t('communities.code.created')}
         />
       )}
-      <InkCard style={styles.card}>
-        <JoinCodeText code={join_code} />
-        <QrCode text={join_url} label={t('communities.code.qrLabel')} />
-        <Text variant="caption" color="muted" align="center" selectable>
-          {join_url}
-        </Text>
-      </InkCard>
+      <JoinCodeCard code={join_code} url={join_url} />
       <Row gap="md" isWrapping>
         <Button
           label={t('communities.code.copy')}
@@ -114,6 +103,5 @@ export const CodeScreen = ({ isNewCommunity }: CodeScreenProps) => {
 };
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: spacing.xl },
-  action: { flexGrow: 1, minWidth: '45%' },
+  action: { flexGrow: 1, minWidth: '47%' },
 });

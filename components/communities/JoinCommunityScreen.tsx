@@ -23,6 +23,7 @@ export const JoinCommunityScreen = () => {
     <WelcomeScreen
       title={t('communities.join.title')}
       intro={t('communities.join.intro')}
+      hasExplanation
       fallbackHref="/communities"
     >
       <Form form={form}>

@@ -17,7 +17,7 @@ export const auth = {
   },
   signIn: {
     title: 'Sign in',
-    intro: 'Your community’s time bank, where neighbours trade an hour for an hour.',
+    intro: 'Welcome to your community’s time bank.',
     expired: 'You were signed out. Sign in again to carry on. Your drafts are still here.',
     useMagicLink: 'E-mail me a magic link',
     noAccount: 'New here?',
