@@ -7,6 +7,7 @@ import { eventHandlers } from './events/routes';
 import { impactHandlers } from './impact/routes';
 import { mediaHandlers } from './media/routes';
 import { memberHandlers } from './members/routes';
+import { membershipHandlers } from './memberships/routes';
 import { messageHandlers } from './messages/routes';
 import { moderationHandlers } from './moderation/routes';
 import { notificationHandlers } from './notifications/routes';
@@ -27,6 +28,7 @@ export const allHandlers = [
   ...impactHandlers,
   ...mediaHandlers,
   ...memberHandlers,
+  ...membershipHandlers,
   ...messageHandlers,
   ...moderationHandlers,
   ...notificationHandlers,

@@ -7,6 +7,7 @@ import { eventRoutes } from './events';
 import { impactRoutes } from './impact';
 import { mediaRoutes } from './media';
 import { memberRoutes } from './members';
+import { membershipRoutes } from './memberships';
 import { messageRoutes } from './messages';
 import { moderationRoutes } from './moderation';
 import { notificationRoutes } from './notifications';
@@ -28,6 +29,7 @@ export const routeGroups: Record<string, Record<string, Route>> = {
   impact: impactRoutes,
   media: mediaRoutes,
   members: memberRoutes,
+  memberships: membershipRoutes,
   messages: messageRoutes,
   moderation: moderationRoutes,
   notifications: notificationRoutes,

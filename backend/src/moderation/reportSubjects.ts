@@ -1,6 +1,7 @@
 import type { Report, ReportSubjectType } from '@hourkin/domain/api/moderation';
 import type { MemberContext } from '../context';
 import { defineQuery } from '../db/query';
+import { buildPostTextSql } from '../posts/mentions';
 
 type ReportedContent = NonNullable<Report['content']>;
 type SubjectRow = Partial<ReportedContent> & { author_id: string; is_visible: boolean };
@@ -23,7 +24,7 @@ const IS_POST_VISIBLE_SQL = '(NOT p.hidden OR viewer.is_admin OR p.author_id = v
 
 const SUBJECT_QUERIES = {
   post: defineSubjectQuery(`
-    SELECT p.author_id, p.body AS text, p.id AS post_id, p.hidden AS is_hidden,
+    SELECT p.author_id, ${buildPostTextSql('p')} AS text, p.id AS post_id, p.hidden AS is_hidden,
       ${IS_POST_VISIBLE_SQL} AS is_visible
     FROM viewer, posts p WHERE p.community_id = $1 AND p.id = $2`),
   reply: defineSubjectQuery(`

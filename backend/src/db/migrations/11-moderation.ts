@@ -19,5 +19,25 @@ export const moderationMigration = defineSqlMigration(
     CHECK (reporter_id <> reported_id)
   );
   CREATE UNIQUE INDEX ON reports (community_id, subject_id, reporter_id) WHERE resolved_at IS NULL;
+
+  CREATE TABLE attention_dismissals (
+    community_id uuid NOT NULL REFERENCES communities,
+    kind text NOT NULL,
+    subject_id uuid NOT NULL,
+    occurred_at timestamptz(3) NOT NULL,
+    PRIMARY KEY (community_id, kind, subject_id, occurred_at)
+  );
+
+  -- These serve the admins' attention list.
+  CREATE INDEX ON reports (community_id, created_at, id) WHERE resolved_at IS NULL;
+  CREATE INDEX ON requests
+    (community_id, status, coalesce(due_at, due_on::timestamp AT TIME ZONE 'UTC'), id)
+    WHERE status IN ('open', 'accepted') AND addressee_id IS NULL;
+  CREATE INDEX ON requests (community_id, completed_at, id) WHERE status = 'completed';
+  CREATE INDEX ON requests (community_id, cancelled_at, id)
+    WHERE status = 'cancelled' AND started_at IS NOT NULL;
+  CREATE INDEX ON class_offers (community_id, held_at, id)
+    WHERE status = 'held' AND settled_at IS NULL;
+  CREATE INDEX ON memberships (community_id, role, joined_at, user_id) WHERE status = 'active';
   `,
 );

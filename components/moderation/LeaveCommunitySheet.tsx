@@ -1,0 +1,51 @@
+import { membershipRoutes } from '@hourkin/domain/api/memberships';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import type { SheetProps } from '@/components/sheet/Sheet';
+import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
+import { useToast } from '@/contexts/ToastContext';
+import { useExitPreview } from '@/hooks/admin/useExitPreview';
+import { useCommand } from '@/hooks/useCommand';
+import { selectCommunity } from '@/lib/stores/session';
+import { ExitEffects } from './ExitEffects';
+import { LastAdminSheet } from './LastAdminSheet';
+
+/** Leaves the community of CurrentCommunityContext, then opens the community picker. */
+export const LeaveCommunitySheet = ({
+  isOpen,
+  onClose,
+}: Pick<SheetProps, 'isOpen' | 'onClose'>) => {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const { id, name } = useCurrentCommunity();
+  const { showToast } = useToast();
+  const previewQuery = useExitPreview(useCurrentUser().id);
+  const leaveCommunity = useCommand(membershipRoutes.leaveCommunity);
+  const isLastAdmin = previewQuery.data?.is_last_admin ?? false;
+
+  const handleConfirm = async () => {
+    await leaveCommunity({ params: { id } });
+    selectCommunity(null);
+    router.replace('/communities');
+    showToast({ message: t('moderation.leave.done', { name }), tone: 'success' });
+  };
+
+  return (
+    <>
+      <LastAdminSheet isOpen={isOpen && isLastAdmin} onClose={onClose} />
+      <ConfirmSheet
+        isOpen={isOpen && !isLastAdmin}
+        onClose={onClose}
+        title={t('moderation.leave.title', { name })}
+        message={t('moderation.leave.message')}
+        confirmLabel={t('moderation.leave.confirm')}
+        cancelLabel={t('moderation.leave.cancel')}
+        isDestructive
+        onConfirm={handleConfirm}
+      >
+        <ExitEffects query={previewQuery} />
+      </ConfirmSheet>
+    </>
+  );
+};
