@@ -18,10 +18,17 @@ export interface ClassState {
 }
 
 /** A `participant` has a seat. `member` is anyone else in the community. */
-export const getClassRole = (offer: ClassState, userId: string) => {
+export const getClassRole = (
+  offer: ClassState,
+  userId: string,
+): 'teacher' | 'participant' | 'member' => {
   if (offer.teacher_id === userId) return 'teacher';
   return offer.participants.some((seat) => seat.member_id === userId) ? 'participant' : 'member';
 };
+
+/** Neither held nor cancelled. */
+export const isScheduled = ({ status }: Pick<ClassState, 'status'>): boolean =>
+  status === 'open' || status === 'full';
 
 /** The participants whom the teacher has ticked. */
 export const getAttendeeIds = (offer: ClassState): string[] =>
@@ -73,3 +80,12 @@ export const getClassRefusal = (
   now: Date,
 ): ClassRefusal | undefined =>
   REFUSALS_BY_ACTION[action].find((refusal) => REFUSAL_CONDITIONS[refusal](offer, userId, now));
+
+/** What `userId` is to a class, and may do with it, at the time `now`. */
+export const getClassViewer = (offer: ClassState, userId: string, now: Date) => ({
+  role: getClassRole(offer, userId),
+  isAttendee: getAttendeeIds(offer).includes(userId),
+  hasClassStarted: REFUSAL_CONDITIONS.started(offer, userId, now),
+  isAllowed: (action: ClassAction): boolean => !getClassRefusal(offer, action, userId, now),
+});
+export type ClassViewer = ReturnType<typeof getClassViewer>;

@@ -33,6 +33,7 @@ export const OfferSchema = v.object({
   starts_at: v.string(),
   place: v.nullable(v.string()),
   status: v.picklist(OFFER_STATUSES),
+  revision: v.pipe(v.number(), v.description('Rises with each edit and at cancellation.')),
   created_at: v.string(),
   held_at: v.nullable(v.string()),
   settled_at: v.nullable(v.string()),
@@ -87,6 +88,13 @@ export const offerRoutes = {
     output: createPageSchema(OfferSchema),
   }),
   getOffer: defineRoute({ ...offerRead, path: '/offers/:id', summary: 'Get a class' }),
+  getOfferIcs: defineRoute({
+    method: 'GET',
+    path: '/offers/:id/ics',
+    summary: 'Download a class as an iCalendar file',
+    access: 'member',
+    responseType: 'text/calendar',
+  }),
   createOffer: defineRoute({
     ...offerWrite,
     path: '/communities/:id/offers',

@@ -43,8 +43,13 @@ export const createStreamRegistry = () => {
 
       const recipientIds = message.recipientIds && new Set(message.recipientIds);
       for (const stream of streams) {
-        if (stream.communityId !== message.communityId) continue;
-        if (!recipientIds || recipientIds.has(stream.userId)) stream.send(message.change);
+        if (recipientIds && !recipientIds.has(stream.userId)) continue;
+        if (stream.communityId === message.communityId) {
+          stream.send(message.change);
+        } else if (recipientIds && message.change.kind === 'notification') {
+          // The inbox spans communities, but a subject's id stays within its own.
+          stream.send({ kind: 'notification', id: stream.userId });
+        }
       }
     },
 

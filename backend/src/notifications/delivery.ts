@@ -10,8 +10,7 @@ import * as v from 'valibot';
 import { MembershipEntity } from '../communities/entities';
 import type { CommunityScope } from '../context';
 import { defineQuery } from '../db/query';
-import { runInTransaction } from '../db/transaction';
-import { defineJob } from '../jobs/job';
+import { defineTransactionalJob } from '../jobs/job';
 import { publishChange } from '../live/messages';
 import { NotificationEntity } from './entities';
 
@@ -78,7 +77,7 @@ export const notifyAdmins = async (
   content: NotificationContent,
 ): Promise<void> => notifyMembers(scope, await listMemberIds(scope, { role: 'admin' }), content);
 
-export const notifyCommunityJob = defineJob(
+export const notifyCommunityJob = defineTransactionalJob(
   'notify_community',
   v.object({
     communityId: v.string(),
@@ -86,16 +85,18 @@ export const notifyCommunityJob = defineJob(
     actorId: v.nullable(v.string()),
     subjectType: v.picklist(NOTIFICATION_SUBJECT_TYPES),
     subjectId: v.string(),
+    excludedUserId: v.optional(v.string()),
   }),
-  (services, { communityId, ...content }) =>
-    runInTransaction(services, async ({ db }) => {
-      const scope = { db, communityId };
-      await notifyMembers(scope, await listMemberIds(scope), content);
-    }),
+  async ({ db }, { communityId, excludedUserId, ...content }) => {
+    const scope = { db, communityId };
+    const recipientIds = (await listMemberIds(scope)).filter((id) => id !== excludedUserId);
+    await notifyMembers(scope, recipientIds, content);
+  },
 );
 
 /** Notifies every member from a job, so the caller's write does not grow with the community. */
 export const notifyCommunity = (
   { db, communityId }: CommunityScope,
   content: Omit<NotificationContent, 'minutes' | 'badgeCode'>,
-): Promise<void> => notifyCommunityJob.enqueue(db, { communityId, ...content });
+  excludedUserId?: string,
+): Promise<void> => notifyCommunityJob.enqueue(db, { communityId, excludedUserId, ...content });

@@ -1,4 +1,18 @@
-import type { Job } from '../jobs/job';
+import { LessThan } from 'typeorm';
+import { defineCronJob, type Job } from '../jobs/job';
 import { notifyCommunityJob } from './delivery';
+import { NotificationEntity } from './entities';
 
-export const notificationJobs: Job[] = [notifyCommunityJob];
+const RETENTION_MS = 180 * 24 * 60 * 60 * 1000;
+
+/** Each new request adds a row for every member, so the table needs a bound. */
+export const sweepNotificationsJob = defineCronJob(
+  'sweep_notifications',
+  '40 3 * * *',
+  async ({ db }) => {
+    const cutoff = new Date(Date.now() - RETENTION_MS);
+    await db.delete(NotificationEntity, { created_at: LessThan(cutoff) });
+  },
+);
+
+export const notificationJobs: Job[] = [notifyCommunityJob, sweepNotificationsJob];

@@ -11,6 +11,9 @@ import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
+import { buildPostTextSql } from '../posts/mentions';
+
+const POST_EXCERPT_LENGTH = 240;
 
 type NotificationViewRow = Omit<InboxNotification, 'actor'> & { actor: MemberSummaryRow | null };
 
@@ -33,7 +36,7 @@ const SUBJECT_TITLE_SQL = `CASE n.subject_type
     WHERE id = n.subject_id
       AND (e.status IN ('published', 'cancelled') OR created_by = $1 OR m.role = 'admin'))
   WHEN 'post' THEN (
-    SELECT nullif(body, '') FROM posts
+    SELECT nullif(left(${buildPostTextSql('posts')}, ${POST_EXCERPT_LENGTH}), '') FROM posts
     WHERE id = n.subject_id AND ${buildNotBlockedSql('$1', 'author_id')}
       AND (NOT hidden OR author_id = $1 OR m.role = 'admin'))
   END`;

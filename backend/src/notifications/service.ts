@@ -20,10 +20,11 @@ export const markNotificationsRead = async (
   );
   if (!affected) return;
 
-  const memberships = await db.findBy(MembershipEntity, { user_id: userId, status: 'active' });
-  for (const { community_id } of memberships) {
-    await publishChange({ db, communityId: community_id }, 'notification', userId, [userId]);
-  }
+  // A notification change reaches all of its recipient's streams, so any one community will do.
+  const membership = await db.findOneBy(MembershipEntity, { user_id: userId, status: 'active' });
+  if (!membership) return;
+  const scope = { db, communityId: membership.community_id };
+  await publishChange(scope, 'notification', userId, [userId]);
 };
 
 export const getNotificationSettings = async ({

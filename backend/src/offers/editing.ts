@@ -62,7 +62,7 @@ export const updateOffer = async (
   }
 
   const status = getSeatStatus(editedOffer.seats, participantCount);
-  await saveOffer(context, offer, { ...columns, status });
+  await saveOffer(context, offer, { ...columns, status, revision: offer.revision + 1 });
   await scheduleAttendanceReminders(context, editedOffer);
   if (ANNOUNCED_COLUMNS.some(isChanged)) {
     await notifyAboutOffer(context, offer, {
@@ -78,7 +78,7 @@ export const markOfferCancelled = async (
   scope: CommunityScope,
   offer: LockedOffer,
 ): Promise<void> => {
-  await saveOffer(scope, offer, { status: 'cancelled' });
+  await saveOffer(scope, offer, { status: 'cancelled', revision: offer.revision + 1 });
   await notifyAboutOffer(scope, offer, {
     kind: 'cancelled',
     actorId: offer.teacher_id,

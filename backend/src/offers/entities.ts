@@ -1,3 +1,4 @@
+import type { OfferStatus } from '@hourkin/domain/classRules';
 import type { Skill } from '@hourkin/domain/skills';
 import { EntitySchema } from 'typeorm';
 import { defineColumn, defineNullableColumn, definePrimaryColumn } from '../db/columns';
@@ -13,7 +14,8 @@ export interface ClassOfferRow {
   minutes: number;
   starts_at: Date;
   place: string | null;
-  status: 'open' | 'full' | 'held' | 'cancelled';
+  status: OfferStatus;
+  revision: number;
   created_at: Date;
   held_at: Date | null;
   settled_at: Date | null;
@@ -33,6 +35,7 @@ export const ClassOfferEntity = new EntitySchema<ClassOfferRow>({
     starts_at: defineColumn('timestamptz'),
     place: defineNullableColumn('text'),
     status: defineColumn('text'),
+    revision: defineColumn('integer'),
     created_at: defineColumn('timestamptz'),
     held_at: defineNullableColumn('timestamptz'),
     settled_at: defineNullableColumn('timestamptz'),

@@ -1,8 +1,7 @@
-import { getAttendeeIds, getClassEnd } from '@hourkin/domain/classRules';
+import { getAttendeeIds, getClassEnd, isScheduled } from '@hourkin/domain/classRules';
 import * as v from 'valibot';
 import type { CommunityScope } from '../context';
-import { runInTransaction } from '../db/transaction';
-import { defineJob, type Job } from '../jobs/job';
+import { defineTransactionalJob, type Job } from '../jobs/job';
 import { defineReviewReminders } from '../reviews/reminders';
 import type { ClassOfferRow } from './entities';
 import { lockOffer, notifyAboutOffer } from './lockedOffer';
@@ -11,19 +10,19 @@ import { lockOffer, notifyAboutOffer } from './lockedOffer';
 const ATTENDANCE_REMINDER_DELAYS_HOURS = [0, 24, 72];
 const HOUR_MS = 60 * 60 * 1000;
 
-const attendanceReminderJob = defineJob(
+const attendanceReminderJob = defineTransactionalJob(
   'remind_class_attendance',
   v.object({ communityId: v.string(), offerId: v.string() }),
-  (services, { communityId, offerId }) =>
-    runInTransaction({ ...services, communityId }, async (scope) => {
-      const offer = await lockOffer(scope, offerId);
-      if (offer.held_at || offer.status === 'cancelled' || offer.participants.length === 0) return;
-      await notifyAboutOffer(scope, offer, {
-        kind: 'attendance_due',
-        actorId: null,
-        recipientIds: [offer.teacher_id],
-      });
-    }),
+  async ({ db }, { communityId, offerId }) => {
+    const scope = { db, communityId };
+    const offer = await lockOffer(scope, offerId);
+    if (!isScheduled(offer) || offer.participants.length === 0) return;
+    await notifyAboutOffer(scope, offer, {
+      kind: 'attendance_due',
+      actorId: null,
+      recipientIds: [offer.teacher_id],
+    });
+  },
 );
 
 /** Schedules the reminders that are still ahead, replacing those of an earlier time of the class. */

@@ -63,7 +63,7 @@ const UNREAD_MESSAGE_COUNT_SQL = `(
 
 const SELECT_OFFERS = `
   SELECT o.id, o.community_id, o.teacher_id, o.title, o.description, o.skill, o.seats, o.minutes,
-    o.starts_at, o.place, o.status, o.created_at, o.held_at, o.settled_at,
+    o.starts_at, o.place, o.status, o.revision, o.created_at, o.held_at, o.settled_at,
     ${AGENDA_KEY_SQL} AS agenda_key,
     ${buildMemberSummarySql('o.teacher_id')} AS teacher,
     ${buildSkillMinutesSql('$1', 'o.teacher_id', 'o.skill')} AS teacher_skill_minutes,

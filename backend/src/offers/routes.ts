@@ -1,4 +1,6 @@
 import { offerRoutes, offerThreadRoutes } from '@hourkin/domain/api/offers';
+import { getClassCalendarEntry } from '@hourkin/domain/classCalendar';
+import { handleIcs } from '../calendar/routes';
 import { handleCommand, handleJson, type RouteHandler } from '../http/handlers';
 import { createThreadHandlers } from '../messages/routes';
 import { cancelOffer, createOffer, updateOffer } from './editing';
@@ -10,6 +12,9 @@ import { resolveOfferThread } from './thread';
 export const offerHandlers: RouteHandler[] = [
   handleJson(offerRoutes.listOffers, (context, { query }) => listOffers(context, query)),
   handleJson(offerRoutes.getOffer, (context, { params }) => getOffer(context, params.id)),
+  handleIcs(offerRoutes.getOfferIcs, async (context, offerId) =>
+    getClassCalendarEntry(await getOffer(context, offerId)),
+  ),
   handleCommand(offerRoutes.createOffer, {
     execute: (context, { body }) => createOffer(context, body),
     load: getOffer,

@@ -63,7 +63,8 @@ export const holdOffer = async (
   await publishChange(context, 'wallet', communityId, [userId, ...participantIds]);
 };
 
-const settleOffer = async (context: MemberContext, offer: LockedOffer): Promise<void> => {
+/** The caller holds the lock on `offer`, which is held and not yet settled. */
+export const settleOffer = async (context: MemberContext, offer: LockedOffer): Promise<void> => {
   const { time_zone } = await getCommunityRow(context);
   await saveOffer(context, offer, { settled_at: new Date() });
   await writeLedgerTransfer(context, {

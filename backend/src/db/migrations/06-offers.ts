@@ -15,6 +15,7 @@ export const offersMigration = defineSqlMigration(
     starts_at timestamptz(3) NOT NULL,
     place text,
     status text NOT NULL DEFAULT 'open' CHECK (status IN ('open', 'full', 'held', 'cancelled')),
+    revision integer NOT NULL DEFAULT 0,
     created_at timestamptz(3) NOT NULL DEFAULT now(),
     held_at timestamptz(3),
     settled_at timestamptz(3)
