@@ -6,6 +6,7 @@ import {
   completeExchange,
   createCompletedRequest,
   createExchangeFixture,
+  getWallet,
   listLedgerRows,
   listNoticeKinds,
 } from './support';
@@ -44,6 +45,21 @@ it.each([
 
   expect(reviewed.status).toBe('completed');
   expect(await listLedgerRows(server, request)).toEqual([]);
+});
+
+it('shows logged hours as pending, outside the balance', async () => {
+  const fixture = await createExchangeFixture(server);
+
+  await createCompletedRequest({ ...fixture.exchange, minutes: 150 });
+
+  expect(await getWallet(fixture.priya, fixture.params)).toMatchObject({
+    balance_minutes: 0,
+    pending_minutes: 150,
+  });
+  expect(await getWallet(fixture.walter, fixture.params)).toMatchObject({
+    balance_minutes: 0,
+    pending_minutes: -150,
+  });
 });
 
 it('shows a single review to its author only', async () => {
@@ -131,6 +147,7 @@ it('awards hours_10 to a member who gives 10 h after receiving 10 h', async () =
     fixture.priya.id,
   ]);
   expect(badges).toContainEqual({ code: 'hours_10' });
+  expect(await getWallet(fixture.priya, fixture.params)).toMatchObject({ balance_minutes: 0 });
 });
 
 it('refuses a review that was written before the hours were corrected', async () => {
@@ -196,4 +213,15 @@ it('only reminds a requester who says nothing for 30 days', async () => {
   expect(await listNoticeKinds(server, priya, request)).toEqual([]);
   expect(await callAction(walter, 'get', request)).toMatchObject({ status: 'completed' });
   expect(await listLedgerRows(server, request)).toEqual([]);
+});
+
+it('sends no reminder once the request is closed', async () => {
+  const request = await completeExchange(exchange);
+
+  await advanceReminders(request, 30);
+
+  expect(await listNoticeKinds(server, walter, request)).toEqual([
+    'request_accepted',
+    'review_due',
+  ]);
 });

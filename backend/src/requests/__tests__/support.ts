@@ -1,4 +1,6 @@
+import { moderationRoutes } from '@hourkin/domain/api/moderation';
 import { requestRoutes } from '@hourkin/domain/api/requests';
+import { walletRoutes } from '@hourkin/domain/api/wallet';
 import { createTestCommunity } from '../../__tests__/support/testServer';
 
 export * from '../../../../dev/exchanges';
@@ -31,3 +33,13 @@ export const listLedgerRows = (server, request) =>
     'SELECT user_id, minutes, reason FROM ledger_entries WHERE ref_id = $1 ORDER BY reason',
     [request.id],
   );
+
+export const listRequestIds = async (client, params, query) => {
+  const { items } = await client.call(requestRoutes.listRequests, { params, query });
+  return items.map((request) => request.id);
+};
+
+export const getWallet = (client, params) => client.call(walletRoutes.getWallet, { params });
+
+export const blockMember = (blocker, params, member) =>
+  blocker.call(moderationRoutes.blockMember, { params: { ...params, user_id: member.id } });
