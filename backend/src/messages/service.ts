@@ -17,6 +17,7 @@ import { buildNotBlockedSql } from '../moderation/blockChecks';
 import { UserBlockEntity } from '../moderation/entities';
 import { notifyMembers } from '../notifications/delivery';
 import { NotificationEntity } from '../notifications/entities';
+import { markNotificationsRead } from '../notifications/service';
 import { MessageEntity } from './entities';
 
 export interface Thread {
@@ -54,14 +55,6 @@ const serializeMessage = (context: MemberContext, row: MessageViewRow): Message 
   ...row,
   author: serializeMember(context, row.author),
 });
-
-const buildUnreadNoticeFilter = (thread: Thread, userIds: string[]) =>
-  ({
-    user_id: In(userIds),
-    kind: 'message',
-    subject_id: thread.subjectId,
-    read_at: IsNull(),
-  }) as const;
 
 export const getMessage = async (context: MemberContext, messageId: string): Promise<Message> => {
   const [row] = await selectMessage(context.db, [messageId]);
@@ -114,7 +107,12 @@ export const sendMessage = async (
     body,
   });
   await advanceReadPosition(db, [thread.id, userId, id]);
-  await db.delete(NotificationEntity, buildUnreadNoticeFilter(thread, recipientIds));
+  await db.delete(NotificationEntity, {
+    user_id: In(recipientIds),
+    kind: 'message',
+    subject_id: subjectId,
+    read_at: IsNull(),
+  });
   await notifyMembers(context, recipientIds, {
     kind: 'message',
     actorId: userId,
@@ -130,12 +128,6 @@ export const markMessagesRead = async (
   thread: Thread,
   messageId: string,
 ): Promise<void> => {
-  const { db, userId } = context;
-  await advanceReadPosition(db, [thread.id, userId, messageId]);
-  const { affected } = await db.update(
-    NotificationEntity,
-    buildUnreadNoticeFilter(thread, [userId]),
-    { read_at: new Date() },
-  );
-  if (affected) await publishChange(context, 'notification', thread.subjectId, [userId]);
+  await advanceReadPosition(context.db, [thread.id, context.userId, messageId]);
+  await markNotificationsRead(context, { kind: 'message', subject_id: thread.subjectId });
 };

@@ -14,6 +14,7 @@ export interface RequestRow {
   category: Skill;
   est_minutes: number;
   actual_minutes: number | null;
+  confirmed_minutes: number | null;
   due_on: string | null;
   due_at: Date | null;
   place: string | null;
@@ -45,6 +46,7 @@ export const RequestEntity = new EntitySchema<RequestRow>({
     category: defineColumn('text'),
     est_minutes: defineColumn('integer'),
     actual_minutes: defineNullableColumn('integer'),
+    confirmed_minutes: defineNullableColumn('integer'),
     due_on: defineNullableColumn('date'),
     due_at: defineNullableColumn('timestamptz'),
     place: defineNullableColumn('text'),

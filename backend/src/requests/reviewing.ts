@@ -6,6 +6,7 @@ import type { MemberContext } from '../context';
 import { ApiError, requireFound } from '../errors';
 import { writeLedgerTransfer } from '../ledger/writer';
 import { publishChange } from '../live/messages';
+import { markNotificationsRead } from '../notifications/service';
 import { ReviewEntity } from '../reviews/entities';
 import { notifyParties } from './notices';
 import {
@@ -47,7 +48,10 @@ const closeRequest = async (context: MemberContext, request: LockedRequest): Pro
   const minutes = requireFound(requesterReview.confirmed_minutes);
 
   await context.db.update(ReviewEntity, { subject_id: request.id }, { is_published: true });
-  await applyTransition(context, request, 'close', { closed_at: new Date() });
+  await applyTransition(context, request, 'close', {
+    closed_at: new Date(),
+    confirmed_minutes: minutes,
+  });
   await writeLedgerTransfer(context, {
     subjectType: 'request',
     subjectId: request.id,
@@ -102,7 +106,9 @@ export const submitRequestReview = async (
       from_id: reviewerId,
       to_id: isRequester ? requireFound(request.volunteer_id) : request.requester_id,
     });
-    if (!isOwnReview) await notifyParties(context, request, 'review_entered', context.userId);
+    if (isOwnReview)
+      await markNotificationsRead(context, { kind: 'review_due', subject_id: request.id });
+    else await notifyParties(context, request, 'review_entered', context.userId);
 
     const isSecondReview = request.reviews.length > 0;
     if (isSecondReview) return closeRequest(context, request);

@@ -1,8 +1,7 @@
 import type { ExchangeType } from '@hourkin/domain/ledger';
 import * as v from 'valibot';
 import type { CommunityScope } from '../context';
-import { runInTransaction } from '../db/transaction';
-import { defineJob } from '../jobs/job';
+import { defineTransactionalJob } from '../jobs/job';
 import { notifyMembers } from '../notifications/delivery';
 
 const REMINDER_DELAYS_DAYS = [1, 3, 7];
@@ -17,19 +16,18 @@ export const defineReviewReminders = (
   subjectType: ExchangeType,
   listDueReviewerIds: (scope: CommunityScope, subjectId: string) => Promise<string[]>,
 ) => {
-  const job = defineJob(
+  const job = defineTransactionalJob(
     `remind_${subjectType}_review`,
     v.object({ communityId: v.string(), subjectId: v.string() }),
-    (services, { communityId, subjectId }) =>
-      runInTransaction(services, async ({ db }) => {
-        const scope = { db, communityId };
-        await notifyMembers(scope, await listDueReviewerIds(scope, subjectId), {
-          kind: 'review_due',
-          actorId: null,
-          subjectType,
-          subjectId,
-        });
-      }),
+    async ({ db }, { communityId, subjectId }) => {
+      const scope = { db, communityId };
+      await notifyMembers(scope, await listDueReviewerIds(scope, subjectId), {
+        kind: 'review_due',
+        actorId: null,
+        subjectType,
+        subjectId,
+      });
+    },
   );
 
   const scheduleReminders = async (

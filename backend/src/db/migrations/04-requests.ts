@@ -4,6 +4,7 @@ export const requestsMigration = defineSqlMigration(
   'Requests1799000000004',
   `
   -- thread_id is new for each assignment, so a replacement volunteer gets an empty thread.
+  -- confirmed_minutes is copied from the requester's review when the request closes.
   CREATE TABLE requests (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     community_id uuid NOT NULL REFERENCES communities,
@@ -15,6 +16,7 @@ export const requestsMigration = defineSqlMigration(
     category text NOT NULL,
     est_minutes integer NOT NULL,
     actual_minutes integer,
+    confirmed_minutes integer CHECK (confirmed_minutes <= actual_minutes),
     due_on date,
     due_at timestamptz(3),
     place text,

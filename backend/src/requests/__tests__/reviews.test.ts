@@ -179,6 +179,17 @@ it('tells the volunteer once that their review is due when the requester is firs
   expect(await listNoticeKinds(server, priya, request)).toEqual(['review_due']);
 });
 
+it('marks the review_due notice as read when the review is written', async () => {
+  const request = await completeExchange(exchange);
+
+  const notices = await server.runSql(
+    "SELECT read_at FROM notifications WHERE subject_id = $1 AND kind = 'review_due'",
+    [request.id],
+  );
+
+  expect(notices).toEqual([{ read_at: expect.anything() }]);
+});
+
 it("announces a first review to the other party's wallet", async () => {
   const request = await createCompletedRequest(exchange);
   const stream = await openChangeStream(priya, community.id);
