@@ -7,6 +7,7 @@ import {
   type PdfTextStyle,
 } from './document';
 
+export const LINE_GAP = 2;
 export const PARAGRAPH_GAP = 4;
 const BLOCK_GAP = 10;
 const FIGURES_PER_ROW = 3;
@@ -27,7 +28,7 @@ export const reserveHeight = (document: PdfDocument, height: number): boolean =>
 };
 
 export const drawParagraph = (document: PdfDocument, style: PdfTextStyle, text: string): void => {
-  setTextStyle(document, style).text(text, PDF_MARGIN, document.y, { lineGap: 2 });
+  setTextStyle(document, style).text(text, PDF_MARGIN, document.y, { lineGap: LINE_GAP });
   document.y += PARAGRAPH_GAP;
 };
 
@@ -44,14 +45,15 @@ export const drawFigures = (
   document: PdfDocument,
   figures: readonly { label: string; value: string }[],
 ): void => {
-  const columnStep = (getContentWidth(document) + BLOCK_GAP) / FIGURES_PER_ROW;
-  const tileWidth = columnStep - BLOCK_GAP;
-  const textWidth = tileWidth - 2 * FIGURE_PADDING;
-
   for (let offset = 0; offset < figures.length; offset += FIGURES_PER_ROW) {
+    const row = figures.slice(offset, offset + FIGURES_PER_ROW);
+    const columnStep = (getContentWidth(document) + BLOCK_GAP) / row.length;
+    const tileWidth = columnStep - BLOCK_GAP;
+    const textWidth = tileWidth - 2 * FIGURE_PADDING;
+
     reserveHeight(document, BLOCK_GAP + FIGURE_HEIGHT);
     const top = document.y + BLOCK_GAP;
-    figures.slice(offset, offset + FIGURES_PER_ROW).forEach(({ label, value }, index) => {
+    row.forEach(({ label, value }, index) => {
       const left = PDF_MARGIN + index * columnStep;
       const textLeft = left + FIGURE_PADDING;
       document.roundedRect(left, top, tileWidth, FIGURE_HEIGHT, 10).fill(PDF_COLORS.well);

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { drawParagraph, PARAGRAPH_GAP, reserveHeight } from './blocks';
+import { drawParagraph, LINE_GAP, PARAGRAPH_GAP, reserveHeight } from './blocks';
 import {
   getContentWidth,
   PDF_COLORS,
@@ -33,6 +33,7 @@ const rasterizeText = (text: string, style: PdfTextStyle, maxWidth: number) => {
       fontfile: PDF_FONTS[font],
       width: Math.floor(maxWidth * PIXELS_PER_POINT),
       dpi: POINTS_PER_INCH * PIXELS_PER_POINT,
+      spacing: LINE_GAP * PIXELS_PER_POINT,
       wrap: 'word-char',
       rgba: true,
     },

@@ -4,7 +4,7 @@ import { getUser } from '../auth/users';
 import { getCommunityRow } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { getTranslator } from '../i18n';
-import { drawFigures, drawHeading, reserveHeight } from '../pdf/blocks';
+import { drawFigures, drawHeading } from '../pdf/blocks';
 import { drawCategoryChart } from '../pdf/categoryChart';
 import {
   getContentWidth,
@@ -18,7 +18,6 @@ import { drawTable } from '../pdf/table';
 import { drawUserText } from '../pdf/userText';
 import { listStatementLines, summarizeStatement } from './statement';
 
-const CONFIRMATION_HEIGHT = 150;
 const SIGNATURE_HEIGHT = 40;
 const SIGNATURE_GAP = 20;
 
@@ -31,6 +30,7 @@ const drawSignatureLines = (document: PdfDocument, labels: readonly string[]): v
     document.rect(left, top, width, 0.75).fill(PDF_COLORS.text);
     setTextStyle(document, 'caption').text(label, left, top + 5, { width });
   });
+  document.moveDown();
 };
 
 export const renderStatementPdf = async (
@@ -55,8 +55,17 @@ export const renderStatementPdf = async (
       { label: t('wallet.statement.categories'), value: String(categories.length) },
     ]);
     await drawUserText(document, 'body', t('wallet.statement.introduction', textValues));
-    drawCategoryChart(document, language, categories);
 
+    // Before the details, so that the signature is on the same page as the name and the period.
+    drawHeading(document, t('wallet.statement.confirmation'));
+    await drawUserText(document, 'body', t('wallet.statement.confirmationText', textValues));
+    drawSignatureLines(document, [
+      t('wallet.statement.signature'),
+      t('wallet.statement.signatoryName'),
+      t('wallet.statement.date'),
+    ]);
+
+    drawCategoryChart(document, language, categories);
     drawHeading(document, t('wallet.statement.byDay'));
     drawTable(document, {
       header: [
@@ -73,15 +82,6 @@ export const renderStatementPdf = async (
       ]),
       footer: [t('wallet.statement.total'), hours],
     });
-
-    if (!reserveHeight(document, CONFIRMATION_HEIGHT)) document.moveDown();
-    drawHeading(document, t('wallet.statement.confirmation'));
-    await drawUserText(document, 'body', t('wallet.statement.confirmationText', textValues));
-    drawSignatureLines(document, [
-      t('wallet.statement.signature'),
-      t('wallet.statement.signatoryName'),
-      t('wallet.statement.date'),
-    ]);
   };
 
   return renderReport(
