@@ -15,6 +15,8 @@ for (const display_name of [
   'ana ruiz',
   'Νίκος Παππάς',
   'Ольга Ёлкина',
+  'أَحمد حدّاد',
+  '陈美玲',
 ]) {
   await addMember(server.url, community, { display_name });
 }
@@ -34,6 +36,8 @@ const ALL_NAMES = [
   'Walter Hughes',
   'Νίκος Παππάς',
   'Ольга Ёлкина',
+  'أَحمد حدّاد',
+  '陈美玲',
 ];
 
 test('sorts by name regardless of case and accents', async () => {
@@ -61,6 +65,8 @@ test.each([
   ['Ána', 'ana ruiz'],
   ['νικοσ', 'Νίκος Παππάς'],
   ['елкина', 'Ольга Ёлкина'],
+  ['احمد حداد', 'أَحمد حدّاد'],
+  ['美玲', '陈美玲'],
   ['Garden', 'Priya Nair'],
 ])('the search %j finds only %s', async (search, expectedName) => {
   expect(await listNames({ search })).toEqual([expectedName]);
