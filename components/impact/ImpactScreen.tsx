@@ -7,17 +7,20 @@ import { CategoryChart } from '@/components/profile/CategoryChart';
 import { DateRangeFields } from '@/components/profile/DateRangeFields';
 import { HoursGivenCard } from '@/components/profile/HoursGivenCard';
 import { BarChart } from '@/components/ui/BarChart';
+import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useDateRange } from '@/hooks/profile/useDateRange';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useQuery } from '@/hooks/useQuery';
+import { saveRouteFile } from '@/lib/api/files';
 import { formatMonthYear } from '@/lib/format/dates';
 import { formatHoursWithUnit } from '@/lib/format/hours';
-import { ImpactDownloads } from './ImpactDownloads';
 import { ImpactFigures } from './ImpactFigures';
+import { SpreadsheetDownloads } from './SpreadsheetDownloads';
 
 const ImpactCharts = ({ report }: { report: ImpactReport }) => {
   const { t } = useTranslation();
@@ -44,11 +47,19 @@ export const ImpactScreen = () => {
   const isDesktop = useLayoutSize() === 'desktop';
   const rangeState = useDateRange();
   const { range } = rangeState;
-  const query = useQuery(impactRoutes.getImpactReport, range && { params: { id }, query: range });
+  const input = range && { params: { id }, query: range };
+  const query = useQuery(impactRoutes.getImpactReport, input);
+  const showError = useErrorToast();
+
+  const downloadReport = async () => {
+    if (!input) return;
+    const fileName = t('impact.pdf.fileName', input.query);
+    await saveRouteFile(impactRoutes.downloadImpactReport, input, fileName).catch(showError);
+  };
 
   const appendix = (
     <>
-      {range && <ImpactDownloads range={range} />}
+      {range && <SpreadsheetDownloads range={range} />}
       <Tile label={t('impact.method.title')}>
         {IMPACT_METHOD_NOTES.map((note) => (
           <Text key={note} variant="caption" color="muted">
@@ -66,8 +77,19 @@ export const ImpactScreen = () => {
       fallbackHref="/admin"
       gap="lg"
       sideColumn={appendix}
+      footer={
+        <Button
+          icon="download-outline"
+          label={t('impact.pdf.download')}
+          isDisabled={!query.data}
+          onPress={downloadReport}
+        />
+      }
       onRefresh={query.refetch}
     >
+      <Text variant="secondary" color="muted">
+        {t('impact.introduction')}
+      </Text>
       <DateRangeFields state={rangeState} />
       {range && (
         <QueryView query={query}>

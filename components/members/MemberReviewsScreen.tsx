@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ListScreen } from '@/components/navigation/ListScreen';
 import { useMemberProfile, useMemberReviews } from '@/hooks/members/useMembers';
+import { RatingSummary } from './RatingSummary';
 import { ReportableReview } from './ReportableReview';
 
 interface MemberReviewsScreenProps {
@@ -18,6 +19,7 @@ export const MemberReviewsScreen = ({ userId }: MemberReviewsScreenProps) => {
       eyebrow={member?.display_name}
       fallbackHref={`/members/${userId}`}
       query={query}
+      header={<RatingSummary userId={userId} />}
       // The key stops a recycled row from carrying an open report over to another review.
       renderItem={({ item }) => <ReportableReview key={item.id} review={item} />}
       empty={{

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SectionFallback } from '@/components/profile/SectionFallback';
 import { Button } from '@/components/ui/Button';
-import { IconLabel } from '@/components/ui/IconLabel';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { TileLabel } from '@/components/ui/TileLabel';
 import { spacing } from '@/constants/theme';
-import { useMemberProfile, useMemberReviews } from '@/hooks/members/useMembers';
+import { useMemberReviews } from '@/hooks/members/useMembers';
+import { RatingSummary } from './RatingSummary';
 import { ReportableReview } from './ReportableReview';
 
 interface ReviewsSectionProps {
@@ -20,7 +20,6 @@ const PREVIEW_REVIEW_COUNT = 2;
 /** A member's rating and latest reviews, with a link to the rest. */
 export const ReviewsSection = ({ userId }: ReviewsSectionProps) => {
   const { t } = useTranslation();
-  const { data: member } = useMemberProfile(userId);
   const query = useMemberReviews(userId);
   const label = t('profile.reviews.title');
   if (!query.data) return <SectionFallback label={label} query={query} />;
@@ -38,17 +37,7 @@ export const ReviewsSection = ({ userId }: ReviewsSectionProps) => {
     <>
       <Row justify="space-between" isWrapping style={styles.heading}>
         <TileLabel label={label} />
-        {member?.rating ? (
-          <IconLabel
-            icon="star"
-            variant="captionStrong"
-            color="accentText"
-            label={t('profile.reviews.rating', {
-              rating: member.rating,
-              count: member.rating_count,
-            })}
-          />
-        ) : null}
+        <RatingSummary userId={userId} />
       </Row>
       {query.data.slice(0, PREVIEW_REVIEW_COUNT).map((review) => (
         <ReportableReview key={review.id} review={review} />

@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ListScreen } from '@/components/navigation/ListScreen';
 import { DividedList } from '@/components/ui/DividedList';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
+import { TileLabel } from '@/components/ui/TileLabel';
+import { spacing } from '@/constants/theme';
 import { useLedgerEntries, useWallet } from '@/hooks/profile/useWallet';
 import { formatSignedHoursWithUnit } from '@/lib/format/hours';
 import { BalanceTile } from './BalanceTile';
@@ -43,6 +46,11 @@ export const LedgerScreen = () => {
         <>
           <BalanceTile isLink={false} />
           <PendingTile />
+          {query.data?.length ? (
+            <View style={styles.heading}>
+              <TileLabel label={t('profile.ledger.history')} />
+            </View>
+          ) : null}
         </>
       }
       renderItem={({ item }) => <LedgerRow entry={item} />}
@@ -55,3 +63,7 @@ export const LedgerScreen = () => {
     />
   );
 };
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.md },
+});

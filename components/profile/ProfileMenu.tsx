@@ -4,54 +4,36 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
-import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
+import { useCurrentUser } from '@/contexts/AccountContext';
+import { useProfileLinks } from './useProfileLinks';
 
 export const ProfileMenu = () => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const community = useCurrentCommunity();
+  const { editLink, communityLinks, settingsLinks } = useProfileLinks();
   const isProfileBlank = user.bio === '' && user.offered_skills.length === 0;
 
   return (
     <>
       <RowGroup hint={isProfileBlank ? t('profile.edit.prompt') : undefined}>
         <ListRow
-          href="/profile/edit"
+          href={editLink.href}
           leading={<Avatar member={user} size={52} />}
           title={user.display_name}
           isTitleStrong
-          subtitle={t('profile.edit.title')}
+          subtitle={editLink.label}
           trailing={<Icon name="chevron-forward" size={18} color="muted" />}
         />
       </RowGroup>
       <RowGroup>
-        {community.role === 'admin' && (
-          <SettingsRow
-            icon="shield-checkmark-outline"
-            label={t('profile.menu.admin')}
-            href="/admin"
-          />
-        )}
-        <SettingsRow
-          icon="people-outline"
-          label={t('profile.members.title')}
-          description={t('profile.menu.membersHint')}
-          href="/members"
-        />
-        <SettingsRow
-          icon="document-text-outline"
-          label={t('profile.statement.title')}
-          description={t('profile.menu.statementHint')}
-          href="/profile/statement"
-        />
+        {communityLinks.map((link) => (
+          <SettingsRow key={link.label} {...link} />
+        ))}
       </RowGroup>
       <RowGroup>
-        <SettingsRow
-          icon="notifications-outline"
-          label={t('profile.menu.notifications')}
-          href="/settings/notifications"
-        />
-        <SettingsRow icon="settings-outline" label={t('profile.menu.settings')} href="/settings" />
+        {settingsLinks.map((link) => (
+          <SettingsRow key={link.label} {...link} />
+        ))}
       </RowGroup>
     </>
   );

@@ -3,8 +3,7 @@ import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
 import { ReviewsSection } from '@/components/members/ReviewsSection';
 import { QueryView } from '@/components/navigation/QueryView';
 import { Screen } from '@/components/navigation/Screen';
-import { IconButton } from '@/components/ui/IconButton';
-import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
+import { useCurrentUser } from '@/contexts/AccountContext';
 import { useWallet } from '@/hooks/profile/useWallet';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { invalidateQueries } from '@/lib/api/queries';
@@ -14,13 +13,13 @@ import { BalanceHero } from './BalanceHero';
 import { FigureTiles } from './FigureTiles';
 import { LedgerTile } from './LedgerTile';
 import { MonthsTile } from './MonthsTile';
+import { ProfileHeaderMenu } from './ProfileHeaderMenu';
 import { ProfileMenu } from './ProfileMenu';
 import { SkillsTile } from './SkillsTile';
 
 export const ProfileScreen = () => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const isAdmin = useCurrentCommunity().role === 'admin';
   const isDesktop = useLayoutSize() === 'desktop';
   const walletQuery = useWallet();
 
@@ -37,16 +36,7 @@ export const ProfileScreen = () => {
       backdrop={<SkyBackdrop />}
       sideColumn={<ProfileMenu />}
       onRefresh={refreshTiles}
-      headerAction={
-        isAdmin &&
-        !isDesktop && (
-          <IconButton
-            icon="shield-checkmark-outline"
-            label={t('profile.menu.adminShortcut')}
-            href="/admin"
-          />
-        )
-      }
+      headerAction={!isDesktop && <ProfileHeaderMenu />}
     >
       <QueryView query={walletQuery}>
         {(wallet) => (

@@ -27,6 +27,7 @@ export const profile = {
   },
   ledger: {
     title: 'Ledger',
+    history: 'History',
     seeAll: 'See the whole ledger',
     emptyTitle: 'No hours yet',
     emptyMessage: 'Every hour that you give or receive will be listed here.',
@@ -86,7 +87,7 @@ export const profile = {
   },
   menu: {
     membersHint: 'Find someone by name or skill',
-    adminShortcut: 'Manage this community',
+    open: 'Menu',
     admin: 'Admin panel',
     statementHint: 'A PDF for a school or an employer',
     notifications: 'Notification settings',

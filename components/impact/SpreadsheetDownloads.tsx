@@ -7,17 +7,16 @@ import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { saveRouteFile } from '@/lib/api/files';
 
-interface ImpactDownloadsProps {
+interface SpreadsheetDownloadsProps {
   range: DateRange;
 }
 
 const DOWNLOADS = [
-  { name: 'report', icon: 'document-text-outline', route: impactRoutes.downloadImpactReport },
   { name: 'ledger', icon: 'grid-outline', route: impactRoutes.downloadLedgerCsv },
   { name: 'members', icon: 'people-outline', route: impactRoutes.downloadMembersCsv },
 ] as const;
 
-export const ImpactDownloads = ({ range }: ImpactDownloadsProps) => {
+export const SpreadsheetDownloads = ({ range }: SpreadsheetDownloadsProps) => {
   const { t } = useTranslation();
   const { id } = useCurrentCommunity();
   const showError = useErrorToast();
