@@ -12,40 +12,60 @@ import {
   setTextStyle,
   type PdfDocument,
 } from '../pdf/document';
+import { drawUserText } from '../pdf/userText';
 import { buildJoinUrl } from './joinCodes';
 import { getCommunityRow } from './queries';
 
-const BORDER_INSET = 28;
-const MARK = { top: 66, size: 56 };
-const QR_CODE = { top: 392, size: 220 };
+// Fixed positions, in points from the top left corner, keep any community on one page.
+const MARK_SIZE = 52;
+const NAME_TOP = 186;
+const PANEL = { top: 410, height: 248, radius: 20 };
+const QR_CODE = { left: PDF_MARGIN + 28, top: PANEL.top + 28, size: 192 };
+const PANEL_COLUMN = { left: 304, width: 220 };
+const PAGE_COLUMN = { left: PDF_MARGIN, width: 483 };
+const SLIPS = { top: 700, height: 80, count: 3 };
 
-/** Fixed boxes, in points from the top of the page, keep any community on one page. */
 const TEXT_BOXES = {
-  heading: { top: 140, height: 26, style: 'body', fontSize: 18 },
-  name: { top: 168, height: 110, style: 'title', fontSize: 31 },
-  explanation: { top: 280, height: 60, style: 'body', fontSize: 16 },
-  scan: { top: 346, height: 22, style: 'subtitle', fontSize: 14 },
-  typeCode: { top: 640, height: 44, style: 'subtitle', fontSize: 14 },
-  code: { top: 686, height: 80, style: 'title', fontSize: 60 },
+  heading: { ...PAGE_COLUMN, top: 128, height: 52, style: 'body', fontSize: 38 },
+  explanation: { ...PAGE_COLUMN, top: 312, height: 90, style: 'body', fontSize: 17 },
+  scan: { ...PANEL_COLUMN, top: 440, height: 62, style: 'subtitle', fontSize: 17 },
+  typeCode: { ...PANEL_COLUMN, top: 506, height: 72, style: 'body', fontSize: 14 },
+  code: { ...PANEL_COLUMN, top: 588, height: 50, style: 'title', fontSize: 36 },
 } as const;
 
 const drawTextBox = (document: PdfDocument, box: keyof typeof TEXT_BOXES, text: string): void => {
-  const { top, height, style, fontSize } = TEXT_BOXES[box];
-  const options = { width: getContentWidth(document), align: 'center' } as const;
-  const textHeight = setTextStyle(document, style).fontSize(fontSize).heightOfString(text, options);
-  const offset = Math.max(0, (height - textHeight) / 2);
-  document.text(text, PDF_MARGIN, top + offset, { ...options, height, ellipsis: true });
+  const { left, top, width, height, style, fontSize } = TEXT_BOXES[box];
+  setTextStyle(document, style)
+    .fontSize(fontSize)
+    .text(text, left, top, { width, height, lineGap: 3, ellipsis: true });
 };
 
-const drawQrCode = (document: PdfDocument, text: string): void => {
-  const { data, size } = encode(text, { ecc: 'Q', border: 0 });
+const drawQrPanel = (document: PdfDocument, url: string): void => {
+  const { data, size } = encode(url, { ecc: 'Q', border: 0 });
+  document
+    .roundedRect(PDF_MARGIN, PANEL.top, getContentWidth(document), PANEL.height, PANEL.radius)
+    .lineWidth(1.5)
+    .stroke(PDF_COLORS.accent);
   document
     .save()
-    .translate((document.page.width - QR_CODE.size) / 2, QR_CODE.top)
+    .translate(QR_CODE.left, QR_CODE.top)
     .scale(QR_CODE.size / size)
     .path(buildQrPath(data))
     .fill(PDF_COLORS.text)
     .restore();
+};
+
+/** Slips to cut off, for readers who have no phone with them. */
+const drawSlips = (document: PdfDocument, code: string, host: string): void => {
+  const width = getContentWidth(document) / SLIPS.count;
+  const options = { width, height: 28, align: 'center' } as const;
+  document.lineWidth(0.5).dash(4, { space: 4 });
+  for (let index = 0; index < SLIPS.count; index += 1) {
+    const left = PDF_MARGIN + index * width;
+    document.rect(left, SLIPS.top, width, SLIPS.height).stroke(PDF_COLORS.muted);
+    setTextStyle(document, 'figure').text(code, left, SLIPS.top + 20, options);
+    setTextStyle(document, 'body').text(host, left, SLIPS.top + 46, options);
+  }
 };
 
 /** A one-page poster on white, so that it prints well on a home printer. */
@@ -55,25 +75,16 @@ export const renderInvitationPdf = async (context: MemberContext): Promise<Buffe
   const { name, join_code } = await getCommunityRow(context);
   const { host } = new URL(settings.PUBLIC_URL);
   const document = createPdf(t('communities.invitation.title', { name }), language);
-  const { width, height } = document.page;
 
-  document
-    .roundedRect(
-      BORDER_INSET,
-      BORDER_INSET,
-      width - 2 * BORDER_INSET,
-      height - 2 * BORDER_INSET,
-      24,
-    )
-    .lineWidth(1.5)
-    .stroke(PDF_COLORS.accent);
-  drawBrandMark(document, (width - MARK.size) / 2, MARK.top, MARK.size);
+  drawBrandMark(document, PDF_MARGIN, PDF_MARGIN, MARK_SIZE);
   drawTextBox(document, 'heading', t('communities.invitation.heading'));
-  drawTextBox(document, 'name', name);
+  document.y = NAME_TOP;
+  await drawUserText(document, 'title', name);
   drawTextBox(document, 'explanation', t('communities.invitation.explanation'));
+  drawQrPanel(document, buildJoinUrl(settings, join_code));
   drawTextBox(document, 'scan', t('communities.invitation.scan'));
-  drawQrCode(document, buildJoinUrl(settings, join_code));
   drawTextBox(document, 'typeCode', t('communities.invitation.typeCode', { host }));
   drawTextBox(document, 'code', join_code);
+  drawSlips(document, join_code, host);
   return finishPdf(document);
 };
