@@ -1,6 +1,8 @@
 import { accountRoutes } from '@hourkin/domain/api/account';
 import { revokeAllSessions, revokeSession } from '../auth/sessions';
-import { handleCommand, handleJson, type RouteHandler } from '../http/handlers';
+import { handleCommand, handleHttp, handleJson, type RouteHandler } from '../http/handlers';
+import { exportAccount } from './dataExport';
+import { deleteAccount } from './deletion';
 import { confirmEmailChange, requestEmailChange } from './emailChange';
 import { listSessions } from './sessionList';
 
@@ -12,6 +14,10 @@ export const accountHandlers: RouteHandler[] = [
   handleCommand(accountRoutes.revokeSession, {
     execute: ({ db, userId }, { params }) => revokeSession(db, userId, params.id),
   }),
+  handleHttp(accountRoutes.exportAccount, async (context, _input, { response }) => {
+    const json = JSON.stringify(await exportAccount(context), null, 2);
+    response.attachment('hourkin-data.json').send(json);
+  }),
 
   // These open their own transactions, because the count of a wrong code must survive the error.
   handleJson(accountRoutes.requestEmailChange, async (context, { body }) => {
@@ -21,4 +27,8 @@ export const accountHandlers: RouteHandler[] = [
   handleJson(accountRoutes.confirmEmailChange, (context, { body }) =>
     confirmEmailChange(context, body),
   ),
+  handleJson(accountRoutes.deleteAccount, async (context, { body }) => {
+    await deleteAccount(context, body);
+    return undefined;
+  }),
 ];

@@ -2,6 +2,7 @@ import { randomInt } from 'node:crypto';
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@hourkin/domain/codes';
 import type { EntityManager } from 'typeorm';
 import type { UserContext } from '../context';
+import { defineQuery } from '../db/query';
 import type { RateLimit } from '../db/rateLimiter';
 import { ApiError } from '../errors';
 import type { Settings } from '../settings';
@@ -24,13 +25,20 @@ export const generateUnusedJoinCode = async (db: EntityManager): Promise<string>
 export const buildJoinUrl = (settings: Settings, code: string): string =>
   `${settings.PUBLIC_URL}/join/${code}`;
 
+type InvitingCommunity = Pick<CommunityRow, 'id' | 'name' | 'description' | 'logo_key'>;
+
+/** The lock orders a join entirely before or after a replacement of the code. */
+const lockCommunityByCode = defineQuery<InvitingCommunity>(
+  'SELECT id, name, description, logo_key FROM communities WHERE join_code = $1 FOR KEY SHARE',
+);
+
 /** Throws a 404 for an unknown `code`, and counts it against the caller's rate limit. */
 export const findCommunityByCode = async (
   { db, userId, rateLimiter }: UserContext,
   code: string,
-): Promise<CommunityRow> => {
+): Promise<InvitingCommunity> => {
   await rateLimiter.consume(WRONG_JOIN_CODE_LIMIT, userId);
-  const community = await db.findOneBy(CommunityEntity, { join_code: code });
+  const [community] = await lockCommunityByCode(db, [code]);
   if (!community) throw new ApiError(404, 'code_not_found', { field: 'code' });
   await rateLimiter.refund(WRONG_JOIN_CODE_LIMIT, userId);
   return community;

@@ -3,12 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { signInUser, signUpUser, startTestServer } from '../../__tests__/support/testServer';
 import { createAuthHelpers, createEmail, getSessionStatus, getWrongCode } from './support';
 
-const server = await startTestServer();
+const server = await startTestServer({ TRUST_PROXY: '1' });
 const { guest, requestCode, redeemCode, signInByCode, signUpConfirmedUser, findTablesContaining } =
   createAuthHelpers(server);
 const WRONG_CODE_ERROR = { status: 400, code: 'wrong_code' };
 
-const sendMagicLink = (body) => guest.send(authRoutes.signInByMagicLink, { body });
+const sendMagicLink = (body, headers = {}) =>
+  guest.send(authRoutes.signInByMagicLink, { body }, headers);
 
 const issueCode = async () => {
   const email = createEmail();
@@ -115,6 +116,22 @@ describe('redeeming a code', () => {
     const body = await issueCode();
     await ageCodes(minutes);
     expect((await sendMagicLink(body)).status).toBe(expectedStatus);
+  });
+});
+
+describe('another IP address that is rate limited', () => {
+  it.each([
+    ['requesting codes', {}],
+    ['guessing codes', { code: '00000000' }],
+  ])('by %s does not lock the member out', async (_description, fields) => {
+    const email = createEmail();
+    const responses = await Promise.all(
+      Array.from({ length: 16 }, () =>
+        sendMagicLink({ email, ...fields }, { 'X-Forwarded-For': '203.0.113.7' }),
+      ),
+    );
+    expect(responses.map((response) => response.status)).toContain(429);
+    expect((await signInByCode(email)).user.email).toBe(email);
   });
 });
 
