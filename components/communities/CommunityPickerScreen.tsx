@@ -2,12 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmEmailCallout } from '@/components/auth/ConfirmEmailCallout';
 import { WelcomeScreen } from '@/components/auth/WelcomeScreen';
 import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
 import { Stack } from '@/components/ui/Stack';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useCommunities } from '@/hooks/communities/useCommunities';
 import { useOpenCommunity } from '@/hooks/communities/useOpenCommunity';
 import { getFirstName } from '@/lib/format/names';
+import { useSessionStore } from '@/lib/stores/session';
 import { CommunityList } from './CommunityList';
 import { CommunityRow } from './CommunityRow';
 
@@ -16,6 +18,7 @@ export const CommunityPickerScreen = () => {
   const name = getFirstName(useCurrentUser().display_name);
   const query = useCommunities();
   const openCommunity = useOpenCommunity();
+  const lostCommunityName = useSessionStore((state) => state.lostCommunityName);
   const isEmpty = query.data?.length === 0;
 
   return (
@@ -35,6 +38,12 @@ export const CommunityPickerScreen = () => {
         />
       }
     >
+      {lostCommunityName ? (
+        <Callout
+          title={t('communities.membershipEnded.title', { name: lostCommunityName })}
+          message={t('communities.membershipEnded.message')}
+        />
+      ) : null}
       <CommunityList
         renderRow={(community) => (
           <CommunityRow

@@ -11,6 +11,7 @@ import { useActiveSheet } from '@/hooks/useActiveSheet';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { saveRouteFile } from '@/lib/api/files';
 import { AppearanceTile } from './AppearanceTile';
+import { MembershipList } from './MembershipList';
 import { SignOutSheet } from './SignOutSheet';
 
 export const SettingsScreen = () => {
@@ -60,6 +61,7 @@ export const SettingsScreen = () => {
           onPress={() => openSheet('signOut')}
         />
       </RowGroup>
+      <MembershipList />
       <RowGroup label={t('settings.groups.data')}>
         <SettingsRow
           icon="download-outline"

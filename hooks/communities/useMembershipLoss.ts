@@ -1,20 +1,17 @@
 import type { Community } from '@hourkin/domain/api/communities';
 import { useIsFocused, useRouter } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useToast } from '@/contexts/ToastContext';
 import type { QueryState } from '@/lib/api/queryState';
 import { evictCommunity } from '@/lib/stores/communityCache';
+import { useSessionStore } from '@/lib/stores/session';
 
-/** When the open community answers 404, says so, evicts its data and opens the picker. */
+/** When the open community answers 404, evicts its data and opens the picker, which explains. */
 export const useMembershipLoss = (
   communityId: string | undefined,
   { data: community, isNotFound }: QueryState<Community>,
 ): void => {
-  const { t } = useTranslation();
   const router = useRouter();
   const isFocused = useIsFocused();
-  const { showToast } = useToast();
   // A 404 removes the cached community, so its name has to be kept from before.
   const lastCommunityRef = useRef(community);
 
@@ -26,9 +23,9 @@ export const useMembershipLoss = (
     if (!communityId || !isNotFound || !isFocused) return;
     const lastCommunity = lastCommunityRef.current;
     if (lastCommunity?.id === communityId) {
-      showToast({ message: t('communities.membershipEnded', { name: lastCommunity.name }) });
+      useSessionStore.setState({ lostCommunityName: lastCommunity.name });
     }
     router.dismissTo('/communities');
     evictCommunity(communityId);
-  }, [communityId, isFocused, isNotFound, router, showToast, t]);
+  }, [communityId, isFocused, isNotFound, router]);
 };

@@ -11,6 +11,7 @@ export const activateCommunity = (community: Community): void => {
   const url = buildRouteUrl(getCommunity, { params: { id: community.id } });
   storeEntry(url, getCommunity.resource, community);
   selectCommunity(community.id);
+  useSessionStore.setState({ lostCommunityName: null });
 };
 
 /** Removes a community's cached data and its selection after the membership has ended. */

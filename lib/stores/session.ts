@@ -14,6 +14,8 @@ interface SessionState {
   isRestored: boolean;
   token: string | null;
   selectedCommunityId: string | null;
+  /** The community that the user lost while it was selected, until they select another. */
+  lostCommunityName: string | null;
   /** Why the previous session ended, if it ended since the app started. */
   endReason: SessionEndReason | null;
 }
@@ -22,6 +24,7 @@ export const useSessionStore = create<SessionState>(() => ({
   isRestored: false,
   token: null,
   selectedCommunityId: null,
+  lostCommunityName: null,
   endReason: null,
 }));
 
@@ -62,7 +65,7 @@ export const endSession = async (endReason: SessionEndReason = 'expired'): Promi
   const { token } = useSessionStore.getState();
   // A sign-out overrides an expiry: a deleted account's stream can answer 401 first.
   if (token === null && endReason === 'expired') return;
-  useSessionStore.setState({ token: null, endReason });
+  useSessionStore.setState({ token: null, lostCommunityName: null, endReason });
   await deleteCache();
   // Another browser tab may have stored a newer token.
   if ((await readToken()) === token) await deleteToken();

@@ -1,7 +1,10 @@
 export const communities = {
   joiningCode: 'Joining code',
   open: 'Open community',
-  membershipEnded: 'You are no longer a member of {{name}}.',
+  membershipEnded: {
+    title: 'You are no longer a member of {{name}}.',
+    message: 'Your hours there are kept. If you did not expect this, speak to one of its admins.',
+  },
   summary: {
     member_one: '{{count, number}} member',
     member_other: '{{count, number}} members',
