@@ -48,8 +48,11 @@ export const openChangeStream = (options: ChangeStreamOptions): (() => void) => 
 
   const closeConnection = () => {
     clearTimeout(timer);
-    source?.removeAllEventListeners();
-    source?.close();
+    const closingSource = source;
+    closingSource?.removeAllEventListeners();
+    // The library schedules its own retry after the error listeners return. Closing from inside
+    // one of them would leave that retry to open a second connection.
+    void Promise.resolve().then(() => closingSource?.close());
   };
 
   const scheduleReconnect = () => {

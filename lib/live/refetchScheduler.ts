@@ -1,0 +1,21 @@
+import type { ChangeKind } from '@hourkin/domain/changes';
+import { invalidateQueries } from '@/lib/api/queries';
+
+const MAX_REFETCH_DELAY_MS = 800;
+
+const pendingKinds = new Set<ChangeKind>();
+
+const refetchPendingKinds = (): void => {
+  invalidateQueries([...pendingKinds]);
+  pendingKinds.clear();
+};
+
+/**
+ * Refetches the queries on screen that depend on `kind`, after a random delay. The delay merges a
+ * burst of changes into one refetch, and spreads the requests of a large community over time.
+ */
+export const scheduleRefetch = (kind: ChangeKind): void => {
+  if (pendingKinds.size === 0)
+    setTimeout(refetchPendingKinds, Math.random() * MAX_REFETCH_DELAY_MS);
+  pendingKinds.add(kind);
+};
