@@ -1,12 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/navigation/Screen';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { OFFER_TABS, OffersScreen } from '@/components/offers/OffersScreen';
 
 const OffersRoute = () => {
-  const { t } = useTranslation();
+  const router = useRouter();
+  const params = useLocalSearchParams<{ filter?: string }>();
   return (
-    <Screen kind="tab" title={t('navigation.tabs.offers')}>
-      {null}
-    </Screen>
+    <OffersScreen
+      filter={OFFER_TABS.find((tab) => tab === params.filter) ?? 'upcoming'}
+      onFilterChange={(filter) => router.setParams({ filter })}
+    />
   );
 };
 

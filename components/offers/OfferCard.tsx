@@ -1,0 +1,69 @@
+import type { Offer } from '@hourkin/domain/api/offers';
+import { formatShortHours } from '@hourkin/domain/hours';
+import { isSameYear } from 'date-fns/isSameYear';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { DateBlock } from '@/components/ui/DateBlock';
+import { HoursFigure } from '@/components/ui/HoursFigure';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { formatDateBlock, formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
+import { getFormatLocale } from '@/lib/i18n';
+import { OfferTags } from './OfferTags';
+import { formatTeacherLevel } from './offerText';
+
+interface OfferCardProps {
+  offer: Offer;
+  now: Date;
+}
+
+export const OfferCard = ({ offer, now }: OfferCardProps) => {
+  const { t } = useTranslation();
+  const { starts_at, place, teacher } = offer;
+  const time = isSameYear(starts_at, now)
+    ? formatWeekdayTime(starts_at)
+    : formatDateTime(starts_at);
+
+  return (
+    <Card href={`/offers/${offer.id}`}>
+      <Row align="flex-start" gap="md">
+        <Row flex={1} gap="md">
+          <DateBlock {...formatDateBlock(starts_at)} />
+          <Stack gap="none" flex={1}>
+            <Text variant="bodyStrong">{offer.title}</Text>
+            <Text variant="secondary" color="muted">
+              {place ? t('offers.timeAndPlace', { time, place }) : time}
+            </Text>
+          </Stack>
+        </Row>
+        <HoursFigure
+          color={offer.status === 'cancelled' ? 'muted' : 'brand'}
+          value={formatShortHours(offer.minutes, getFormatLocale())}
+        />
+      </Row>
+      <Row justify="space-between" isWrapping>
+        <Row style={styles.shrinking}>
+          <Avatar member={teacher} size={34} />
+          <Stack gap="none" style={styles.shrinking}>
+            <Text variant="secondary" numberOfLines={2}>
+              {teacher.display_name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatTeacherLevel(offer)}
+            </Text>
+          </Stack>
+        </Row>
+        <Row gap="xs" isWrapping style={styles.shrinking}>
+          <OfferTags offer={offer} now={now} />
+        </Row>
+      </Row>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  shrinking: { flexShrink: 1 },
+});

@@ -1,0 +1,57 @@
+import type { Offer } from '@hourkin/domain/api/offers';
+import type { ClassViewer } from '@hourkin/domain/classRules';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Icon } from '@/components/ui/Icon';
+import { IconBox } from '@/components/ui/IconBox';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Text } from '@/components/ui/Text';
+import { formatTeacherLevel } from './offerText';
+
+interface TeacherCardProps {
+  offer: Offer;
+  viewer: ClassViewer;
+}
+
+/** Links to the teacher's profile and, for those in the class, to its thread. */
+export const TeacherCard = ({ offer, viewer }: TeacherCardProps) => {
+  const { t } = useTranslation();
+  const { teacher, teacher_rating: rating, unread_message_count: count } = offer;
+  const level = formatTeacherLevel(offer);
+  const chevron = <Icon name="chevron-forward" size={18} color="muted" />;
+
+  return (
+    <RowGroup>
+      {viewer.role !== 'teacher' && (
+        <ListRow
+          href={`/members/${teacher.id}`}
+          leading={<Avatar member={teacher} size={44} />}
+          title={t('offers.detail.taughtBy', { name: teacher.display_name })}
+          isTitleStrong
+          subtitle={
+            <Row gap="xs">
+              {rating ? <Icon name="star" size={14} color="accent" /> : null}
+              <Text variant="caption" color="muted">
+                {rating ? t('offers.detail.reputation', { rating, level }) : level}
+              </Text>
+            </Row>
+          }
+          trailing={chevron}
+        />
+      )}
+      {viewer.role !== 'member' && (
+        <ListRow
+          href={`/offers/${offer.id}/messages`}
+          leading={<IconBox icon="chatbubbles-outline" size={44} />}
+          title={t('offers.thread.title')}
+          isTitleStrong
+          subtitle={count > 0 ? t('offers.thread.unread', { count }) : t('offers.thread.audience')}
+          trailing={count > 0 ? <CountBadge count={count} /> : chevron}
+        />
+      )}
+    </RowGroup>
+  );
+};
