@@ -7,8 +7,11 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 
+/** `thanks` is the face of a public thank-you, which is no badge. */
+type DialCode = BadgeCode | 'thanks';
+
 interface BadgeDialProps {
-  code: BadgeCode;
+  code: DialCode;
   /** From 0 to 1. The badge is drawn as earned at 1. */
   progress: number;
   size?: number;
@@ -25,13 +28,14 @@ const TICK_GAP = (2 * Math.PI * TICK_RADIUS) / 12 - TICK_WIDTH;
 export const BadgeDial = ({ code, progress, size = 56, label }: BadgeDialProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const faces: Record<BadgeCode, { text?: string; icon?: IconName }> = {
+  const faces: Record<DialCode, { text?: string; icon?: IconName }> = {
     first_help: { text: t('ui.firstBadgeFace') },
     hours_10: { text: '10' },
     hours_50: { text: '50' },
     hours_100: { text: '100' },
     first_class: { icon: 'school' },
     five_stars: { text: '5', icon: 'star' },
+    thanks: { icon: 'heart' },
   };
   const { text, icon } = faces[code];
   const isEarned = progress >= 1;

@@ -50,6 +50,18 @@ export const ScreenFrame = ({ frame, layout, isCollapsed, children }: FrameProps
         style={styles.fill}
       >
         <View style={styles.fill}>
+          {frame.floatingNotice ? (
+            <View
+              style={[
+                columnStyle,
+                styles.overlay,
+                styles.notice,
+                { top: layout.topInset + layout.headerHeight },
+              ]}
+            >
+              {frame.floatingNotice}
+            </View>
+          ) : null}
           {children}
           {frame.floatingAction && !layout.isDesktop ? (
             <View
@@ -92,6 +104,7 @@ const styles = StyleSheet.create({
   // Inactive tabs stay mounted on the web; this takes them out of the keyboard's focus order.
   unfocused: { visibility: 'hidden' },
   overlay: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  notice: { alignItems: 'center', paddingTop: spacing.sm, zIndex: 1 },
   sideColumn: { top: 0, height: '100%', paddingRight: spacing.xxxl },
   sideContent: { gap: spacing.md, paddingBottom: spacing.xxl },
   footer: { paddingTop: spacing.md, paddingBottom: spacing.lg },

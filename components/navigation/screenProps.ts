@@ -13,6 +13,8 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   /** A FloatingButton. */
   floatingAction?: ReactNode;
+  /** Floats over the content, centred under the header. */
+  floatingNotice?: ReactNode;
   /** Mounted on desktop only. */
   sideColumn?: ReactNode;
   backdrop?: ReactNode;

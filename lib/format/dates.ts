@@ -1,4 +1,5 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isSameDay } from 'date-fns/isSameDay';
@@ -46,6 +47,12 @@ export const formatTime = (value: DateValue): string =>
 /** `March 2027`. */
 export const formatMonthYear = (value: DateValue): string =>
   formatWithOptions(value, { month: 'long', year: 'numeric' });
+
+/** `October` within the last eleven months, otherwise like `formatMonthYear`. */
+export const formatRecentMonth = (value: DateValue): string =>
+  differenceInCalendarMonths(new Date(), parseDate(value)) < 12
+    ? formatWithOptions(value, { month: 'long' })
+    : formatMonthYear(value);
 
 /** `{ month: 'Mar', day: '13' }`. */
 export const formatDateBlock = (value: DateValue): { month: string; day: string } => ({

@@ -23,6 +23,11 @@ export const loadDrafts = async (): Promise<void> => {
   );
 };
 
+/** Reads `key` from storage again, where another browser tab may have changed or removed it. */
+export const reloadDraft = async (key: string): Promise<void> => {
+  useDraftStore.setState({ [key]: (await AsyncStorage.getItem(key)) ?? undefined });
+};
+
 /** Returns undefined when `key` has no draft or the draft does not match `schema`. */
 export const readDraft = <Value>(
   key: string,
