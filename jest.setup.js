@@ -31,7 +31,7 @@ jest.mock('expo-network', () => {
   };
 });
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').getRandomValues }));
 
 jest.mock('expo-localization', () => {
   const locales = [
