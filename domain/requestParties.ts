@@ -6,6 +6,9 @@ import { isActionAllowed } from './requestTransitions';
 export const isParty = (request: HelpRequest, userId: string): boolean =>
   userId === request.requester_id || userId === request.volunteer_id;
 
+export const hasThread = (request: HelpRequest, userId: string): boolean =>
+  request.volunteer_id !== null && isParty(request, userId);
+
 /** For the requester, the volunteer or the addressee. For everyone else, the requester. */
 export const getCounterpart = (request: HelpRequest, userId: string): MemberSummary | null =>
   userId === request.requester_id ? (request.volunteer ?? request.addressee) : request.requester;

@@ -1,6 +1,7 @@
 import { requestRoutes, type HelpRequest } from '@hourkin/domain/api/requests';
 import { isActionAllowed } from '@hourkin/domain/requestTransitions';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/form/DraftNotice';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Screen } from '@/components/navigation/Screen';
@@ -40,6 +41,7 @@ export const EditRequestScreen = ({ request }: EditRequestScreenProps) => {
   const form = useSchemaForm({
     schema: createRequestFormSchema(savedValues.due_date),
     defaultValues: savedValues,
+    draftName: `request.edit.${request.id}`,
     toInput: (values) => toRequestFormInput({ ...values, ...fixedValues }),
     onSubmit: async (body) => {
       await updateRequest({ params: { id: request.id }, body });
@@ -69,6 +71,7 @@ export const EditRequestScreen = ({ request }: EditRequestScreenProps) => {
       fallbackHref={requestHref}
       footer={<SubmitButton form={form} label={t('requests.form.save')} />}
     >
+      <DraftNotice form={form} />
       <Form form={form}>
         {canEditTerms ? (
           <RequestTermsFields form={form} />

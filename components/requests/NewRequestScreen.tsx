@@ -1,17 +1,13 @@
 import { requestRoutes, type HelpRequest } from '@hourkin/domain/api/requests';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
+import { DraftNotice } from '@/components/form/DraftNotice';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Screen } from '@/components/navigation/Screen';
-import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
-import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useToast } from '@/contexts/ToastContext';
-import { useActiveSheet } from '@/hooks/useActiveSheet';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
@@ -36,7 +32,6 @@ export const NewRequestScreen = ({ addresseeId, original }: NewRequestScreenProp
   const router = useRouter();
   const community = useCurrentCommunity();
   const { showToast } = useToast();
-  const { openSheet, getSheetProps } = useActiveSheet<'discard'>();
   const createRequest = useCommand(requestRoutes.createRequest);
 
   const defaultValues: RequestFormValues = original
@@ -54,12 +49,11 @@ export const NewRequestScreen = ({ addresseeId, original }: NewRequestScreenProp
       router.replace(`/requests/${request.id}`);
     },
   });
-  const [isDraftRestored, setIsDraftRestored] = useState(!shallow(form.values, defaultValues));
 
-  const discardDraft = () => {
-    form.reset();
-    setIsDraftRestored(false);
-  };
+  const isInitiallyAddressed = defaultValues.addressee_id !== null;
+  const addresseeField = (
+    <AddresseeField {...form.getFieldProps('addressee_id')} label={t('requests.form.audience')} />
+  );
 
   return (
     <Screen
@@ -67,38 +61,16 @@ export const NewRequestScreen = ({ addresseeId, original }: NewRequestScreenProp
       title={t('requests.form.newTitle')}
       fallbackHref="/requests"
       gap="lg"
-      headerAction={
-        isDraftRestored && (
-          <Button
-            variant="ghost"
-            isCompact
-            label={t('requests.form.startAgain')}
-            onPress={() => openSheet('discard')}
-          />
-        )
-      }
       footer={<SubmitButton form={form} label={t('requests.askForHelp')} />}
     >
-      <Callout
-        tone="brand"
-        message={t(isDraftRestored ? 'requests.form.draftRestored' : 'requests.form.noCredit')}
-      />
+      <DraftNotice form={form} />
+      <Callout tone="brand" icon="heart-outline" message={t('requests.form.noCredit')} />
       <Form form={form}>
-        <AddresseeField
-          {...form.getFieldProps('addressee_id')}
-          label={t('requests.form.audience')}
-        />
+        {isInitiallyAddressed && addresseeField}
         <RequestTermsFields form={form} />
+        {!isInitiallyAddressed && addresseeField}
         <RequestScheduleFields form={form} />
       </Form>
-      <ConfirmSheet
-        {...getSheetProps('discard')}
-        title={t('requests.form.discardTitle')}
-        message={t('requests.form.discardMessage')}
-        confirmLabel={t('requests.form.startAgain')}
-        isDestructive
-        onConfirm={discardDraft}
-      />
     </Screen>
   );
 };

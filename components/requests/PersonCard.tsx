@@ -1,7 +1,7 @@
 import type { MemberSummary } from '@hourkin/domain/api/common';
 import { memberRoutes } from '@hourkin/domain/api/members';
 import type { HelpRequest } from '@hourkin/domain/api/requests';
-import { isParty } from '@hourkin/domain/requestParties';
+import { hasThread } from '@hourkin/domain/requestParties';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
@@ -52,7 +52,6 @@ const Reputation = ({ request, member }: PersonCardProps) => {
 export const PersonCard = ({ request, member }: PersonCardProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const hasThread = request.volunteer !== null && isParty(request, user.id);
   const name = getFirstName(member.display_name);
   const count = request.unread_message_count;
 
@@ -65,7 +64,7 @@ export const PersonCard = ({ request, member }: PersonCardProps) => {
         isTitleStrong
         subtitle={<Reputation request={request} member={member} />}
         action={
-          hasThread && (
+          hasThread(request, user.id) && (
             <IconButton
               icon="chatbubble-outline"
               variant="secondary"
@@ -74,7 +73,7 @@ export const PersonCard = ({ request, member }: PersonCardProps) => {
               label={
                 count > 0
                   ? t('requests.detail.messageWithUnread', { name, count })
-                  : t('requests.detail.message', { name })
+                  : t('requests.actions.message', { name })
               }
             />
           )

@@ -21,7 +21,7 @@ interface RequestCardProps {
 export const RequestCard = ({ request }: RequestCardProps) => {
   const { t } = useTranslation();
   const { category, place } = request;
-  const date = formatDueDate(request.due_at);
+  const date = formatDueDate(request.worked_on ?? request.due_at);
 
   return (
     <Card href={`/requests/${request.id}`}>
@@ -52,6 +52,14 @@ export const RequestCard = ({ request }: RequestCardProps) => {
         </Row>
         <Icon name="chevron-forward" size={18} color="muted" />
       </Row>
+      {request.unread_message_count > 0 && (
+        <Row gap="xs">
+          <Icon name="chatbubble" size={14} color="accent" />
+          <Text variant="captionStrong" color="accentText">
+            {t('requests.unreadMessages', { count: request.unread_message_count })}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 };

@@ -3,6 +3,7 @@ import { getRequestCalendarEntry } from '@hourkin/domain/requestSchedule';
 import { useTranslation } from 'react-i18next';
 import { AddToCalendarButton } from '@/components/calendar/AddToCalendarButton';
 import { Screen } from '@/components/navigation/Screen';
+import { BalanceTile } from '@/components/profile/BalanceTile';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLabel } from '@/components/ui/IconLabel';
@@ -11,6 +12,7 @@ import { SKILL_ICONS } from '@/constants/icons';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useRequestActions } from '@/hooks/requests/useRequestActions';
 import { useRequestSheets } from '@/hooks/requests/useRequestSheets';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { QueryState } from '@/lib/api/queryState';
 import { PersonCard } from './PersonCard';
 import { PrivateDetailsTile } from './PrivateDetailsTile';
@@ -27,6 +29,7 @@ interface RequestDetailScreenProps {
 export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const isDesktop = useLayoutSize() === 'desktop';
   const sheets = useRequestSheets(request);
   const { mainAction, fallbackAction, stepAction, menuItems } = useRequestActions(
     request,
@@ -37,6 +40,19 @@ export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps
   const calendarEntry = request.completed_at ? null : getRequestCalendarEntry(request, user.id);
   const { category, requester } = request;
   const helper = request.volunteer ?? request.addressee;
+  // A volunteer on the way needs the address before anything else.
+  const isHelping = request.status === 'accepted' && request.volunteer_id === user.id;
+  const privateDetails = <PrivateDetailsTile request={request} />;
+
+  const contactSection = (
+    <>
+      {requester.id !== user.id && <PersonCard request={request} member={requester} />}
+      {helper && helper.id !== user.id && <PersonCard request={request} member={helper} />}
+      {calendarEntry && (
+        <AddToCalendarButton entry={calendarEntry} icsRoute={requestRoutes.getRequestIcs} />
+      )}
+    </>
+  );
 
   return (
     <>
@@ -46,6 +62,12 @@ export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps
         eyebrow={<IconLabel icon={SKILL_ICONS[category]} label={t(`skills.${category}`)} />}
         fallbackHref="/requests"
         onRefresh={query.refetch}
+        sideColumn={
+          <>
+            {contactSection}
+            <BalanceTile />
+          </>
+        }
         headerAction={
           menuItems.some(Boolean) && (
             <IconButton
@@ -67,31 +89,11 @@ export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps
       >
         <OfflineBanner query={query} />
         <RequestSummary request={request} />
-        <RequestProgress
-          request={request}
-          stepAction={
-            stepAction && (
-              <Button
-                variant="secondary"
-                isCompact
-                icon={stepAction.icon}
-                label={stepAction.label}
-                onPress={stepAction.onPress}
-              />
-            )
-          }
-        />
-        {requester.id !== user.id && <PersonCard request={request} member={requester} />}
-        {helper && helper.id !== user.id && <PersonCard request={request} member={helper} />}
-        <PrivateDetailsTile request={request} />
-        {calendarEntry && (
-          <AddToCalendarButton entry={calendarEntry} icsRoute={requestRoutes.getRequestIcs} />
-        )}
-        <RequestReviews
-          reviews={request.reviews}
-          isClosed={request.status === 'closed'}
-          onEdit={() => sheets.openSheet('review')}
-        />
+        {isHelping && privateDetails}
+        <RequestProgress request={request} action={stepAction} />
+        {!isDesktop && contactSection}
+        {!isHelping && privateDetails}
+        <RequestReviews request={request} />
       </Screen>
       <RequestSheets request={request} controls={sheets} menuItems={menuItems} />
     </>

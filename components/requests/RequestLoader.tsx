@@ -1,9 +1,8 @@
-import type { HelpRequest } from '@hourkin/domain/api/requests';
-import { Fragment, type ReactNode } from 'react';
+import { requestRoutes, type HelpRequest } from '@hourkin/domain/api/requests';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '@/components/navigation/QueryFallback';
-import { Screen } from '@/components/navigation/Screen';
-import { useRequest } from '@/hooks/requests/useRequest';
+import { ResourceLoader } from '@/components/navigation/ResourceLoader';
+import { useQuery } from '@/hooks/useQuery';
 import type { QueryState } from '@/lib/api/queryState';
 
 interface RequestLoaderProps {
@@ -14,13 +13,10 @@ interface RequestLoaderProps {
 /** Renders a screen that needs a request, or the loading, error or not-found screen. */
 export const RequestLoader = ({ requestId, children }: RequestLoaderProps) => {
   const { t } = useTranslation();
-  const query = useRequest(requestId);
-  if (query.data && !query.isNotFound) {
-    return <Fragment key={requestId}>{children(query.data, query)}</Fragment>;
-  }
+  const query = useQuery(requestRoutes.getRequest, { params: { id: requestId } });
   return (
-    <Screen kind="detail" title={t('requests.detail.title')} fallbackHref="/requests">
-      <QueryFallback query={query} />
-    </Screen>
+    <ResourceLoader query={query} title={t('requests.detail.title')} fallbackHref="/requests">
+      {(request) => children(request, query)}
+    </ResourceLoader>
   );
 };

@@ -43,6 +43,9 @@ export const RequestReviewSheet = ({
   const name = getCounterpartName(request, user.id);
   const isRequester = request.requester_id === user.id;
   const ownReview = findReviewBy(snapshot, user.id);
+  const hasOtherReview = isRequester
+    ? request.volunteer_has_reviewed
+    : request.requester_has_reviewed;
   const loggedMinutes = request.actual_minutes ?? 0;
   const confirmationSchema = v.pipe(
     ConfirmedDurationSchema,
@@ -128,7 +131,7 @@ export const RequestReviewSheet = ({
           <BalanceEffect volunteerName={name} confirmedMinutes={confirmed_minutes} />
         )}
         <Text variant="caption" color="muted">
-          {t('requests.review.blind')}
+          {t(hasOtherReview ? 'requests.review.closing' : 'requests.review.blind')}
         </Text>
       </Form>
     </Sheet>

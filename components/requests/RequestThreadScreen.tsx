@@ -1,6 +1,6 @@
 import { messageRoutes } from '@hourkin/domain/api/messages';
 import type { HelpRequest } from '@hourkin/domain/api/requests';
-import { getCounterpart, isParty } from '@hourkin/domain/requestParties';
+import { getCounterpart, hasThread } from '@hourkin/domain/requestParties';
 import { useTranslation } from 'react-i18next';
 import { ThreadScreen } from '@/components/messages/ThreadScreen';
 import { Screen } from '@/components/navigation/Screen';
@@ -18,7 +18,7 @@ export const RequestThreadScreen = ({ request }: RequestThreadScreenProps) => {
   const counterpart = getCounterpart(request, user.id);
   const requestHref = `/requests/${request.id}`;
 
-  if (!counterpart || !request.volunteer || !isParty(request, user.id)) {
+  if (!counterpart || !hasThread(request, user.id)) {
     return (
       <Screen
         kind="detail"

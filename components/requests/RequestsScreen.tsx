@@ -1,17 +1,25 @@
-import { useState } from 'react';
+import type { HelpRequest } from '@hourkin/domain/api/requests';
+import { SKILLS, type Skill } from '@hourkin/domain/skills';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SearchInput } from '@/components/form/SearchInput';
 import { FloatingButton } from '@/components/navigation/FloatingButton';
 import { ListScreen } from '@/components/navigation/ListScreen';
+import { BalanceTile } from '@/components/profile/BalanceTile';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
+import { FilterChips } from '@/components/ui/FilterChips';
+import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useRequestList } from '@/hooks/requests/useRequestList';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { ExchangeGuideTile } from './ExchangeGuideTile';
 import { RequestCard } from './RequestCard';
-import { RequestSearchBar, type CategoryFilter } from './RequestSearchBar';
 import { WaitingCallouts } from './WaitingCallouts';
 
 export const REQUEST_TABS = ['open', 'mine', 'accepted'] as const;
 type RequestTab = (typeof REQUEST_TABS)[number];
+type CategoryFilter = Skill | 'all';
 
 interface RequestsScreenProps {
   filter: RequestTab;
@@ -20,21 +28,35 @@ interface RequestsScreenProps {
 
 export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) => {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<HelpRequest>>(null);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<CategoryFilter>('all');
   const search = useDebouncedValue(searchText.trim());
 
-  const isOpenTab = filter === 'open';
-  const isSearching = isOpenTab && (searchText !== '' || search !== '' || category !== 'all');
-  const query = useRequestList(
-    isOpenTab
-      ? { filter, search, category: category === 'all' ? undefined : category }
-      : { filter },
-  );
+  const isSearching = isSearchOpen && filter === 'open';
+  // Empty criteria are omitted, so that the unfiltered list has one URL and one cache entry.
+  const criteria = {
+    search: search || undefined,
+    category: category === 'all' ? undefined : category,
+  };
+  const query = useRequestList({ filter, ...(isSearching && criteria) });
 
-  const clearSearch = () => {
+  const openSearch = () => {
+    setIsSearchOpen(true);
+    onFilterChange('open');
+    listRef.current?.scrollToTop();
+  };
+
+  const closeSearch = () => {
+    setIsSearchOpen(false);
     setSearchText('');
     setCategory('all');
+  };
+
+  const changeFilter = (nextFilter: RequestTab) => {
+    closeSearch();
+    onFilterChange(nextFilter);
   };
 
   const emptyStates = {
@@ -46,7 +68,7 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
     },
     search: {
       icon: 'search-outline',
-      action: { label: t('requests.search.clear'), onPress: clearSearch },
+      action: { label: t('requests.search.clear'), onPress: closeSearch },
     },
   } satisfies Record<string, Pick<EmptyStateProps, 'icon' | 'action'>>;
   const emptyStateName = isSearching ? 'search' : filter;
@@ -55,7 +77,21 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
     <ListScreen
       kind="tab"
       title={t('navigation.tabs.requests')}
+      ref={listRef}
       query={query}
+      headerAction={
+        <IconButton
+          icon={isSearching ? 'close' : 'search-outline'}
+          label={t(isSearching ? 'requests.search.close' : 'requests.search.label')}
+          onPress={isSearching ? closeSearch : openSearch}
+        />
+      }
+      sideColumn={
+        <>
+          <BalanceTile />
+          <ExchangeGuideTile />
+        </>
+      }
       renderItem={({ item }) => <RequestCard request={item} />}
       header={
         <>
@@ -66,16 +102,28 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
               label: t(`requests.filters.${value}`),
             }))}
             value={filter}
-            onChange={onFilterChange}
+            onChange={changeFilter}
           />
-          <WaitingCallouts />
-          {isOpenTab && (isSearching || query.data?.length !== 0) && (
-            <RequestSearchBar
-              searchText={searchText}
-              category={category}
-              onSearchTextChange={setSearchText}
-              onCategoryChange={setCategory}
-            />
+          {isSearching ? (
+            <>
+              <SearchInput
+                autoFocus
+                label={t('requests.search.label')}
+                value={searchText}
+                onChange={setSearchText}
+              />
+              <FilterChips<CategoryFilter>
+                label={t('requests.form.category')}
+                options={[
+                  { value: 'all', label: t('requests.search.all') },
+                  ...SKILLS.map((skill) => ({ value: skill, label: t(`skills.${skill}`) })),
+                ]}
+                value={category}
+                onChange={setCategory}
+              />
+            </>
+          ) : (
+            <WaitingCallouts />
           )}
         </>
       }

@@ -2,18 +2,13 @@ import type { MemberSummary } from '@hourkin/domain/api/common';
 import type { HelpRequest } from '@hourkin/domain/api/requests';
 import { findReviewBy, isReviewDue } from '@hourkin/domain/requestParties';
 import { isExpired } from '@hourkin/domain/requestSchedule';
+import type { ProgressStep } from '@/components/ui/ProgressSteps';
 import { formatRelativeDateTime, formatShortDate } from '@/lib/format/dates';
 import { toDateString } from '@/lib/format/dateValues';
 import { formatHoursWithUnit } from '@/lib/format/hours';
 import { getFirstName } from '@/lib/format/names';
 import { getCounterpartName } from '@/lib/format/requests';
 import { i18n } from '@/lib/i18n';
-
-export interface ProgressStep {
-  state: 'done' | 'current' | 'upcoming' | 'cancelled';
-  title: string;
-  caption?: string;
-}
 
 type StepBuilder = (request: HelpRequest, userId: string, timeZone: string) => ProgressStep;
 

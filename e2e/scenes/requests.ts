@@ -18,10 +18,17 @@ export const scenes: Scene[] = [
   { name: 'accepted', account: 'priya', path: '/requests?filter=accepted' },
   { name: 'empty', account: 'empty-community', path: '/requests' },
   {
-    name: 'new',
-    account: 'walter',
-    path: '/requests/new',
+    name: 'search',
+    account: 'priya',
+    path: '/requests',
+    steps: async (page) => {
+      await page.getByRole('button', { name: 'Search requests' }).click();
+      await page.getByRole('searchbox').fill('quay');
+      await page.getByText('Lift to the eye clinic').waitFor({ state: 'hidden' });
+    },
   },
+  { name: 'new', account: 'walter', path: '/requests/new' },
+  { name: 'edit', account: 'mei', path: findRequestPath('mine', 'tablet', '/edit') },
   { name: 'detail-open', account: 'priya', path: findRequestPath('open', 'eye clinic') },
   { name: 'detail-accepted', account: 'priya', path: findRequestPath('accepted', 'tablet') },
   { name: 'detail-review-due', account: 'walter', path: findRequestPath('mine', 'frost') },

@@ -1,5 +1,5 @@
 import { requestRoutes, type HelpRequest } from '@hourkin/domain/api/requests';
-import { isReviewDue } from '@hourkin/domain/requestParties';
+import { hasThread, isReviewDue } from '@hourkin/domain/requestParties';
 import { isActionAllowed, type RequestAction } from '@hourkin/domain/requestTransitions';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +28,7 @@ const ACTION_ICONS = {
   withdraw: 'exit-outline',
   unassign: 'person-remove-outline',
   cancel: 'close-circle-outline',
+  message: 'chatbubble-outline',
   browse: 'list-outline',
   report: 'flag-outline',
 } satisfies Record<string, IconName>;
@@ -100,6 +101,9 @@ export const useRequestActions = (
     /** Shown beside the current step of the progress. */
     stepAction: buildAction('start', isAllowed('start'), startRequest) || decline,
     menuItems: [
+      buildAction('message', hasThread(request, user.id), () =>
+        router.push(`/requests/${request.id}/messages`),
+      ),
       edit || reschedule,
       publish,
       buildAction('correctHours', isAllowed('correctHours'), () => openSheet('complete')),

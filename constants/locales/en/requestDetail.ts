@@ -15,7 +15,6 @@ export const requestDetail = {
     skillLevel: '{{level}} in {{skill}}',
     reputation:
       '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{description}}',
-    message: 'Message {{name}}',
     messageWithUnread_one: 'Message {{name}}, {{count}} unread',
     messageWithUnread_other: 'Message {{name}}, {{count}} unread',
   },
@@ -36,6 +35,7 @@ export const requestDetail = {
     cancel: 'Cancel request',
     askAgain: 'Ask again',
     thank: 'Thank {{name}} in the feed',
+    message: 'Message {{name}}',
     browse: 'See open requests',
     report: 'Report',
     accepted: 'Thank you! {{name}} knows that you are helping.',
@@ -77,7 +77,6 @@ export const requestDetail = {
   },
   progress: {
     label: 'Progress',
-    states: { done: 'Done', current: 'Now', upcoming: 'Later', cancelled: 'Stopped' },
     youAsked: 'You asked for help',
     asked: '{{name}} asked for help',
     youAccepted: 'You accepted',

@@ -6,11 +6,12 @@ export const requests = {
   backToRequest: 'Back to the request',
   flexible: 'Flexible',
   dateAndPlace: '{{date}} · {{place}}',
+  unreadMessages_one: 'One new message',
+  unreadMessages_other: '{{count}} new messages',
   filters: { label: 'Which requests', open: 'Open', mine: 'Mine', accepted: 'Accepted' },
   search: {
     label: 'Search requests',
-    filter: 'Filter by category',
-    removeFilter: 'Stop filtering by category',
+    close: 'Close search',
     all: 'All',
     clear: 'Show all open requests',
   },
@@ -45,7 +46,7 @@ export const requests = {
     youAreHelping: 'You are helping',
     helping: '{{name}} is helping',
     reviewDue: 'Your review is due',
-    awaitingReview: 'Waiting for a review',
+    awaitingReview: 'Waiting for {{name}}',
     credited: '{{hours}} credited',
     cancelled: 'Cancelled',
   },
@@ -64,6 +65,12 @@ export const requests = {
     yourHours: 'Review {{name}} to receive your hours.',
     startWith: 'Start with “{{title}}”.',
   },
+  guide: {
+    label: 'How it works',
+    ask: { title: 'Ask, or accept', message: 'Asking needs no credit.' },
+    help: { title: 'Meet and help', message: 'The volunteer logs the time.' },
+    review: { title: 'Review each other', message: 'Then an hour earns an hour.' },
+  },
   tile: {
     label: 'Needs a hand',
     empty: 'Nobody needs a hand just now.',
@@ -71,10 +78,6 @@ export const requests = {
   form: {
     newTitle: 'New request',
     noCredit: 'Asking needs no credit. No hours move until the help is given and you confirm them.',
-    draftRestored: 'We kept your unfinished request.',
-    startAgain: 'Start again',
-    discardTitle: 'Start again?',
-    discardMessage: 'What you have written for this request will be cleared.',
     rescheduleNote:
       '{{name}} has accepted, so only the time and place can change now. We will tell {{name}} if they do.',
     title: 'Title',
@@ -117,6 +120,7 @@ export const requests = {
     sent: 'Thank you. Your review is saved.',
     blind:
       'Reviews stay hidden until both are in. Then members can read them and the hours are credited.',
+    closing: 'This is the last step. Members can then read both reviews.',
     effect: '{{name}} gains {{hours}} and your balance becomes {{balance}}.',
     effectBelowZero:
       '{{name}} gains {{hours}} and your balance becomes {{balance}}. Going below zero is how a time bank starts.',
@@ -127,6 +131,5 @@ export const requests = {
     acknowledgeHours: 'Go on with {{hours}}',
     enteredByAdmin: 'Entered by an admin',
     hidden: 'Only you can see this until both reviews are in.',
-    report: 'Report the review by {{name}}',
   },
 } as const;
