@@ -11,20 +11,28 @@ import { runSql } from '../../../../dev/database';
 import { SERVER_BUILD_OPTIONS } from '../../../../scripts/serverBundle';
 import { createTestEnvironment, waitForDueJobs } from './testEnvironment';
 
+type CleanupRegistrar = (cleanup: () => Promise<void>) => void;
+
 /** The bundle is written inside the repository, from where it resolves its npm packages. */
-const buildReleaseServer = async (): Promise<string> => {
+const buildReleaseServer = async (registerCleanup: CleanupRegistrar): Promise<string> => {
   const outdir = path.join('.cache', `server-${randomUUID()}`);
-  onTestFinished(() => rm(outdir, { recursive: true, force: true }));
+  registerCleanup(() => rm(outdir, { recursive: true, force: true }));
   await build({ ...SERVER_BUILD_OPTIONS, outdir, outExtension: { '.js': '.mjs' } });
   return path.join(outdir, 'main.mjs');
 };
 
 /**
  * Runs the release bundle as a child process until the current test ends. If the process exits
- * before it listens, this rejects with its exit code and standard error.
+ * before it listens, this rejects with its exit code and standard error. To share one process
+ * between the tests of a file, pass `afterAll` as `registerCleanup`.
  */
-export const startServerProcess = async (environment: Record<string, string | undefined>) => {
-  const child = spawn(process.execPath, [await buildReleaseServer()], { env: environment });
+export const startServerProcess = async (
+  environment: Record<string, string | undefined>,
+  registerCleanup: CleanupRegistrar = onTestFinished,
+) => {
+  const child = spawn(process.execPath, [await buildReleaseServer(registerCleanup)], {
+    env: environment,
+  });
   const errorOutput = text(child.stderr);
   const exited = once(child, 'exit');
 
@@ -34,7 +42,7 @@ export const startServerProcess = async (environment: Record<string, string | un
     const [exitCode] = await exited;
     return exitCode;
   };
-  onTestFinished(() => stop('SIGKILL'));
+  registerCleanup(() => stop('SIGKILL'));
 
   const url = await new Promise<string>((resolve, reject) => {
     createInterface({ input: child.stdout }).on('line', (line) => {
