@@ -1,4 +1,5 @@
 import type { Role } from './api/communities';
+import type { EventType } from './api/eventFields';
 import type { CommunityEvent, EventStatus } from './api/events';
 import type { CalendarEntry } from './calendar';
 
@@ -56,6 +57,9 @@ export const acceptsRsvps = (event: Pick<CommunityEvent, 'status' | 'ends_at'>):
 /** An event of any type raises money once it has a goal. */
 export const isFundraising = (event: Pick<CommunityEvent, 'type' | 'goal_amount'>): boolean =>
   event.type === 'fundraiser' || event.goal_amount !== null;
+
+export const getDisplayType = (event: Pick<CommunityEvent, 'type' | 'goal_amount'>): EventType =>
+  isFundraising(event) ? 'fundraiser' : event.type;
 
 export const getEventCalendarEntry = (event: CommunityEvent): CalendarEntry => ({
   id: event.id,

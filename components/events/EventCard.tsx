@@ -29,7 +29,8 @@ export const EventCard = ({ event, hasActions = false }: EventCardProps) => {
   ) : null;
 
   const actions = hasActions && acceptsRsvps(event) && (
-    <Row isWrapping>
+    // The key resets the buttons' state when a list recycles this card for another event.
+    <Row key={event.id} isWrapping>
       <RsvpButton event={event} hasIcon style={styles.action} />
       <EventCalendarButton event={event} style={styles.action} />
     </Row>

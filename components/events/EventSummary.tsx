@@ -46,5 +46,5 @@ export const EventSummary = ({ event, trailing }: EventSummaryProps) => {
 };
 
 const styles = StyleSheet.create({
-  trailing: { marginStart: 'auto' },
+  trailing: { maxWidth: '100%', marginStart: 'auto' },
 });

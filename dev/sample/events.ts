@@ -6,6 +6,7 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { nextSaturday } from 'date-fns/nextSaturday';
 import { set } from 'date-fns/set';
+import { createChairedCommittee } from '../events';
 import type { SampleCommunity } from './community';
 import type { SampleName } from './people';
 
@@ -22,11 +23,7 @@ const seedCommittee = async (
   [chair, ...otherMembers]: [SampleName, ...SampleName[]],
 ): Promise<string> => {
   const { denise } = members;
-  const { id } = await denise.call(committeeRoutes.createCommittee, { params, body: { name } });
-  await denise.call(committeeRoutes.updateCommittee, {
-    params: { id },
-    body: { chair_id: members[chair].id },
-  });
+  const { id } = await createChairedCommittee(denise, params.id, { name, chair: members[chair] });
   for (const member of otherMembers) {
     const body = { user_id: members[member].id };
     await denise.call(committeeRoutes.addCommitteeMember, { params: { id }, body });

@@ -48,6 +48,8 @@ export const useCalendarSync = (entry: CalendarEntry, icsRoute: IcsRoute) => {
     await saveRouteFile(icsRoute, { params: { id: entry.id } }, buildFileName(entry.title));
     // A file does not update an event that was written directly, so that record stays outdated.
     if (!deviceEvent) recordCalendarEntry(entry, null);
+    if (result.outcome === 'unsupported')
+      showToast({ message: t('calendar.outcomes.downloaded'), tone: 'success' });
   };
 
   return {

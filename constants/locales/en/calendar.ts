@@ -10,6 +10,7 @@ export const calendar = {
     unchanged: 'This is already in your calendar.',
     updated: 'Your calendar is up to date.',
     removed: 'Removed from your calendar.',
+    downloaded: 'Open the downloaded file to put this in your calendar.',
   },
   fallback: {
     denied: {
@@ -28,6 +29,7 @@ export const calendar = {
   month: {
     previous: 'Previous month',
     next: 'Next month',
+    current: 'This month',
     day_zero: '{{date}}, no events',
     day_one: '{{date}}, {{count}} event',
     day_other: '{{date}}, {{count}} events',

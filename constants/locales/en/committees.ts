@@ -1,1 +1,58 @@
-export const committees = {} as const;
+export const committees = {
+  committee: 'Committee',
+  create: 'New committee',
+  menu: 'Committee options',
+  rename: 'Rename committee',
+  chair: 'Chair',
+  chooseChair: 'Name a chair',
+  chairedBy: 'Chaired by {{name}}',
+  noChair: 'No chair yet',
+  memberCount_zero: 'No members',
+  memberCount_one: '{{count, number}} member',
+  memberCount_other: '{{count, number}} members',
+  youAndOthers_zero: 'Only you',
+  youAndOthers_one: 'You and one other',
+  youAndOthers_other: 'You and {{count, number}} others',
+  eventCount_zero: 'Nothing planned',
+  eventCount_one: '{{count, number}} event ahead',
+  eventCount_other: '{{count, number}} events ahead',
+  views: { events: 'Events', members: 'Members' },
+  empty: {
+    title: 'No committees yet',
+    admin:
+      'A committee is a small team with its own events and posts. Start one for the garden, the hall or the next fundraiser.',
+    member:
+      'A committee is a small team with its own events and posts. Ask an admin if you would like to start one.',
+  },
+  form: {
+    name: 'Name',
+    namePlaceholder: 'Garden committee',
+    create: 'Create committee',
+    save: 'Save name',
+  },
+  leave: {
+    action: 'Leave committee',
+    title: 'Leave {{name}}?',
+    message: 'You will still see its events and posts. An admin can add you again.',
+  },
+  delete: {
+    action: 'Delete committee',
+    title: 'Delete {{name}}?',
+    message: 'Its events and posts are kept, without the committee’s name. This cannot be undone.',
+  },
+  members: {
+    add: 'Add a member',
+    added: '{{name}} is now on the committee.',
+    menu: 'Options for {{name}}',
+    setChair: 'Make chair',
+    unsetChair: 'Remove as chair',
+    remove: 'Remove from committee',
+    removeTitle: 'Remove {{name}} from this committee?',
+    removeMessage: 'They stay in the community, and you can add them again.',
+    empty: {
+      title: 'Nobody is on this committee yet',
+      admin: 'Add its members, then name a chair who can plan its events.',
+      member: 'Ask an admin if you would like to take part.',
+    },
+  },
+} as const;

@@ -1,12 +1,16 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/navigation/Screen';
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import { EVENT_VIEWS, EventsScreen } from '@/components/events/EventsScreen';
 
 const EventsRoute = () => {
-  const { t } = useTranslation();
+  const router = useRouter();
+  const params = useLocalSearchParams<{ view?: string; committee?: string }>();
   return (
-    <Screen kind="tab" title={t('navigation.tabs.events')}>
-      {null}
-    </Screen>
+    <EventsScreen
+      view={EVENT_VIEWS.find((view) => view === params.view) ?? 'upcoming'}
+      committeeId={params.committee}
+      onViewChange={(view) => router.setParams({ view })}
+      onCommitteeChange={(committee) => router.setParams({ committee })}
+    />
   );
 };
 

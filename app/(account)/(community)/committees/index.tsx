@@ -1,0 +1,1 @@
+export { CommitteesScreen as default } from '@/components/committees/CommitteesScreen';

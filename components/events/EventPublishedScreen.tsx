@@ -1,0 +1,47 @@
+import type { CommunityEvent } from '@hourkin/domain/api/events';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { InkCard } from '@/components/brand/InkCard';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { getEventPostHref } from './eventLinks';
+import { EventSummary } from './EventSummary';
+
+interface EventPublishedScreenProps {
+  event: CommunityEvent;
+}
+
+/** Ends the creation of an event with the offer to announce it. */
+export const EventPublishedScreen = ({ event }: EventPublishedScreenProps) => {
+  const { t } = useTranslation();
+  const router = useRouter();
+
+  return (
+    <Screen
+      kind="detail"
+      title={t('events.announce.title')}
+      fallbackHref="/events"
+      gap="lg"
+      footer={
+        <>
+          <Button
+            icon="megaphone-outline"
+            label={t('events.announce.confirm')}
+            onPress={() => router.replace(getEventPostHref(event.id))}
+          />
+          <Button
+            variant="ghost"
+            label={t('form.cancel')}
+            onPress={() => router.replace(`/events/${event.id}`)}
+          />
+        </>
+      }
+    >
+      <InkCard>
+        <EventSummary event={event} />
+      </InkCard>
+      <Text color="muted">{t('events.announce.message')}</Text>
+    </Screen>
+  );
+};

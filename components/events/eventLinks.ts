@@ -1,0 +1,1 @@
+export const getEventPostHref = (eventId: string): string => `/posts/new?event=${eventId}`;
