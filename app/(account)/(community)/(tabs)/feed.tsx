@@ -1,13 +1,7 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '@/components/navigation/Screen';
+import { FeedScreen } from '@/components/feed/FeedScreen';
+import { useCurrentCommunity } from '@/contexts/AccountContext';
 
-const FeedRoute = () => {
-  const { t } = useTranslation();
-  return (
-    <Screen kind="tab" title={t('navigation.tabs.feed')}>
-      {null}
-    </Screen>
-  );
-};
+/** The key resets the filter, which may name a committee of the previous community. */
+const FeedRoute = () => <FeedScreen key={useCurrentCommunity().id} />;
 
 export default FeedRoute;
