@@ -39,7 +39,7 @@ export const Card = ({
       <PressArea onPress={onPress} href={href} style={[styles.content, { borderRadius, padding }]}>
         {children}
       </PressArea>
-      {footer ? <View style={[{ padding }, styles.footer]}>{footer}</View> : null}
+      {footer ? <View style={[styles.content, { padding, paddingTop: 0 }]}>{footer}</View> : null}
     </View>
   );
 };
@@ -51,5 +51,4 @@ const VARIANT_METRICS = {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md },
-  footer: { gap: spacing.md, paddingTop: 0 },
 });
