@@ -29,3 +29,7 @@ export const getClockMinutesChange = (exchange: Exchange, refunds: readonly Refu
   });
   return Math.max(...minutesAfter) - Math.max(...minutesBefore);
 };
+
+/** The receivers who still pay something, except the admin, who must not gain from a correction. */
+export const listCorrectableReceivers = (exchange: Exchange, adminId: string) =>
+  exchange.receivers.filter(({ member, minutes }) => minutes > 0 && member.id !== adminId);

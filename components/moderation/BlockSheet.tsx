@@ -6,6 +6,7 @@ import type { SheetProps } from '@/components/sheet/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useToast } from '@/contexts/ToastContext';
+import { useUnblockMember } from '@/hooks/moderation/useUnblockMember';
 import { useCommand } from '@/hooks/useCommand';
 
 interface BlockSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
@@ -19,18 +20,15 @@ export const BlockSheet = ({ member, onBlocked, ...sheetProps }: BlockSheetProps
   const community = useCurrentCommunity();
   const { showToast } = useToast();
   const blockMember = useCommand(moderationRoutes.blockMember);
-  const unblockMember = useCommand(moderationRoutes.unblockMember);
+  const unblockMember = useUnblockMember();
   const action = member.is_blocked ? 'unblock' : 'block';
   const name = member.display_name;
 
   const handleConfirm = async () => {
-    if (action === 'unblock') {
-      await unblockMember({ params: { user_id: member.id } });
-    } else {
-      await blockMember({ params: { id: community.id, user_id: member.id } });
-      onBlocked?.();
-    }
-    showToast({ message: t(`moderation.${action}.done`, { name }), tone: 'success' });
+    if (action === 'unblock') return unblockMember(member);
+    await blockMember({ params: { id: community.id, user_id: member.id } });
+    showToast({ message: t('moderation.block.done', { name }), tone: 'success' });
+    onBlocked?.();
   };
 
   return (

@@ -83,6 +83,10 @@ const AdminLogEntrySchema = v.object({
 });
 export type AdminLogEntry = v.InferOutput<typeof AdminLogEntrySchema>;
 
+const OptionsSchema = v.array(v.object({ value: v.string(), label: v.string() }));
+const RegionOptionsSchema = v.object({ time_zones: OptionsSchema, currencies: OptionsSchema });
+export type RegionOptions = v.InferOutput<typeof RegionOptionsSchema>;
+
 const ATTENTION_TOPICS = ['report', 'request', 'offer', 'event', 'member'] as const;
 const EXCHANGE_TOPICS = ['wallet', 'request', 'offer', 'member'] as const;
 const attentionStatusEntries = { status: v.optional(AttentionStatusSchema, 'open') };
@@ -169,6 +173,13 @@ export const adminRoutes = {
     output: ExchangeSchema,
     resource: 'exchange',
     topics: EXCHANGE_TOPICS,
+  }),
+  getRegionOptions: defineRoute({
+    method: 'GET',
+    path: '/region-options',
+    summary: 'List the time zones and currencies that a community can use, with their names',
+    access: 'user',
+    output: RegionOptionsSchema,
   }),
   listAdminLog: defineRoute({
     method: 'GET',

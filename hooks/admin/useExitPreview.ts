@@ -2,11 +2,7 @@ import { membershipRoutes } from '@hourkin/domain/api/memberships';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useQuery } from '@/hooks/useQuery';
 
-/** A null `userId` disables the query. */
-export const useExitPreview = (userId: string | null) => {
+export const useExitPreview = (userId: string) => {
   const { id } = useCurrentCommunity();
-  return useQuery(
-    membershipRoutes.getExitPreview,
-    userId ? { params: { id, user_id: userId } } : null,
-  );
+  return useQuery(membershipRoutes.getExitPreview, { params: { id, user_id: userId } });
 };

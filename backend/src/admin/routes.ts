@@ -5,6 +5,7 @@ import { correctCredit } from './corrections';
 import { getExchange, listMemberExchanges } from './exchanges';
 import { listAdminLog } from './log';
 import { enterMissingReview } from './missingReviews';
+import { getRegionOptions } from './regionOptions';
 
 export const adminHandlers: RouteHandler[] = [
   handleJson(adminRoutes.countAttentionItems, (context, { query }) =>
@@ -29,5 +30,8 @@ export const adminHandlers: RouteHandler[] = [
     execute: (context, { params, body }) => correctCredit(context, params.exchange_id, body),
     load: getExchange,
   }),
+  handleJson(adminRoutes.getRegionOptions, ({ language }) =>
+    Promise.resolve(getRegionOptions(language)),
+  ),
   handleJson(adminRoutes.listAdminLog, (context, { query }) => listAdminLog(context, query)),
 ];

@@ -1,1 +1,196 @@
-export const admin = {} as const;
+import { adminLog } from './adminLog';
+import { attention } from './attention';
+
+export const admin = {
+  title: 'Admin panel',
+  privateRequest: 'A request between two members',
+  attention,
+  log: adminLog,
+  guard: {
+    title: 'This is for admins',
+    message: 'You are not an admin of {{name}}. The member list shows who is.',
+    action: 'See members',
+  },
+  groups: { people: 'People', hours: 'Hours', community: 'Community' },
+  invite: { title: 'Invite people', description: 'Share, print or regenerate the code' },
+  committees: { title: 'Committees', description: 'Groups with their own events and posts' },
+  impact: { description: 'Figures, a PDF and spreadsheets for funders' },
+  hiddenPosts: {
+    title: 'Hidden posts',
+    description: 'Read them, or put them back in the feed',
+    emptyTitle: 'No posts are hidden',
+    emptyMessage: 'To take a post out of the feed, open its menu and choose to hide it.',
+  },
+  details: {
+    title: 'Community details',
+    description: 'Name, logo, time zone and currency',
+    timeZone: 'Time zone',
+    currency: 'Currency',
+    searchTimeZones: 'Search for a large city near you',
+    searchCurrencies: 'Search by name or code',
+    noMatch: 'Nothing matches. Try another name.',
+    moreMatches: 'Search above to find the rest.',
+    regionHint:
+      'The time zone decides which day work counts on. The currency is for fundraisers; changing it does not convert amounts already recorded.',
+    save: 'Save changes',
+    saved: 'The community’s details are saved.',
+  },
+  members: {
+    title: 'Members',
+    description_one: '{{count, number}} person · roles, removing and restoring',
+    description_other: '{{count, number}} people · roles, removing and restoring',
+    statusFilter: 'Which members to show',
+    active: 'Current',
+    removed: 'Removed',
+    row: {
+      active: 'Balance {{balance}} · Given {{given}}',
+      removed: 'Removed · Balance {{balance}}',
+      left: 'Chose to leave · Balance {{balance}}',
+    },
+    restore: 'Restore',
+    restoreLabel: 'Restore {{name}}',
+    noMatch: { title: 'Nobody matches', message: 'Check the spelling, or try part of the name.' },
+    noneRemoved: {
+      title: 'Nobody has been removed',
+      message: 'People who leave or are removed are listed here, with their balance.',
+    },
+  },
+  member: {
+    title: 'Member',
+    balance: 'Balance',
+    given: 'Given',
+    email: 'Send an e-mail',
+    profile: 'See profile',
+    membership: 'Role and membership',
+    ownerProtected: 'This is the owner. No other admin can change their role or remove them.',
+  },
+  memberActions: {
+    promote: {
+      label: 'Make an admin',
+      title: 'Make {{name}} an admin?',
+      message:
+        'Admins can invite and remove members, hide posts, publish events and correct hours. They see everyone’s balance and e-mail address.',
+      done: '{{name}} is now an admin.',
+    },
+    demote: {
+      label: 'Make an ordinary member',
+      title: 'Make {{name}} an ordinary member?',
+      message: 'They stay in the community and keep their hours, but lose the Admin panel.',
+      done: '{{name}} is no longer an admin.',
+    },
+    stepDown: {
+      label: 'Step down as admin',
+      title: 'Step down as admin?',
+      message: 'You stay a member. Only another admin can give you the Admin panel back.',
+      done: 'You are no longer an admin.',
+    },
+    transfer: {
+      label: 'Hand on ownership',
+      title: 'Make {{name}} the owner?',
+      message:
+        'The owner is an admin whom nobody else can remove. You stay an admin, and only they can hand ownership back.',
+      done: '{{name}} is now the owner.',
+    },
+    remove: {
+      label: 'Remove from community',
+      title: 'Remove {{name}}?',
+      message:
+        'They lose access at once and cannot rejoin with any code until an admin restores them. Anyone affected will be told.',
+      done: '{{name}} has been removed.',
+    },
+    bar: {
+      label: 'Stop from rejoining',
+      title: 'Stop {{name}} from rejoining?',
+      message: 'They chose to leave. No code will let them back in until an admin restores them.',
+      done: '{{name}} can no longer rejoin.',
+    },
+    restore: {
+      label: 'Restore',
+      title: 'Restore {{name}}?',
+      message:
+        'They become a member again, with their old balance. Requests and classes that were cancelled stay cancelled.',
+      done: '{{name}} is a member again.',
+    },
+  },
+  missingReview: {
+    title: 'Enter {{name}}’s review',
+    intro: 'If you can, ask {{name}} how it went and write down what they say.',
+    reviewer: 'Whose review is this?',
+    effect: {
+      request:
+        'It is marked as entered by an admin and counts toward no rating. Both people are told, and the hours are credited once both reviews are in.',
+      class:
+        'It is marked as entered by an admin and counts toward no rating. The teacher is credited, and everyone who attended pays for the class.',
+    },
+    save: 'Save review',
+    saved: 'The review is saved.',
+  },
+  exchanges: {
+    title: 'Exchanges',
+    description: 'See their credited hours, or correct them',
+    row: {
+      request: { given: 'Helped {{name}} · {{date}}', received: 'Helped by {{name}} · {{date}}' },
+      class: { given: 'Taught a class · {{date}}', received: 'Class with {{name}} · {{date}}' },
+    },
+    corrected: 'Corrected',
+    emptyTitle: 'No exchanges yet',
+    emptyMessage: 'Requests and classes show here once their hours are credited.',
+  },
+  exchange: {
+    title: 'Exchange',
+    types: { request: 'Request', class: 'Class' },
+    credited: 'Credited',
+    earned: 'Earned {{hours}}',
+    paid: 'Paid {{hours}}',
+    corrections: 'Corrections',
+    correctedBy: '{{name}} · {{date}}',
+  },
+  correction: {
+    entry: 'Correct a credit',
+    description: 'When too many hours were credited',
+    pickMember: 'Whose hours need correcting?',
+    title: 'Correct the hours',
+    intro: 'A correction can only lower the hours, and it cannot be undone.',
+    receiver: 'For whom?',
+    everyone: 'Everyone who attended',
+    hours: { request: 'The right hours', class: 'The right hours, each' },
+    current: 'Now {{hours}}',
+    note: 'Reason',
+    noteHint: 'Both sides see this in their ledger.',
+    noEffect: 'Lower the hours to see what changes.',
+    effect_one: '{{hours}} goes back from {{giver}} to {{receiver}}.',
+    effect_other: '{{hours}} in all goes back from {{giver}} to {{count}} people.',
+    ownPayment: 'You paid for this, so only another admin can lower it.',
+    save: 'Save correction',
+    saved: 'The hours are corrected, and both sides have been told.',
+  },
+  report: {
+    title: 'Report',
+    subjects: {
+      post: 'The reported post',
+      reply: 'The reported reply',
+      request: 'The reported request',
+      review: 'The reported review',
+      member: 'The reported member',
+    },
+    manageMember: 'Contact or remove this member',
+    deleted: 'Deleted',
+    hidden: 'Hidden',
+    reportedBy: 'Reported by',
+    openPost: 'Open the post',
+    openRequest: 'Open the request',
+    hidePost: {
+      label: 'Hide the post',
+      title: 'Hide this post?',
+      message: 'It leaves the feed and its author is told. You can put it back from Hidden posts.',
+    },
+    deleteReply: {
+      label: 'Delete the reply',
+      title: 'Delete this reply?',
+      message: 'It is deleted for everyone, and cannot be brought back.',
+    },
+    resolve: 'Mark as handled',
+    resolved: 'The report is marked as handled.',
+    resolvedOn: 'This was marked as handled on {{date}}.',
+  },
+} as const;

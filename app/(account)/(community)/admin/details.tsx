@@ -1,0 +1,1 @@
+export { CommunityDetailsScreen as default } from '@/components/admin/CommunityDetailsScreen';

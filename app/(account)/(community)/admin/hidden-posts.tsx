@@ -1,0 +1,1 @@
+export { HiddenPostsScreen as default } from '@/components/admin/HiddenPostsScreen';
