@@ -88,10 +88,8 @@ export const ATTENTION_SOURCES_SQL: Record<AttentionKind, string> = {
       ) < now()`,
 
   hours_disputed: `
-    SELECT ${buildRequestColumnsSql('r.closed_at')}, review.confirmed_minutes
-    FROM requests r JOIN reviews review ON review.subject_id = r.id AND review.from_id = r.requester_id
-    WHERE r.community_id = $1 AND r.status = 'closed'
-      AND review.confirmed_minutes * 2 < r.actual_minutes`,
+    SELECT ${buildRequestColumnsSql('r.closed_at')}, r.confirmed_minutes FROM requests r
+    WHERE r.community_id = $1 AND r.confirmed_minutes * 2 < r.actual_minutes`,
 
   work_cancelled: `
     SELECT ${buildRequestColumnsSql('r.cancelled_at')} FROM requests r

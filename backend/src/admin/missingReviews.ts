@@ -1,12 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import type { adminRoutes } from '@hourkin/domain/api/admin';
 import type { RouteBody } from '@hourkin/domain/api/route';
 import { MISSING_REVIEW_DELAY_DAYS } from '@hourkin/domain/attention';
+import { getAttendeeIds } from '@hourkin/domain/classRules';
 import { recordAdminAction } from '../communities/adminLog';
 import { isActiveMember } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
+import { lockOffer, notifyAboutOffer } from '../offers/lockedOffer';
+import { settleOffer } from '../offers/settlement';
 import { submitRequestReview } from '../requests/reviewing';
 import { getPartyIds, lockRequest } from '../requests/transitions';
+import { ReviewEntity } from '../reviews/entities';
 import { publishAttentionChange } from './admins';
 
 type MissingReview = RouteBody<typeof adminRoutes.enterMissingReview>;
@@ -48,11 +53,41 @@ const enterRequestReview = async (context: MemberContext, review: MissingReview)
   await submitRequestReview(context, request.id, review.reviewer_id, review);
 };
 
+const enterClassReview = async (context: MemberContext, review: MissingReview): Promise<void> => {
+  const offer = await lockOffer(context, review.subject_id);
+  const attendeeIds = getAttendeeIds(offer);
+  await requireEligible(context, review.reviewer_id, {
+    partyIds: [offer.teacher_id, ...attendeeIds],
+    reviewerIds: attendeeIds,
+    dueSince: offer.status === 'held' && !offer.settled_at ? offer.held_at : null,
+  });
+
+  await context.db.insert(ReviewEntity, {
+    id: randomUUID(),
+    community_id: context.communityId,
+    subject_type: 'class',
+    subject_id: offer.id,
+    from_id: review.reviewer_id,
+    to_id: offer.teacher_id,
+    stars: review.stars,
+    comment: review.comment,
+    entered_by: context.userId,
+    is_published: true,
+  });
+  await notifyAboutOffer(context, offer, {
+    kind: 'review_entered',
+    actorId: context.userId,
+    recipientIds: [offer.teacher_id, review.reviewer_id],
+  });
+  await settleOffer(context, offer);
+};
+
 export const enterMissingReview = async (
   context: MemberContext,
   review: MissingReview,
 ): Promise<void> => {
-  await enterRequestReview(context, review);
+  if (review.subject_type === 'request') await enterRequestReview(context, review);
+  else await enterClassReview(context, review);
   await recordAdminAction(context, 'review_entered', review.subject_id);
   await publishAttentionChange(context, review.subject_id);
 };

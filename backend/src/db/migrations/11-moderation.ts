@@ -36,6 +36,8 @@ export const moderationMigration = defineSqlMigration(
   CREATE INDEX ON requests (community_id, completed_at, id) WHERE status = 'completed';
   CREATE INDEX ON requests (community_id, cancelled_at, id)
     WHERE status = 'cancelled' AND started_at IS NOT NULL;
+  CREATE INDEX ON requests (community_id, closed_at, id)
+    WHERE confirmed_minutes * 2 < actual_minutes;
   CREATE INDEX ON class_offers (community_id, held_at, id)
     WHERE status = 'held' AND settled_at IS NULL;
   CREATE INDEX ON memberships (community_id, role, joined_at, user_id) WHERE status = 'active';
