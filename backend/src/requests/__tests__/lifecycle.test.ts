@@ -1,3 +1,5 @@
+import { accountRoutes } from '@hourkin/domain/api/account';
+import { membershipRoutes } from '@hourkin/domain/api/memberships';
 import { requestRoutes } from '@hourkin/domain/api/requests';
 import { getCalendarDate } from '@hourkin/domain/dates';
 import { describe, expect, it } from 'vitest';
@@ -10,6 +12,7 @@ import {
   createCompletedRequest,
   createExchangeFixture,
   createOpenRequest,
+  getWallet,
   listNoticeKinds,
 } from './support';
 
@@ -176,6 +179,29 @@ describe('logged hours', () => {
       status: 409,
       code: 'request_hours_confirmed',
     });
+  });
+});
+
+describe('a requester at −2.00', () => {
+  const removeRequester = ({ admin, params, walter }) =>
+    admin.call(membershipRoutes.updateMember, {
+      params: { ...params, user_id: walter.id },
+      body: { status: 'removed' },
+    });
+  const deleteRequester = ({ walter }) =>
+    walter.call(accountRoutes.deleteAccount, { body: { password: walter.password } });
+
+  it.each([
+    ['is removed', removeRequester],
+    ['deletes their account', deleteRequester],
+  ])('%s, and the volunteer keeps +2.00 and the history', async (_name, endMembership) => {
+    const fixture = await createExchangeFixture(server);
+    const request = await completeExchange(fixture.exchange);
+
+    await endMembership(fixture);
+
+    expect(await getWallet(fixture.priya, fixture.params)).toMatchObject({ balance_minutes: 120 });
+    expect(await callAction(fixture.priya, 'get', request)).toMatchObject({ status: 'closed' });
   });
 });
 
