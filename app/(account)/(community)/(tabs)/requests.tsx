@@ -1,9 +1,16 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
+import { useEffect } from 'react';
 import { REQUEST_TABS, RequestsScreen } from '@/components/requests/RequestsScreen';
 
 const RequestsRoute = () => {
   const router = useRouter();
   const params = useLocalSearchParams<{ filter?: string }>();
+
+  // The web loads each route on demand, and a cached request must open after the connection drops.
+  useEffect(() => {
+    import('../requests/[id]').catch(() => undefined);
+  }, []);
+
   return (
     <RequestsScreen
       filter={REQUEST_TABS.find((tab) => tab === params.filter) ?? 'open'}
