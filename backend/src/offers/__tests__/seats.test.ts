@@ -1,4 +1,5 @@
 import { offerRoutes } from '@hourkin/domain/api/offers';
+import ICAL from 'ical.js';
 import { describe, expect, it } from 'vitest';
 import {
   createClass,
@@ -171,5 +172,37 @@ describe('cancelling', () => {
     const { options, tom } = await createClassCommunity(server);
     const { id } = await createHeldClass(options);
     await expect(tom.call(cancelOffer, { params: { id } })).rejects.toMatchObject({ status: 409 });
+  });
+});
+
+describe('the thread', () => {
+  it('is closed to a participant who has left', async () => {
+    const { options, priya } = await createClassCommunity(server);
+    const params = { id: (await createClass(options)).id };
+    await priya.call(offerRoutes.leaveOffer, { params });
+    await expect(priya.call(offerRoutes.listOfferMessages, { params })).rejects.toMatchObject({
+      status: 403,
+    });
+  });
+});
+
+describe('the calendar file', () => {
+  it('has the new time and a higher sequence after an edit', async () => {
+    const { options, tom, priya } = await createClassCommunity(server);
+    const params = { id: (await createClass(options)).id };
+    await tom.call(offerRoutes.updateOffer, {
+      params,
+      body: { starts_at: '2099-03-14T18:30:00Z' },
+    });
+
+    const response = await priya.send(offerRoutes.getOfferIcs, { params });
+    const calendar = ICAL.Component.fromString(await response.text());
+    const event = new ICAL.Event(calendar.getFirstSubcomponent('vevent'));
+
+    expect([event.startDate.toString(), event.endDate.toString(), event.sequence]).toEqual([
+      '2099-03-14T18:30:00Z',
+      '2099-03-14T19:30:00Z',
+      1,
+    ]);
   });
 });
