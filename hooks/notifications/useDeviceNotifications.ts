@@ -9,6 +9,8 @@ import { useNotificationPermission } from './useNotificationPermission';
 import { useUnreadCount } from './useUnreadCount';
 
 const registerDevice = async (gateway: PushGateway): Promise<void> => {
+  // The stored permission may be outdated, and `register` must not prompt without a tap.
+  if ((await gateway.permissionState()) !== 'granted') return;
   const token = await gateway.register();
   if (token) await sendCommand(notificationRoutes.savePushToken, { body: { push_token: token } });
 };
