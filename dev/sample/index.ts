@@ -2,6 +2,7 @@ import { runSql } from '../database';
 import { seedCommunity, type SampleTarget } from './community';
 import { seedEvents } from './events';
 import { seedModeration } from './moderation';
+import { backdateEventNotifications } from './notifications';
 import { seedOffers } from './offers';
 import { seedPosts } from './posts';
 import { seedRequests } from './requests';
@@ -19,4 +20,5 @@ export const seedSampleCommunity = async (target: SampleTarget): Promise<void> =
   await seedEvents(sample);
   await seedPosts(sample);
   await seedModeration(sample);
+  await backdateEventNotifications(sample);
 };
