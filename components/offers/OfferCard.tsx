@@ -29,20 +29,22 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
 
   return (
     <Card href={`/offers/${offer.id}`}>
-      <Row align="flex-start" gap="md">
-        <Row flex={1} gap="md">
-          <DateBlock {...formatDateBlock(starts_at)} />
-          <Stack gap="none" flex={1}>
-            <Text variant="bodyStrong">{offer.title}</Text>
-            <Text variant="secondary" color="muted">
-              {place ? t('offers.timeAndPlace', { time, place }) : time}
+      <Row gap="md">
+        <DateBlock {...formatDateBlock(starts_at)} />
+        <Stack gap="none" flex={1}>
+          <Row align="baseline">
+            <Text variant="bodyStrong" style={styles.title}>
+              {offer.title}
             </Text>
-          </Stack>
-        </Row>
-        <HoursFigure
-          color={offer.status === 'cancelled' ? 'muted' : 'brand'}
-          value={formatShortHours(offer.minutes, getFormatLocale())}
-        />
+            <HoursFigure
+              color={offer.status === 'cancelled' ? 'muted' : 'brand'}
+              value={formatShortHours(offer.minutes, getFormatLocale())}
+            />
+          </Row>
+          <Text variant="secondary" color="muted">
+            {place ? t('offers.timeAndPlace', { time, place }) : time}
+          </Text>
+        </Stack>
       </Row>
       <Row justify="space-between" isWrapping>
         <Row style={styles.shrinking}>
@@ -65,5 +67,6 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
 };
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   shrinking: { flexShrink: 1 },
 });

@@ -25,7 +25,6 @@ import { ClassReviewSheet } from './ClassReviewSheet';
 import { JoinButton } from './JoinButton';
 import { OfferExitSheet } from './OfferExitSheet';
 import { OfferStatus } from './OfferStatus';
-import { formatSeatsLeft } from './offerText';
 import { SeatsTile } from './SeatsTile';
 import { TeacherCard } from './TeacherCard';
 import { useOfferActions, type OfferSheetName } from './useOfferActions';
@@ -77,7 +76,6 @@ export const OfferDetailScreen = ({ offer, query }: OfferDetailScreenProps) => {
           />
           <Chip icon="time-outline" label={t('offers.detail.cost', { hours })} />
           {offer.place ? <Chip icon="location-outline" label={offer.place} /> : null}
-          {isScheduled(offer) && <Chip icon="people-outline" label={formatSeatsLeft(offer)} />}
         </Row>
         {offer.description ? <Text selectable>{offer.description}</Text> : null}
         <OfferStatus offer={offer} viewer={viewer} />

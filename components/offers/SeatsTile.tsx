@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { formatSeatsLeft } from './offerText';
 
 interface SeatsTileProps {
   offer: Offer;
@@ -23,7 +24,7 @@ export const SeatsTile = ({ offer }: SeatsTileProps) => {
   return (
     <Tile
       label={t(isHeld ? 'offers.seats.whoCame' : 'offers.seats.whoIsComing')}
-      trailing={isHeld ? t('offers.seats.people', { count: seats.length }) : takenText}
+      trailing={isHeld ? t('offers.seats.people', { count: seats.length }) : formatSeatsLeft(offer)}
     >
       {!isHeld && <ProgressBar progress={seats.length / offer.seats} label={takenText} />}
       {seats.length === 0 ? (

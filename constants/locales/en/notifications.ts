@@ -43,7 +43,7 @@ export const notifications = {
     class_joined: '{{name}} joined your class',
     class_left: '{{name}} left your class',
     attendance_due: 'Who came to your class?',
-    event_created: 'A new event is coming up',
+    event_created: '{{name}} added an event',
     event_proposed: '{{name}} proposed an event',
     proposal_published: '{{name}} published your event',
     proposal_declined: 'Your event was not taken up this time',

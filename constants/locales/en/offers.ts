@@ -72,7 +72,7 @@ export const offers = {
       title: 'This class has started.',
       message: 'If you are taking part, join now so that {{name}} can tick you.',
     },
-    joined: { title: 'You have a seat.', message: 'It costs {{hours}}, and only if you come.' },
+    joined: { title: 'You have a seat.', message: 'You pay only if you come.' },
     teaching: {
       title: 'You are teaching.',
       message: 'You earn {{hours}} for each person who comes.',
@@ -106,7 +106,7 @@ export const offers = {
       attendance: '{{name}} ticks who came',
       review: 'Your review',
       reviewDue: 'The first review gives {{name}} the hours',
-      reviewed: 'You wrote your review',
+      reviewed: 'Your review is in',
       credit: 'Your share is {{hours}}',
       settled: 'You spent {{hours}}',
     },
