@@ -9,6 +9,7 @@ import { ToastViewport } from '@/components/ui/ToastViewport';
 import { fontAssets } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
+import { useCrashReports } from '@/hooks/useCrashReports';
 import { restoreSession, useSessionStore } from '@/lib/stores/session';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/ui/ErrorScreen';
@@ -19,6 +20,7 @@ const RootLayout = () => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isSessionRestored = useSessionStore((state) => state.isRestored);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  useCrashReports();
 
   useEffect(() => {
     void restoreSession();

@@ -44,6 +44,7 @@ const SettingsSchema = v.pipe(
       ),
       OPERATOR_NAME: v.optional(v.string()),
       OPERATOR_CONTACT: v.optional(v.string()),
+      SENTRY_DSN: v.optional(createUrlSchema(/^https?:/, 'https://key@sentry.example.org/1')),
       LOG_LEVEL: v.optional(
         v.picklist(
           ['silent', 'error', 'warn', 'info', 'debug'],

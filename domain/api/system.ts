@@ -16,6 +16,13 @@ export const systemRoutes = {
     access: 'public',
     output: v.object({ name: v.string(), contact: v.string() }),
   }),
+  getClientSettings: defineRoute({
+    method: 'GET',
+    path: '/client-settings',
+    summary: 'Get the server settings that apply to the app',
+    access: 'public',
+    output: v.object({ sentry_dsn: v.nullable(v.string()) }),
+  }),
   getOpenApiDocument: defineRoute({
     method: 'GET',
     path: '/openapi.json',

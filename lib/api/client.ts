@@ -1,6 +1,7 @@
 import { ErrorResponseSchema } from '@hourkin/domain/api/common';
 import {
   buildRouteUrl,
+  getSuccessStatus,
   parseRouteOutput,
   type Route,
   type RouteInput,
@@ -8,6 +9,7 @@ import {
   type UntypedRouteInput,
 } from '@hourkin/domain/api/route';
 import * as v from 'valibot';
+import { submitCrashReport } from '@/lib/crashReports/reportQueue';
 import { i18n } from '@/lib/i18n';
 import { endSession, useSessionStore } from '@/lib/stores/session';
 import { ApiError, createOfflineError } from './errors';
@@ -25,18 +27,31 @@ export const buildRequestHeaders = (token: string | null): Record<string, string
   ...(token ? { Authorization: `Bearer ${token}` } : {}),
 });
 
-/** Converts an error response to an ApiError. A 401 for the current `token` ends the session. */
+const parseErrorResponse = (status: number, text: string): ApiError => {
+  const body = v.safeParse(ErrorTextSchema, text);
+  if (!body.success) return new ApiError(status, 'unexpected', i18n.t('api.unexpected'));
+  const { code, message, fields } = body.output.error;
+  return new ApiError(status, code, message, fields);
+};
+
+const reportFailedCall = (route: Route, status: number, error: unknown): void =>
+  submitCrashReport({ error, tags: { route: `${route.method} ${route.path}`, status } });
+
+/**
+ * Converts an error response to an ApiError. A 401 for the current `token` ends the session, and
+ * a 5xx is reported.
+ */
 export const handleErrorResponse = (
+  route: Route,
   status: number,
   text: string,
   token: string | null,
 ): ApiError => {
   if (status === 401 && token === useSessionStore.getState().token) void endSession();
 
-  const body = v.safeParse(ErrorTextSchema, text);
-  if (!body.success) return new ApiError(status, 'unexpected', i18n.t('api.unexpected'));
-  const { code, message, fields } = body.output.error;
-  return new ApiError(status, code, message, fields);
+  const error = parseErrorResponse(status, text);
+  if (status >= 500) reportFailedCall(route, status, error);
+  return error;
 };
 
 const sendRequest = async <Body>(
@@ -59,7 +74,9 @@ const sendRequest = async <Body>(
       body: route.body && JSON.stringify(input.body),
       signal: controller.signal,
     });
-    if (!response.ok) throw handleErrorResponse(response.status, await response.text(), token);
+    if (!response.ok) {
+      throw handleErrorResponse(route, response.status, await response.text(), token);
+    }
     if (route.responseType) {
       clearTimeout(timeout);
       timeout = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
@@ -79,7 +96,12 @@ export const callRoute = async <R extends Route>(
   idempotencyKey?: string,
 ): Promise<RouteOutput<R>> => {
   const text = await sendRequest(route, input, (response) => response.text(), idempotencyKey);
-  return parseRouteOutput(route, text);
+  try {
+    return parseRouteOutput(route, text);
+  } catch (error) {
+    reportFailedCall(route, getSuccessStatus(route), error);
+    throw error;
+  }
 };
 
 /** Calls a route whose response is a file. */

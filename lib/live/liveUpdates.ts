@@ -1,3 +1,4 @@
+import { communityRoutes } from '@hourkin/domain/api/communities';
 import type { Change } from '@hourkin/domain/changes';
 import { AppState } from 'react-native';
 import { handleErrorResponse } from '@/lib/api/client';
@@ -24,7 +25,7 @@ export const startLiveUpdates = (communityId: string, token: string): (() => voi
   let isInBackground = AppState.currentState === 'background';
 
   const handleStreamError = (status: number, text: string) => {
-    handleErrorResponse(status, text, token);
+    handleErrorResponse(communityRoutes.streamChanges, status, text, token);
     if (status === 404) invalidateQueries(['community']);
   };
 

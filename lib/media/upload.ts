@@ -69,7 +69,7 @@ export const uploadLocalFile = async (
   }
   if (status === 0) throw createOfflineError();
 
-  const error = handleErrorResponse(status, responseText, token);
+  const error = handleErrorResponse(mediaRoutes.uploadFile, status, responseText, token);
   const isProxySizeLimit = status === 413 && error.code === 'unexpected';
   if (!isProxySizeLimit) throw error;
   throw new ApiError(status, 'upload_too_large', i18n.t('media.errors.rejectedSize', { name }));

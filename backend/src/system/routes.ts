@@ -12,6 +12,9 @@ export const systemHandlers: RouteHandler[] = [
   handleJson(systemRoutes.getOperator, ({ settings }) =>
     Promise.resolve({ name: settings.OPERATOR_NAME, contact: settings.OPERATOR_CONTACT }),
   ),
+  handleJson(systemRoutes.getClientSettings, ({ settings }) =>
+    Promise.resolve({ sentry_dsn: settings.SENTRY_DSN ?? null }),
+  ),
   handleJson(systemRoutes.getOpenApiDocument, () => {
     openApiDocument ??= buildOpenApiDocument();
     return Promise.resolve(openApiDocument);
