@@ -9,6 +9,12 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#FBFAF6" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0B1428" media="(prefers-color-scheme: dark)" />
+    <meta
+      name="description"
+      content="A community time bank: give an hour of help, get an hour back."
+    />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
     <title>Hourkin</title>
     <style>
       html,

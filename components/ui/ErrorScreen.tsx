@@ -1,16 +1,21 @@
 import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BrandMark } from '@/components/brand/BrandMark';
 import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
 import { sizes, spacing } from '@/constants/theme';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
+import { submitCrashReport } from '@/lib/crashReports/reportQueue';
+import { isMissingChunkError, reloadOnceForChunk } from '@/lib/serviceWorker/missingChunks';
 import { Button } from './Button';
 import { Text } from './Text';
 
-type ErrorScreenProps = Pick<ErrorBoundaryProps, 'retry'>;
+interface ErrorScreenContentProps {
+  onRetry: () => void;
+}
 
-const ErrorScreenContent = ({ retry }: ErrorScreenProps) => {
+const ErrorScreenContent = ({ onRetry }: ErrorScreenContentProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -27,17 +32,27 @@ const ErrorScreenContent = ({ retry }: ErrorScreenProps) => {
       <Text role="alert" color="muted" align="center" style={styles.message}>
         {t('ui.crash.message')}
       </Text>
-      <Button label={t('ui.retry')} icon="refresh" onPress={retry} />
+      <Button label={t('ui.retry')} icon="refresh" onPress={onRetry} />
     </ScrollView>
   );
 };
 
 /** Has its own ThemeProvider because the root ErrorBoundary replaces the root layout. */
-export const ErrorScreen = ({ retry }: ErrorScreenProps) => (
-  <ThemeProvider>
-    <ErrorScreenContent retry={retry} />
-  </ThemeProvider>
-);
+export const ErrorScreen = ({ error, retry }: ErrorBoundaryProps) => {
+  useEffect(() => {
+    if (isMissingChunkError(error)) reloadOnceForChunk(error);
+    else submitCrashReport({ error });
+  }, [error]);
+
+  // React.lazy keeps a failed import, so rendering again would not fetch the script.
+  const handleRetry = () => (isMissingChunkError(error) ? location.reload() : retry());
+
+  return (
+    <ThemeProvider>
+      <ErrorScreenContent onRetry={handleRetry} />
+    </ThemeProvider>
+  );
+};
 
 const styles = StyleSheet.create({
   content: {

@@ -1,0 +1,110 @@
+import { cp, mkdtemp, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { requestRoutes } from '@hourkin/domain/api/requests';
+import { createTestCommunity } from '../dev/apiClient';
+import { createAppContext } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { startReleaseServer } from './support/releaseServer';
+
+const TAB_NAMES = ['Feed', 'Requests', 'Offers', 'Events', 'Profile'];
+const WITH_SERVICE_WORKER = { serviceWorkers: 'allow' };
+
+const getTitle = (page, name) => page.getByRole('heading', { name, level: 1, exact: true });
+const openTab = (page, name) => page.getByRole('navigation').getByText(name).click();
+
+const waitForServiceWorker = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+
+const listPrecachedUrls = (page) =>
+  page.evaluate(async () => {
+    const cache = await caches.open((await caches.keys())[0]);
+    return (await cache.keys()).map((request) => request.url);
+  });
+
+/** Gives every script in `webDirectory` a new name, as a release does that changes them all. */
+const renameScripts = async (webDirectory) => {
+  const addSuffix = (text) => text.replaceAll(/(-[0-9a-f]{32})\.js/g, '$1.next.js');
+  for (const relativePath of await readdir(webDirectory, { recursive: true })) {
+    if (!/\.(html|js)$/.test(relativePath)) continue;
+    const filePath = path.join(webDirectory, relativePath);
+    await writeFile(filePath, addSuffix(await readFile(filePath, 'utf8')));
+    await rename(filePath, addSuffix(filePath));
+  }
+};
+
+test('every tab opens and reloads offline, also one that was never visited', async ({
+  openAs,
+  testCommunity: { walter, params },
+}) => {
+  await walter.call(requestRoutes.createRequest, {
+    params,
+    body: { title: 'Walk the dog', description: 'Twice', category: 'pets', est_minutes: 60 },
+  });
+  const page = await openAs(walter, '/requests', WITH_SERVICE_WORKER);
+  await page.waitForFunction(() => localStorage['hourkin.cache.v1']?.includes('Walk the dog'));
+  await waitForServiceWorker(page);
+  await page.context().setOffline(true);
+
+  for (const name of TAB_NAMES) {
+    await openTab(page, name);
+    await expect(page).toHaveTitle(new RegExp(`^${name}`));
+    await page.reload();
+    await expect(page).toHaveTitle(new RegExp(`^${name}`));
+  }
+  await openTab(page, 'Requests');
+  await expect(page.getByText('Walk the dog')).toBeVisible();
+});
+
+test('a tab that stays open across a release moves to the new one', async ({ browser }) => {
+  const webDirectory = await mkdtemp(path.join(tmpdir(), 'hourkin-web-'));
+  await cp('dist/web', webDirectory, {
+    recursive: true,
+    filter: (file) => !/\.(br|gz)$/.test(file),
+  });
+  const server = await startReleaseServer({ WEB_DIR: webDirectory });
+  try {
+    const { walter } = await createTestCommunity(server.url);
+    const session = { serverUrl: server.url, token: walter.token };
+    const context = await createAppContext(browser, session, WITH_SERVICE_WORKER);
+    const page = await context.newPage();
+    await page.goto('/requests');
+    await waitForServiceWorker(page);
+
+    await renameScripts(webDirectory);
+    await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
+    await expect
+      .poll(async () => (await listPrecachedUrls(page)).filter((url) => /\w{32}\.js/.test(url)))
+      .toEqual([]);
+    // The HTTP cache would otherwise still supply the old release's scripts.
+    await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+    await openTab(page, 'Offers');
+
+    await expect(getTitle(page, 'Offers')).toBeVisible();
+    await expect(page.locator('script[src*="entry-"]')).toHaveAttribute('src', /\.next\.js$/);
+    await context.close();
+  } finally {
+    await server.stop();
+    await rm(webDirectory, { recursive: true });
+  }
+});
+
+test('the app loads nothing from another host, and no Sentry without a DSN', async ({
+  createPage,
+  server,
+  testCommunity: { walter },
+}) => {
+  const page = await createPage(walter.token);
+  const requestedUrls = [];
+  page.on('request', (request) => requestedUrls.push(request.url()));
+
+  await page.goto('/');
+  for (const name of TAB_NAMES) {
+    await openTab(page, name);
+    await expect(page).toHaveTitle(new RegExp(`^${name}`));
+  }
+
+  expect(requestedUrls.filter((url) => !url.startsWith(server.url) || /sentry/.test(url))).toEqual(
+    [],
+  );
+});
