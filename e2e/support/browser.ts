@@ -11,7 +11,13 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
 const ACTION_TIMEOUT_MS = 20_000;
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: without browser windows, it opens a context twice as fast. */
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const findChromium = (): string => {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
