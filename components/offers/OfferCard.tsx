@@ -2,7 +2,7 @@ import type { Offer } from '@hourkin/domain/api/offers';
 import { formatShortHours } from '@hourkin/domain/hours';
 import { isSameYear } from 'date-fns/isSameYear';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { DateBlock } from '@/components/ui/DateBlock';
@@ -20,12 +20,24 @@ interface OfferCardProps {
   now: Date;
 }
 
+/** In a narrower window, the cost would squeeze the title until its words break. */
+const MIN_WIDTH_FOR_INLINE_COST = 360;
+
 export const OfferCard = ({ offer, now }: OfferCardProps) => {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_COST;
   const { starts_at, place, teacher } = offer;
   const time = isSameYear(starts_at, now)
     ? formatWeekdayTime(starts_at)
     : formatDateTime(starts_at);
+
+  const cost = (
+    <HoursFigure
+      color={offer.status === 'cancelled' ? 'muted' : 'brand'}
+      value={formatShortHours(offer.minutes, getFormatLocale())}
+    />
+  );
 
   return (
     <Card href={`/offers/${offer.id}`}>
@@ -36,10 +48,7 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
             <Text variant="bodyStrong" style={styles.title}>
               {offer.title}
             </Text>
-            <HoursFigure
-              color={offer.status === 'cancelled' ? 'muted' : 'brand'}
-              value={formatShortHours(offer.minutes, getFormatLocale())}
-            />
+            {!isNarrow && cost}
           </Row>
           <Text variant="secondary" color="muted">
             {place ? t('offers.timeAndPlace', { time, place }) : time}
@@ -58,8 +67,11 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
             </Text>
           </Stack>
         </Row>
-        <Row gap="xs" isWrapping style={styles.shrinking}>
-          <OfferTags offer={offer} now={now} />
+        <Row justify="space-between" style={isNarrow ? styles.fullWidth : styles.shrinking}>
+          <Row gap="xs" isWrapping style={styles.shrinking}>
+            <OfferTags offer={offer} now={now} />
+          </Row>
+          {isNarrow && cost}
         </Row>
       </Row>
     </Card>
@@ -68,5 +80,6 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
 
 const styles = StyleSheet.create({
   title: { flex: 1 },
+  fullWidth: { width: '100%' },
   shrinking: { flexShrink: 1 },
 });

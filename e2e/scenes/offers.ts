@@ -25,6 +25,20 @@ export const scenes: Scene[] = [
     path: findClassPath('upcoming', 'Guitar for beginners', '/messages'),
   },
   {
+    name: 'edit',
+    account: 'tom',
+    path: findClassPath('upcoming', 'Guitar for beginners', '/edit'),
+  },
+  {
+    name: 'cancel',
+    account: 'tom',
+    path: findClassPath('upcoming', 'Guitar for beginners'),
+    steps: async (page) => {
+      await page.getByRole('button', { name: 'More actions' }).click();
+      await page.getByRole('button', { name: 'Cancel class' }).click();
+    },
+  },
+  {
     name: 'attendance',
     account: 'tom',
     path: findClassPath('waiting', 'Ukulele in an evening'),

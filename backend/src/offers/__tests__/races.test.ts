@@ -8,8 +8,7 @@ import { createClassCommunity, getLedgerMinutes } from './support';
 const ROUND_COUNT = 10;
 
 const server = await startTestServer();
-const otherServer = await startServerProcess(server.environment);
-afterAll(() => otherServer.stop());
+const otherServer = await startServerProcess(server.environment, afterAll);
 
 const { getOffer, joinOffer, holdOffer, reviewOffer, updateOffer } = offerRoutes;
 const connectToOtherServer = (member) => createApiClient(otherServer.url, member.token);
