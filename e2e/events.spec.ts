@@ -51,7 +51,7 @@ test("a committee's fundraiser goes from creation to an RSVP and a recorded amou
   ).toBeVisible();
 });
 
-test("a member's proposal becomes an event when an admin publishes it", async ({
+test("an admin publishes and announces a member's proposal", async ({
   testCommunity: { admin, walter },
   openAs,
 }) => {
@@ -66,9 +66,11 @@ test("a member's proposal becomes an event when an admin publishes it", async ({
   const adminPage = await openAs(admin, '/events');
   await adminPage.getByRole('link', { name: 'One proposal is waiting.' }).click();
   await clickButton(adminPage, 'Publish event');
-
-  await expect(adminPage.getByRole('button', { name: 'Announce it' })).toBeVisible();
   await expect(memberPage.getByRole('radiogroup', { name: 'Are you coming?' })).toBeVisible();
+
+  await clickButton(adminPage, 'Announce it');
+  await expect(adminPage).toHaveURL(/\/posts\/new\?event=/);
+  await expect(adminPage.getByRole('dialog')).toBeHidden();
 });
 
 test('"Add to calendar" downloads the .ics file, and offers an update after a change', async ({

@@ -24,7 +24,7 @@ interface MonthCalendarProps {
 }
 
 const MAX_DOT_COUNT = 3;
-const FIVE_WEEK_GRID_HEIGHT = 252;
+const FIVE_WEEK_GRID_HEIGHT = 262;
 
 const MonthGrid = lazy(async () => ({ default: (await import('./MonthGrid')).MonthGrid }));
 

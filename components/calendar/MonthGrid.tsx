@@ -17,7 +17,7 @@ const WEEKDAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 /** Seven columns cannot hold larger text on a phone. */
 const MAX_FONT_SCALE = 1.3;
 // Calendar reads `theme` only when it mounts, so it must not depend on the colour scheme.
-const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 2 };
 
 /** 0 is Sunday. expo-localization counts from 1, and some browsers do not report the day. */
 const getFirstWeekday = (): number => (getCalendars()[0].firstWeekday ?? 2) - 1;

@@ -7,7 +7,6 @@ import { MenuSheet } from '@/components/sheet/MenuSheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { Tag } from '@/components/ui/Tag';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
 import { useCommand } from '@/hooks/useCommand';
@@ -79,7 +78,7 @@ export const CommitteeMemberRow = ({ committee, member }: CommitteeMemberRowProp
       leading={<Avatar member={member} size={44} />}
       title={member.display_name}
       isTitleStrong
-      trailing={isChair && <Tag label={t('committees.chair')} tone="accent" />}
+      subtitle={isChair && t('committees.chair')}
       // The key closes the sheets when a list recycles this row for another member.
       action={
         isAdmin && <CommitteeMemberMenu key={member.id} committee={committee} member={member} />

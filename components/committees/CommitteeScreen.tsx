@@ -4,27 +4,31 @@ import {
   type CommitteeMember,
 } from '@hourkin/domain/api/committees';
 import type { CommunityEvent } from '@hourkin/domain/api/events';
+import type { Post } from '@hourkin/domain/api/posts';
 import { PAGE_MAX_LIMIT } from '@hourkin/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EventCard } from '@/components/events/EventCard';
 import { EventsEmptyState } from '@/components/events/EventsEmptyState';
 import { NewEventButton } from '@/components/events/NewEventButton';
+import { PostCard } from '@/components/feed/PostCard';
+import { FloatingButton } from '@/components/navigation/FloatingButton';
 import { ListScreen } from '@/components/navigation/ListScreen';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useEventList } from '@/hooks/events/useEventList';
+import { usePostList } from '@/hooks/feed/usePostLists';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { AddCommitteeMemberButton } from './AddCommitteeMemberButton';
 import { CommitteeMemberRow } from './CommitteeMemberRow';
 import { CommitteeMenu } from './CommitteeMenu';
 import { CommitteeOverview } from './CommitteeOverview';
 
-export const COMMITTEE_VIEWS = ['events', 'members'] as const;
+export const COMMITTEE_VIEWS = ['events', 'posts', 'members'] as const;
 type CommitteeView = (typeof COMMITTEE_VIEWS)[number];
-type CommitteeItem = CommunityEvent | CommitteeMember;
+type CommitteeItem = CommunityEvent | Post | CommitteeMember;
 
 interface CommitteeScreenProps {
   committee: Committee;
@@ -41,6 +45,7 @@ export const CommitteeScreen = ({ committee, view, onViewChange }: CommitteeScre
   const { id } = committee;
 
   const eventsQuery = useEventList(view === 'events' ? { filter: period, committee_id: id } : null);
+  const postsQuery = usePostList({ committee_id: id });
   const membersQuery = usePagedQuery(
     committeeRoutes.listCommitteeMembers,
     view === 'members' ? { params: { id }, query: { limit: PAGE_MAX_LIMIT } } : null,
@@ -51,6 +56,17 @@ export const CommitteeScreen = ({ committee, view, onViewChange }: CommitteeScre
       query: eventsQuery,
       empty: <EventsEmptyState period={period} committeeId={id} />,
       floatingAction: <NewEventButton committeeId={id} />,
+    },
+    posts: {
+      query: postsQuery,
+      empty: {
+        icon: 'chatbubbles-outline',
+        title: t('committees.posts.emptyTitle'),
+        message: t('committees.posts.emptyMessage'),
+      },
+      floatingAction: (
+        <FloatingButton label={t('feed.newPost')} href={`/posts/new?committee=${id}`} />
+      ),
     },
     members: {
       query: membersQuery,
@@ -71,6 +87,7 @@ export const CommitteeScreen = ({ committee, view, onViewChange }: CommitteeScre
 
   const renderItem = ({ item }: { item: CommitteeItem }) => {
     if ('starts_at' in item) return <EventCard event={item} />;
+    if ('body' in item) return <PostCard post={item} />;
     return <CommitteeMemberRow committee={committee} member={item.member} />;
   };
 

@@ -7,7 +7,8 @@ import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/DividedList';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Row';
+import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { spacing } from '@/constants/theme';
@@ -43,27 +44,30 @@ export const DonationsTile = ({ event }: DonationsTileProps) => {
       openSheet('delete');
     };
     return (
-      <ListRow
-        key={donation.id}
-        title={donation.note ?? t('events.fundraising.untitled')}
-        subtitle={t('events.fundraising.recordedBy', {
-          name: getFirstName(donation.recorder.display_name),
-          date: formatShortDate(donation.created_at),
-        })}
-        trailing={<Text variant="numberSmall">{amount}</Text>}
-        action={
-          canRecord && (
-            <View style={styles.deleteButton}>
-              <IconButton
-                icon="trash-outline"
-                color="muted"
-                label={t('events.fundraising.delete', { amount })}
-                onPress={confirmDeletion}
-              />
-            </View>
-          )
-        }
-      />
+      <Row key={donation.id} gap="lg" style={styles.donation}>
+        <Row flex={1} isWrapping style={styles.details}>
+          <Stack gap="none" style={styles.note}>
+            <Text>{donation.note ?? t('events.fundraising.untitled')}</Text>
+            <Text variant="caption" color="muted">
+              {t('events.fundraising.recordedBy', {
+                name: getFirstName(donation.recorder.display_name),
+                date: formatShortDate(donation.created_at),
+              })}
+            </Text>
+          </Stack>
+          <Text variant="numberSmall">{amount}</Text>
+        </Row>
+        {canRecord && (
+          <View style={styles.deleteButton}>
+            <IconButton
+              icon="trash-outline"
+              color="muted"
+              label={t('events.fundraising.delete', { amount })}
+              onPress={confirmDeletion}
+            />
+          </View>
+        )}
+      </Row>
     );
   };
 
@@ -103,6 +107,9 @@ export const DonationsTile = ({ event }: DonationsTileProps) => {
 };
 
 const styles = StyleSheet.create({
+  donation: { paddingVertical: spacing.sm },
+  details: { rowGap: 0 },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   // Aligns the glyph, not its touch target, with the tile's content.
   deleteButton: { marginHorizontal: -spacing.md },
 });

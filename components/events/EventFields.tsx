@@ -9,7 +9,6 @@ import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { addDuration, getDurationMs, type EventFormValues } from '@/lib/form/eventForm';
-import { EVENT_TYPE_ICONS } from './eventIcons';
 import { MoneyField } from './MoneyField';
 
 interface EventFieldsProps {
@@ -36,11 +35,7 @@ export const EventBasicFields = ({
       <ChoiceField
         {...form.getFieldProps('type')}
         label={t('events.form.type')}
-        options={EVENT_TYPES.map((type) => ({
-          value: type,
-          label: t(`events.types.${type}`),
-          icon: EVENT_TYPE_ICONS[type],
-        }))}
+        options={EVENT_TYPES.map((type) => ({ value: type, label: t(`events.types.${type}`) }))}
       />
       <TextField
         {...form.getFieldProps('title')}

@@ -13,10 +13,14 @@ export interface FundraisingProgressProps {
   isProminent?: boolean;
 }
 
+/** A longer amount would break across lines at 320 points. */
+const HERO_MAX_LENGTH = 9;
+
 export const FundraisingProgress = ({ event, isProminent = false }: FundraisingProgressProps) => {
   const { t } = useTranslation();
   const amount = formatMoney(event.raised_amount, event.currency);
   const goal = event.goal_amount && formatMoney(event.goal_amount, event.currency);
+  const prominentVariant = amount.length > HERO_MAX_LENGTH ? 'detailTitle' : 'heroSmall';
 
   const bar =
     event.goal_amount && goal ? (
@@ -30,7 +34,7 @@ export const FundraisingProgress = ({ event, isProminent = false }: FundraisingP
     <Stack gap="xs">
       {!isProminent && bar}
       <Row justify={isProminent ? 'flex-start' : 'space-between'} align="baseline" isWrapping>
-        <Text variant={isProminent ? 'heroSmall' : 'captionStrong'}>
+        <Text variant={isProminent ? prominentVariant : 'captionStrong'}>
           {isProminent ? amount : t('events.fundraising.raised', { amount })}
         </Text>
         {goal ? (

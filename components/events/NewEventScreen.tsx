@@ -34,7 +34,15 @@ export const NewEventScreen = (defaults: NewEventDefaults) => {
     defaults,
     handleCreated,
   );
-  const { steps, stepIndex, currentStep, showPreviousStep, showNextStep } = useEventFormSteps(form);
+  const {
+    steps,
+    stepIndex,
+    currentStep,
+    scrollViewRef,
+    isSubmitDelayed,
+    showPreviousStep,
+    showNextStep,
+  } = useEventFormSteps(form);
   if (publishedEvent) return <EventPublishedScreen event={publishedEvent} />;
 
   const mode = canPublish ? 'publish' : 'propose';
@@ -42,6 +50,7 @@ export const NewEventScreen = (defaults: NewEventDefaults) => {
 
   return (
     <Screen
+      ref={scrollViewRef}
       kind="detail"
       title={t(canPublish ? 'events.create' : 'events.propose')}
       fallbackHref="/events"
@@ -61,6 +70,7 @@ export const NewEventScreen = (defaults: NewEventDefaults) => {
             )}
             <Button
               label={isLastStep ? t(`events.form.submit.${mode}`) : t('events.form.next')}
+              isDisabled={isSubmitDelayed}
               isLoading={form.isSubmitting}
               onPress={isLastStep ? form.submit : showNextStep}
               style={styles.nextButton}

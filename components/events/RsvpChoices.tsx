@@ -1,6 +1,6 @@
 import { RSVP_ANSWERS, type CommunityEvent } from '@hourkin/domain/api/events';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -23,7 +23,9 @@ export const RsvpChoices = ({ event }: RsvpChoicesProps) => {
 
   return (
     <>
-      <TileLabel label={t('events.rsvp.question')} />
+      <View style={[styles.heading, { borderColor: colors.line }]}>
+        <TileLabel label={t('events.rsvp.question')} />
+      </View>
       <Row role="radiogroup" aria-label={t('events.rsvp.question')} isWrapping>
         {RSVP_ANSWERS.map((answer) => {
           const isChecked = answer === event.my_answer;
@@ -60,6 +62,8 @@ export const RsvpChoices = ({ event }: RsvpChoicesProps) => {
 };
 
 const styles = StyleSheet.create({
+  // The border lies on the footer's top edge, where the scrolling content ends.
+  heading: { marginTop: -spacing.md, paddingTop: spacing.md, borderTopWidth: 1 },
   choice: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -17,5 +17,6 @@ export const scenes: Scene[] = [
     steps: (page) => page.getByRole('button', { name: 'New committee' }).click(),
   },
   { name: 'events', account: 'priya', path: findFirstCommitteePath('events') },
+  { name: 'posts', account: 'priya', path: findFirstCommitteePath('posts') },
   { name: 'members', account: 'denise', path: findFirstCommitteePath('members') },
 ];

@@ -34,7 +34,8 @@ export const publishProposal = async (context: MemberContext, eventId: string): 
 
   const answer = buildEventNotification(context.userId, 'proposal_published', eventId);
   await notifyMembers(context, [proposal.created_by], answer);
-  await notifyCommunity(context, buildEventNotification(context.userId, 'event_created', eventId));
+  const announcement = buildEventNotification(context.userId, 'event_created', eventId);
+  await notifyCommunity(context, announcement, proposal.created_by);
 };
 
 export const declineProposal = async (

@@ -74,7 +74,8 @@ const renderButton = (overrides) =>
     { wrapper: ToastProvider },
   );
 
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const pressButton = (name) =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 const addEntry = async () => {
   const { unmount } = renderButton();

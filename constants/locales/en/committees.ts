@@ -16,7 +16,11 @@ export const committees = {
   eventCount_zero: 'Nothing planned',
   eventCount_one: '{{count, number}} event ahead',
   eventCount_other: '{{count, number}} events ahead',
-  views: { events: 'Events', members: 'Members' },
+  views: { events: 'Events', posts: 'Posts', members: 'Members' },
+  posts: {
+    emptyTitle: 'No posts yet',
+    emptyMessage: 'Share this committee’s news, minutes or pictures. They show in the feed too.',
+  },
   empty: {
     title: 'No committees yet',
     admin:

@@ -1,5 +1,7 @@
-import { committeeRoutes } from '@hourkin/domain/api/committees';
 import { randomUUID } from 'node:crypto';
+import { committeeRoutes } from '@hourkin/domain/api/committees';
+import { membershipRoutes } from '@hourkin/domain/api/memberships';
+import { postRoutes } from '@hourkin/domain/api/posts';
 import { describe, expect, it } from 'vitest';
 import { createChairedCommittee } from '../../../../dev/events';
 import { addMember, signUpUser, startTestServer } from '../../__tests__/support/testServer';
@@ -8,7 +10,6 @@ import {
   callEventRoute,
   createEventFixture,
 } from '../../events/__tests__/support';
-import { releaseMemberEvents } from '../../events/memberExit';
 
 const server = await startTestServer();
 const fixture = await createEventFixture(server);
@@ -72,6 +73,17 @@ describe('a committee', () => {
       committee: null,
     });
   });
+
+  it('keeps its posts when it is deleted', async () => {
+    const committee = await createCommittee();
+    const body = { body: 'Minutes of the first meeting', committee_id: committee.id };
+    const { id } = await priya.call(postRoutes.createPost, { params, body });
+
+    await callCommitteeRoute(admin, 'deleteCommittee', committee);
+
+    const post = await walter.call(postRoutes.getPost, { params: { id } });
+    expect(post).toMatchObject({ ...body, committee_id: null });
+  });
 });
 
 describe('committee members', () => {
@@ -130,9 +142,10 @@ describe('removal from the community', async () => {
   await callEventRoute(member, 'setRsvp', pastEvent, { answer: 'yes' });
   await callEventRoute(admin, 'updateEvent', pastEvent, buildEventPeriod(-1));
 
-  await server.services.db.transaction((db) =>
-    releaseMemberEvents({ db, communityId: params.id }, member.id),
-  );
+  await admin.call(membershipRoutes.updateMember, {
+    params: { ...params, user_id: member.id },
+    body: { status: 'removed' },
+  });
 
   it('vacates the chair and the committee membership', async () => {
     expect(await callCommitteeRoute(admin, 'getCommittee', committee)).toMatchObject({

@@ -81,7 +81,7 @@ describe('publishing', () => {
   it('answers the author and notifies the other members', async () => {
     const event = await callEventRoute(admin, 'publishProposal', await proposeEvent(walter));
 
-    expect(await listNotificationKinds(walter, event)).toContain('proposal_published');
+    expect(await listNotificationKinds(walter, event)).toEqual(['proposal_published']);
     expect(await listNotificationKinds(priya, event)).toEqual(['event_created']);
   });
 
