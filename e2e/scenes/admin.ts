@@ -1,0 +1,84 @@
+import { adminRoutes } from '@hourkin/domain/api/admin';
+import { memberRoutes } from '@hourkin/domain/api/members';
+import type { Page } from '@playwright/test';
+import type { UserClient } from '../../dev/apiClient';
+import type { Scene } from '../support/scenes';
+
+interface Lookup {
+  user: UserClient;
+  params: { id: string };
+}
+
+const findMemberId = async ({ user, params }: Lookup, search: string): Promise<string> => {
+  const { items } = await user.call(memberRoutes.listMembers, { params, query: { search } });
+  if (!items[0]) throw new Error(`No sample member matches "${search}"`);
+  return items[0].id;
+};
+
+const findCorrectedExchangePath = async (lookup: Lookup): Promise<string> => {
+  const params = { ...lookup.params, user_id: await findMemberId(lookup, 'Samir') };
+  const { items } = await lookup.user.call(adminRoutes.listMemberExchanges, { params });
+  return `/admin/exchanges/${items.find((exchange) => exchange.corrections.length > 0)?.id}`;
+};
+
+const findReportPath = async ({ user, params }: Lookup): Promise<string> => {
+  const query = { kind: 'report' } as const;
+  const { items } = await user.call(adminRoutes.listAttentionItems, { params, query });
+  return `/admin/reports/${items[0]?.id}`;
+};
+
+const findTeacherPath = async (lookup: Lookup) =>
+  `/admin/members/${await findMemberId(lookup, 'Tom')}`;
+
+const clickButton = (name: string) => (page: Page) =>
+  page.getByRole('button', { name }).first().click();
+
+export const scenes: Scene[] = [
+  { name: 'panel', account: 'denise', path: '/admin' },
+  { name: 'attention', account: 'denise', path: '/admin/attention' },
+  { name: 'attention-empty', account: 'empty-community', path: '/admin/attention' },
+  {
+    name: 'missing-review-sheet',
+    account: 'denise',
+    path: '/admin/attention',
+    steps: clickButton('Enter the review'),
+  },
+  { name: 'members', account: 'denise', path: '/admin/members' },
+  {
+    name: 'members-removed',
+    account: 'denise',
+    path: '/admin/members',
+    steps: (page) => page.getByRole('tab', { name: 'Removed' }).click(),
+  },
+  { name: 'member', account: 'denise', path: findTeacherPath },
+  {
+    name: 'remove-sheet',
+    account: 'denise',
+    path: findTeacherPath,
+    steps: clickButton('Remove from community'),
+  },
+  {
+    name: 'exchanges',
+    account: 'denise',
+    path: async (lookup) => `/admin/members/${await findMemberId(lookup, 'Samir')}/exchanges`,
+  },
+  { name: 'exchange', account: 'denise', path: findCorrectedExchangePath },
+  {
+    name: 'correction-sheet',
+    account: 'denise',
+    path: findCorrectedExchangePath,
+    steps: clickButton('Correct the hours'),
+  },
+  { name: 'report', account: 'denise', path: findReportPath },
+  { name: 'details', account: 'denise', path: '/admin/details' },
+  {
+    name: 'time-zone-sheet',
+    account: 'denise',
+    path: '/admin/details',
+    steps: clickButton('Time zone'),
+  },
+  { name: 'hidden-posts', account: 'denise', path: '/admin/hidden-posts' },
+  { name: 'log', account: 'denise', path: '/admin/log' },
+  { name: 'blocked', account: 'ana', path: '/settings/blocked' },
+  { name: 'leave-sheet', account: 'priya', path: '/settings', steps: clickButton('Leave') },
+];
