@@ -3,6 +3,7 @@ import type { authRoutes, SignInResult } from '@hourkin/domain/api/auth';
 import type { RouteBody } from '@hourkin/domain/api/route';
 import type { EntityManager } from 'typeorm';
 import type { RequestContext } from '../context';
+import type { RateLimit } from '../db/rateLimiter';
 import { runInTransaction } from '../db/transaction';
 import { ApiError, requireFound } from '../errors';
 import { consumeMailRateLimit, redeemEmailCode } from './emailCodes';
@@ -11,6 +12,8 @@ import { hashPassword, verifyPassword } from './passwords';
 import { createSession, findCallerToken, markCodeVerified, revokeAllSessions } from './sessions';
 import { sendConfirmationMailJob, sendSignInMail, SIGN_IN_PURPOSE } from './signInMail';
 import { getUser } from './users';
+
+const SIGN_UP_LIMIT: RateLimit = { name: 'sign_up_ip', points: 1000, durationSeconds: 900 };
 
 const lockUserByEmail = (db: EntityManager, email: string): Promise<UserRow | null> =>
   db.findOne(UserEntity, { where: { email }, lock: { mode: 'for_no_key_update' } });
@@ -34,7 +37,7 @@ export const signUp = async (
   requestContext: RequestContext,
   { email, password, display_name }: RouteBody<typeof authRoutes.signUp>,
 ): Promise<SignInResult> => {
-  await consumeMailRateLimit(requestContext, email);
+  await requestContext.rateLimiter.consume(SIGN_UP_LIMIT, requestContext.ipAddress);
   const newUser = {
     id: randomUUID(),
     email,
