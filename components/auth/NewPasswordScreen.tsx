@@ -11,7 +11,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { consumeReturnPath } from '@/lib/auth/returnPath';
-import { EmailField } from './EmailField';
+import { AccountEmailField } from './AccountEmailField';
 import { NewPasswordField } from './NewPasswordField';
 import { WelcomeScreen } from './WelcomeScreen';
 
@@ -52,7 +52,7 @@ export const NewPasswordScreen = ({ wasRevoked }: NewPasswordScreenProps) => {
         />
       )}
       <Form form={form}>
-        <EmailField value={email} onChange={() => undefined} readOnly />
+        <AccountEmailField />
         <NewPasswordField label={t('auth.newPassword.label')} {...form.getFieldProps('password')} />
       </Form>
       <Stack gap="sm">

@@ -5,6 +5,7 @@ import { Form } from '@/components/form/Form';
 import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { LegalLinks } from '@/components/legal/LegalLinks';
+import { LEGAL_PAGES } from '@/components/legal/legalPages';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Stack } from '@/components/ui/Stack';
@@ -67,7 +68,7 @@ export const SignInScreen = () => {
           label={t('auth.signUp.submit')}
           href="/sign-up"
         />
-        <LegalLinks pages={['about', 'privacy', 'terms']} />
+        <LegalLinks pages={LEGAL_PAGES} />
       </Stack>
     </WelcomeScreen>
   );

@@ -23,7 +23,11 @@ export const SignUpScreen = () => {
   });
 
   return (
-    <WelcomeScreen title={t('auth.signUp.title')} fallbackHref="/sign-in">
+    <WelcomeScreen
+      title={t('auth.signUp.title')}
+      intro={t('auth.signUp.intro')}
+      fallbackHref="/sign-in"
+    >
       <Form form={form}>
         <NameField {...form.getFieldProps('display_name')} />
         <EmailField hint={t('auth.signUp.emailHint')} {...form.getFieldProps('email')} />

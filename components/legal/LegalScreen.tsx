@@ -3,7 +3,8 @@ import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
 import { Screen } from '@/components/navigation/Screen';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { LEGAL_SECTIONS, type LegalPage } from './legalPages';
+import { LegalLinks } from './LegalLinks';
+import { LEGAL_PAGES, LEGAL_SECTIONS, type LegalPage } from './legalPages';
 import { OperatorCard } from './OperatorCard';
 
 interface LegalScreenProps {
@@ -30,6 +31,7 @@ export const LegalScreen = ({ page }: LegalScreenProps) => {
             ))}
         </Stack>
       ))}
+      <LegalLinks pages={LEGAL_PAGES.filter((otherPage) => otherPage !== page)} />
     </Screen>
   );
 };

@@ -4,6 +4,7 @@ import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
@@ -13,6 +14,7 @@ import { useActiveSheet } from '@/hooks/useActiveSheet';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { buildIdentityProof, getDefaultProofValues } from '@/lib/auth/identityProof';
 import { deleteAccount } from '@/lib/auth/signOut';
+import { DownloadDataRow } from './DownloadDataRow';
 import { IdentityProofFields } from './IdentityProofFields';
 import { SettingsFormScreen } from './SettingsFormScreen';
 
@@ -41,6 +43,9 @@ export const DeleteAccountScreen = () => {
             <Text variant="secondary">{t(`settings.deletion.${key}.text`)}</Text>
           </Tile>
         ))}
+        <RowGroup>
+          <DownloadDataRow />
+        </RowGroup>
       </Stack>
       <Button
         label={t('settings.deletion.title')}

@@ -1,7 +1,7 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { EmailField } from '@/components/auth/EmailField';
+import { AccountEmailField } from '@/components/auth/AccountEmailField';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { Form } from '@/components/form/Form';
 import { PasswordField } from '@/components/form/PasswordField';
@@ -32,7 +32,7 @@ export const PasswordScreen = () => {
   return (
     <SettingsFormScreen title={t('settings.password.title')} intro={t('auth.newPassword.intro')}>
       <Form form={form}>
-        <EmailField value={email} onChange={() => undefined} readOnly />
+        <AccountEmailField />
         <PasswordField
           label={t('settings.password.current')}
           autoComplete="current-password"

@@ -1,4 +1,3 @@
-import { accountRoutes } from '@hourkin/domain/api/account';
 import { useTranslation } from 'react-i18next';
 import { ConfirmEmailCallout } from '@/components/auth/ConfirmEmailCallout';
 import { Screen } from '@/components/navigation/Screen';
@@ -8,22 +7,15 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
-import { useErrorToast } from '@/hooks/useErrorToast';
-import { saveRouteFile } from '@/lib/api/files';
 import { AppearanceTile } from './AppearanceTile';
+import { DownloadDataRow } from './DownloadDataRow';
 import { MembershipList } from './MembershipList';
 import { SignOutSheet } from './SignOutSheet';
 
 export const SettingsScreen = () => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const showErrorToast = useErrorToast();
   const { openSheet, getSheetProps } = useActiveSheet<'signOut'>();
-
-  const downloadData = () =>
-    saveRouteFile(accountRoutes.exportAccount, {}, t('settings.export.fileName')).catch(
-      showErrorToast,
-    );
 
   return (
     <Screen kind="detail" title={t('settings.title')}>
@@ -63,12 +55,7 @@ export const SettingsScreen = () => {
       </RowGroup>
       <MembershipList />
       <RowGroup label={t('settings.groups.data')}>
-        <SettingsRow
-          icon="download-outline"
-          label={t('settings.export.action')}
-          description={t('settings.export.detail')}
-          onPress={downloadData}
-        />
+        <DownloadDataRow />
         <SettingsRow
           icon="trash-outline"
           label={t('settings.deletion.title')}

@@ -24,6 +24,7 @@ export const auth = {
   },
   signUp: {
     title: 'Sign up',
+    intro: 'One account for all your communities.',
     emailHint: 'We only ever send sign-in codes.',
     submit: 'Create account',
     hasAccount: 'Have an account?',
@@ -46,7 +47,7 @@ export const auth = {
     title: 'Check your e-mail',
     intro: 'Open the link that we sent to {{email}}, or type its code here.',
     label: '8-digit code',
-    hint: 'It works for {{minutes}} minutes. No e-mail? Look in your spam folder.',
+    hint: 'It works for {{minutes}} minutes. No e-mail? Check your spam.',
     resend: 'Send a new code',
     sent: 'Code sent to {{email}}',
   },

@@ -20,7 +20,7 @@ export const communities = {
   switcher: { label: '{{name}}, switch community', current: 'Current' },
   create: {
     title: 'Create community',
-    intro: 'You will be its admin, with a code to invite others.',
+    intro: 'You become its admin, and get a code that invites your neighbours.',
     name: 'Name',
     description: 'Description',
     descriptionPlaceholder: 'Who is it for, and where?',
@@ -32,7 +32,7 @@ export const communities = {
     title: 'Join with code',
     intro:
       'Type the 6 letters and numbers from your invitation. If you have none, ask whoever runs the community.',
-    visibility: 'Members will see your name. Admins will also see your e-mail.',
+    visibility: 'Members see your name. Admins also see your e-mail.',
     submit: 'Join',
     welcome: 'Welcome to {{name}}',
   },

@@ -43,7 +43,7 @@ export const legal = {
     },
     visibility: {
       heading: 'Who sees it',
-      text: 'Members of your community see your name, picture, introduction, hours given, badges, skills, reviews and what you post or sign up for. Its admins also see your e-mail address, balance and ledger, and any report that you make.\nThe private details and messages of a request are shown only to the requester and the current volunteer.\nThe operator holds the server, and so has access to everything on it. Messages are not end-to-end encrypted.',
+      text: 'Members of your community see your name, picture, introduction, hours given, badges, skills, reviews and what you post or sign up for. Its admins also see your e-mail address, balance and ledger, and any report that you make.\nThe private details and messages of a request are shown only to the requester and the current volunteer. The messages of a class are shown to its teacher and to those who have joined.\nThe operator holds the server, and so has access to everything on it. Messages are not end-to-end encrypted.',
     },
     device: {
       heading: 'On your device',
@@ -63,7 +63,7 @@ export const legal = {
     },
     choices: {
       heading: 'Downloading and deleting',
-      text: 'In Settings you can download your data, leave a community or delete your account, at any time.\nDeleting erases your name, e-mail address, picture, posts, replies, messages, files, private details and the words of your reviews. Your hours, the stars that you gave, the titles of your exchanges and classes, and events that you published stay under “Former member”, so that other members’ records remain right. What others wrote about you in their own words stays too.',
+      text: 'In Settings you can download your data, leave a community or delete your account, at any time. The download holds links to your files, which work for at least 12 hours.\nDeleting erases your name, e-mail address, picture, posts, replies, messages, files, private details and the words of reviews by you or about you. Your hours, the stars that you gave, the titles of your exchanges and classes, and events that you published stay under “Former member”, so that other members’ records remain right. What others wrote in their own posts and messages stays too.',
     },
     account: {
       heading: 'Your account',

@@ -38,13 +38,12 @@ export const settings = {
   },
   export: {
     action: 'Download my data',
-    detail: 'Everything stored about you, in one file',
+    detail: 'Your hours, posts and more, in one file',
     fileName: 'hourkin-data.json',
   },
   deletion: {
     title: 'Delete my account',
-    intro:
-      'This cannot be undone. If you want a record of your hours, download your data in Settings first.',
+    intro: 'This cannot be undone. To keep a record of your hours, download your data first.',
     erased: {
       label: 'What is erased',
       text: 'Your name, e-mail, picture, posts, replies, messages, files and private details, and the words of your reviews.',
