@@ -7,14 +7,9 @@ import {
 import { acceptsRsvps } from '@hourkin/domain/events';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
-import { Row } from '@/components/ui/Row';
+import { MemberGrid } from '@/components/ui/MemberGrid';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { PagedSection } from './PagedSection';
 
@@ -45,31 +40,8 @@ export const AttendeesTile = ({ event }: AttendeesTileProps) => {
         onChange={setAnswer}
       />
       <PagedSection query={query} emptyMessage={t(`events.rsvp.empty.${answer}`)}>
-        {(rsvps) => (
-          <Row gap="none" isWrapping>
-            {rsvps.map(({ member }) => (
-              <Touchable key={member.id} href={`/members/${member.id}`} style={styles.attendee}>
-                <Avatar member={member} size={30} />
-                <Text variant="secondary">{member.display_name}</Text>
-              </Touchable>
-            ))}
-          </Row>
-        )}
+        {(rsvps) => <MemberGrid members={rsvps.map(({ member }) => member)} />}
       </PagedSection>
     </Tile>
   );
 };
-
-const styles = StyleSheet.create({
-  // Two names share a line, unless one of them needs more than half of it.
-  attendee: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minWidth: '50%',
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    paddingEnd: spacing.sm,
-    borderRadius: radii.button,
-  },
-});

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.button },
   segment: {
     flexGrow: 1,
+    minWidth: sizes.touchTarget,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
