@@ -23,11 +23,15 @@ export const getCalendarDate = (instant: Date, timeZone: string): string => {
     .join('-');
 };
 
+/** Intl accepts these abbreviations and retired names, which PostgreSQL lacks or reads otherwise. */
+const UNSUPPORTED_TIME_ZONE_PATTERN =
+  /^((?!UTC|GMT)[a-z]{3}|SystemV\/.*|US\/Pacific-New|Canada\/East-Saskatchewan)$/i;
+
 export const isTimeZone = (timeZone: string): boolean => {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone });
     // Intl also accepts offsets such as +01:00, which PostgreSQL reads with the opposite sign.
-    return /^[a-z]/i.test(timeZone);
+    return /^[a-z]/i.test(timeZone) && !UNSUPPORTED_TIME_ZONE_PATTERN.test(timeZone);
   } catch {
     return false;
   }
