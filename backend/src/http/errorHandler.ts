@@ -13,6 +13,9 @@ const MiddlewareErrorSchema = v.object({
   status: v.pipe(v.number(), v.minValue(400), v.maxValue(499)),
 });
 
+/** `pipeline` rejects with this code when the client cancels a download. */
+const DisconnectErrorSchema = v.object({ code: v.literal('ERR_STREAM_PREMATURE_CLOSE') });
+
 const convertToApiError = (error: unknown): ApiError => {
   if (error instanceof ApiError) return error;
   if (v.isValiError(error)) return new ApiError(400, 'invalid_input');
@@ -38,6 +41,7 @@ const buildErrorBody = (error: unknown, { code, details }: ApiError, t: TFunctio
 export const createErrorHandler =
   (logger: Logger): ErrorRequestHandler =>
   (error: unknown, request, response, _next) => {
+    if (response.destroyed && v.is(DisconnectErrorSchema, error)) return;
     const apiError = convertToApiError(error);
     if (apiError.status >= 500) logger.error({ err: error, reqId: request.id }, 'Request failed');
     if (response.headersSent) {
