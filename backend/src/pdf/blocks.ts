@@ -18,7 +18,7 @@ const BAR_HEIGHT = 8;
 const BAR_LABEL_WIDTH = 120;
 const BAR_VALUE_WIDTH = 80;
 /** A heading moves to the next page unless this much of its section fits with it. */
-const SECTION_MIN_HEIGHT = 100;
+const SECTION_MIN_HEIGHT = 110;
 
 /** Starts a new page unless `height` points fit on this one. Returns true if it started one. */
 export const reserveHeight = (document: PdfDocument, height: number): boolean => {
