@@ -107,7 +107,7 @@ export const CelebrationCard = ({ change, onDone }: CelebrationCardProps) => {
           keyboardShouldPersistTaps="always"
           contentContainerStyle={styles.content}
         >
-          <Stack gap="xs">
+          <Stack gap="xs" style={styles.heading}>
             <Text variant="sheetTitle" align="center" headingLevel={2}>
               {title}
             </Text>
@@ -156,5 +156,6 @@ const styles = StyleSheet.create({
   frame: { flexShrink: 1, borderRadius: radii.sheet },
   card: { flexShrink: 1, padding: spacing.xl, borderRadius: radii.sheet },
   content: { gap: spacing.md, paddingTop: spacing.xs },
+  heading: { paddingBottom: spacing.sm },
   shrinkable: { flexShrink: 1 },
 });

@@ -28,6 +28,8 @@ interface BarProps {
 
 const SIDE_COLORS = { given: 'accent', received: 'brand' } as const;
 const PLOT_HEIGHT = 110;
+/** The least that the plot spans, so that a first hour does not fill it. */
+const PLOT_MIN_MINUTES = 5 * 60;
 const VALUE_LABEL_HEIGHT = 22;
 const LABEL_MAX_FONT_SCALE = 1.2;
 
@@ -59,7 +61,7 @@ export const MonthsTile = ({ months }: MonthsTileProps) => {
   const peakGiven = Math.max(...months.map((month) => month.given_minutes));
   const peakReceived = Math.max(...months.map((month) => month.received_minutes));
   if (peakGiven + peakReceived === 0) return null;
-  const pointsPerMinute = PLOT_HEIGHT / (peakGiven + peakReceived);
+  const pointsPerMinute = PLOT_HEIGHT / Math.max(PLOT_MIN_MINUTES, peakGiven + peakReceived);
 
   const legend = LEDGER_SIDES.map((side) => (
     <Row key={side} gap="xs">
