@@ -3,6 +3,7 @@ import type { Page, PageQuery } from '@hourkin/domain/api/common';
 import type { Message } from '@hourkin/domain/api/messages';
 import type { ExchangeType } from '@hourkin/domain/ledger';
 import { In, IsNull } from 'typeorm';
+import { MembershipEntity } from '../communities/entities';
 import {
   buildMemberSummarySql,
   serializeMember,
@@ -74,12 +75,17 @@ export const listMessages = async (
   return mapPage(page, (row) => serializeMessage(context, row));
 };
 
-/** The other participants who have not blocked the caller. Throws when there are none. */
+/** The other participants who are active and have not blocked the caller. Throws if none. */
 const listRecipientIds = async (
-  { db, userId }: MemberContext,
+  { db, communityId, userId }: MemberContext,
   thread: Thread,
 ): Promise<string[]> => {
-  const otherIds = thread.participantIds.filter((id) => id !== userId);
+  const memberships = await db.findBy(MembershipEntity, {
+    community_id: communityId,
+    user_id: In(thread.participantIds),
+    status: 'active',
+  });
+  const otherIds = memberships.map(({ user_id }) => user_id).filter((id) => id !== userId);
   if (otherIds.length === 0) throw new ApiError(409, 'message_no_recipient');
 
   const blocks = await db.findBy(UserBlockEntity, { blocker_id: In(otherIds), blocked_id: userId });

@@ -1,3 +1,3 @@
 export const messages = {
-  errors: { message_no_recipient: 'There is nobody to write to here yet.' },
+  errors: { message_no_recipient: 'Nobody else is in this conversation.' },
 } as const;

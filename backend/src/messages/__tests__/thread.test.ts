@@ -8,6 +8,7 @@ import {
   createExchangeFixture,
   createOpenRequest,
   listNoticeKinds,
+  removeMember,
 } from '../../requests/__tests__/support';
 
 const server = await startTestServer();
@@ -93,6 +94,15 @@ it('keeps one unread notice for several messages', async () => {
   await sendMessage(walter, request, 'Two');
 
   expect(await listNoticeKinds(server, priya, request)).toEqual(['message']);
+});
+
+it('refuses a message to a removed member', async () => {
+  const fixture = await createExchangeFixture(server);
+  const request = await createAcceptedRequest(fixture.exchange);
+
+  await removeMember(fixture.admin, fixture.params, fixture.walter);
+
+  await expect(sendMessage(fixture.priya, request, 'Hello')).rejects.toMatchObject({ status: 409 });
 });
 
 it('refuses a message from a blocked member', async () => {

@@ -1,5 +1,4 @@
 import { accountRoutes } from '@hourkin/domain/api/account';
-import { membershipRoutes } from '@hourkin/domain/api/memberships';
 import { requestRoutes } from '@hourkin/domain/api/requests';
 import { getCalendarDate } from '@hourkin/domain/dates';
 import { describe, expect, it } from 'vitest';
@@ -14,6 +13,7 @@ import {
   createOpenRequest,
   getWallet,
   listNoticeKinds,
+  removeMember,
 } from './support';
 
 const server = await startTestServer();
@@ -183,11 +183,7 @@ describe('logged hours', () => {
 });
 
 describe('a requester at −2.00', () => {
-  const removeRequester = ({ admin, params, walter }) =>
-    admin.call(membershipRoutes.updateMember, {
-      params: { ...params, user_id: walter.id },
-      body: { status: 'removed' },
-    });
+  const removeRequester = ({ admin, params, walter }) => removeMember(admin, params, walter);
   const deleteRequester = ({ walter }) =>
     walter.call(accountRoutes.deleteAccount, { body: { password: walter.password } });
 

@@ -1,3 +1,4 @@
+import { membershipRoutes } from '@hourkin/domain/api/memberships';
 import { moderationRoutes } from '@hourkin/domain/api/moderation';
 import { requestRoutes } from '@hourkin/domain/api/requests';
 import { walletRoutes } from '@hourkin/domain/api/wallet';
@@ -40,6 +41,12 @@ export const listRequestIds = async (client, params, query) => {
 };
 
 export const getWallet = (client, params) => client.call(walletRoutes.getWallet, { params });
+
+export const removeMember = (admin, params, member) =>
+  admin.call(membershipRoutes.updateMember, {
+    params: { ...params, user_id: member.id },
+    body: { status: 'removed' },
+  });
 
 export const blockMember = (blocker, params, member) =>
   blocker.call(moderationRoutes.blockMember, { params: { ...params, user_id: member.id } });
