@@ -20,12 +20,13 @@ interface PersonCardProps {
   member: MemberSummary;
 }
 
+const useProfile = ({ request, member }: PersonCardProps) =>
+  useQuery(memberRoutes.getMember, { params: { id: request.community_id, user_id: member.id } });
+
 /** The member's rating, and their level in the request's skill if they are the one helping. */
 const Reputation = ({ request, member }: PersonCardProps) => {
   const { t } = useTranslation();
-  const { data: profile } = useQuery(memberRoutes.getMember, {
-    params: { id: request.community_id, user_id: member.id },
-  });
+  const { data: profile } = useProfile({ request, member });
   const rating = profile?.rating;
   const level = profile?.skills.find(({ skill }) => skill === request.category)?.level;
 
@@ -52,17 +53,24 @@ const Reputation = ({ request, member }: PersonCardProps) => {
 export const PersonCard = ({ request, member }: PersonCardProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const { isNotFound: hasLeft } = useProfile({ request, member });
   const name = getFirstName(member.display_name);
   const count = request.unread_message_count;
 
   return (
     <RowGroup>
       <ListRow
-        href={`/members/${member.id}`}
+        href={hasLeft ? undefined : `/members/${member.id}`}
         leading={<Avatar member={member} size={44} />}
         title={member.display_name}
         isTitleStrong
-        subtitle={<Reputation request={request} member={member} />}
+        subtitle={
+          hasLeft ? (
+            t('requests.detail.memberLeft')
+          ) : (
+            <Reputation request={request} member={member} />
+          )
+        }
         action={
           hasThread(request, user.id) && (
             <IconButton

@@ -25,23 +25,25 @@ export const RequestCard = ({ request }: RequestCardProps) => {
 
   return (
     <Card href={`/requests/${request.id}`}>
-      <Row align="flex-start" gap="md">
-        <Stack gap="xs" flex={1}>
-          <IconLabel
-            variant="caption"
-            icon={SKILL_ICONS[category]}
-            label={t(`skills.${category}`)}
+      <Stack gap="xs">
+        <Row align="flex-start" gap="md">
+          <Stack gap="xs" flex={1}>
+            <IconLabel
+              variant="caption"
+              icon={SKILL_ICONS[category]}
+              label={t(`skills.${category}`)}
+            />
+            <Text variant="bodyStrong">{request.title}</Text>
+          </Stack>
+          <HoursFigure
+            color="brand"
+            value={formatShortHours(request.est_minutes, getFormatLocale())}
           />
-          <Text variant="bodyStrong">{request.title}</Text>
-          <Text variant="secondary" color="muted">
-            {place ? t('requests.dateAndPlace', { date, place }) : date}
-          </Text>
-        </Stack>
-        <HoursFigure
-          color="brand"
-          value={formatShortHours(request.est_minutes, getFormatLocale())}
-        />
-      </Row>
+        </Row>
+        <Text variant="secondary" color="muted">
+          {place ? t('requests.dateAndPlace', { date, place }) : date}
+        </Text>
+      </Stack>
       <Row>
         <Avatar member={request.requester} size={28} />
         <Row flex={1} justify="space-between" isWrapping>

@@ -41,6 +41,8 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
     category: category === 'all' ? undefined : category,
   };
   const query = useRequestList({ filter, ...(isSearching && criteria) });
+  // Keeps the accepted requests cached, because a volunteer may need an address while offline.
+  useRequestList({ filter: 'accepted' });
 
   const openSearch = () => {
     setIsSearchOpen(true);

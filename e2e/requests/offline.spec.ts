@@ -53,16 +53,17 @@ test('acceptance check 11: offline, Requests shows its cache and Accept says "Yo
   expect(await fetchRequest(exchange.requester, id)).toMatchObject({ status: 'open' });
 });
 
-test('the list and an unvisited detail open from the cache after a restart', async ({
+test('an unvisited list and detail open from the cache after a restart', async ({
   exchange,
   openAs,
 }) => {
   await createAcceptedRequest({ ...exchange, fields: { private_details: '12 Mill Lane' } });
-  const page = await openAs(exchange.volunteer, '/requests?filter=accepted');
+  const page = await openAs(exchange.volunteer, '/requests');
   await page.waitForFunction((title) => JSON.stringify(localStorage).includes(title), TITLE);
 
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
+  await page.getByRole('tab', { name: 'Accepted' }).click();
   await page.getByRole('link', { name: TITLE }).click();
 
   await expect(getText(page, '12 Mill Lane')).toBeVisible();

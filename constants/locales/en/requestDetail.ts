@@ -12,6 +12,7 @@ export const requestDetail = {
     requester: 'Asked for help',
     volunteer: 'Volunteer',
     addressee: 'The member you asked',
+    memberLeft: 'No longer a member',
     skillLevel: '{{level}} in {{skill}}',
     reputation:
       '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{description}}',
