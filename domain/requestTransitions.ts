@@ -2,10 +2,10 @@ export const REQUEST_STATUSES = ['open', 'accepted', 'completed', 'closed', 'can
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 /** `addressee` is the one member who was asked, until they accept. `member` is anyone else. */
-export type RequestRole = 'requester' | 'volunteer' | 'addressee' | 'member';
+type RequestRole = 'requester' | 'volunteer' | 'addressee' | 'member';
 
 /** The fields that the rules read. A database row and an API resource both provide them. */
-export interface RequestState {
+interface RequestState {
   status: RequestStatus;
   requester_id: string;
   volunteer_id: string | null;

@@ -3,9 +3,9 @@ import { createRequiredTextSchema, IdSchema } from '../fields';
 import { createPageSchema, MemberSummarySchema, PageQuerySchema } from './common';
 import { defineRoute } from './route';
 
-export const MESSAGE_MAX_LENGTH = 2000;
+const MESSAGE_MAX_LENGTH = 2000;
 
-export const MessageSchema = v.object({
+const MessageSchema = v.object({
   id: v.string(),
   author_id: v.string(),
   author: MemberSummarySchema,

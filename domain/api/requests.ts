@@ -19,7 +19,7 @@ import { createPageSchema, MemberSummarySchema, PageQuerySchema } from './common
 import { ReviewInputSchema, ReviewSchema } from './reviews';
 import { defineRoute } from './route';
 
-export const RequestSchema = v.object({
+const RequestSchema = v.object({
   id: v.string(),
   community_id: v.string(),
   requester_id: v.string(),

@@ -1,7 +1,7 @@
 import { EntitySchema } from 'typeorm';
 import { defineColumn, definePrimaryColumn } from '../db/columns';
 
-export interface MessageRow {
+interface MessageRow {
   id: string;
   community_id: string;
   thread_id: string;

@@ -21,7 +21,7 @@ import { NotificationEntity } from '../notifications/entities';
 import { markNotificationsRead } from '../notifications/service';
 import { MessageEntity } from './entities';
 
-export interface Thread {
+interface Thread {
   id: string;
   subjectType: ExchangeType;
   subjectId: string;
