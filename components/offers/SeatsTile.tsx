@@ -1,13 +1,9 @@
 import type { Offer } from '@hourkin/domain/api/offers';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
+import { MemberGrid } from '@/components/ui/MemberGrid';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
 import { formatSeatsLeft } from './offerText';
 
 interface SeatsTileProps {
@@ -32,31 +28,8 @@ export const SeatsTile = ({ offer }: SeatsTileProps) => {
           {t('offers.seats.empty')}
         </Text>
       ) : (
-        <Row gap="none" isWrapping>
-          {seats.map(({ member }) => (
-            <Touchable key={member.id} href={`/members/${member.id}`} style={styles.member}>
-              <Avatar member={member} size={30} />
-              <Text variant="secondary" numberOfLines={2} style={styles.name}>
-                {member.display_name}
-              </Text>
-            </Touchable>
-          ))}
-        </Row>
+        <MemberGrid members={seats.map((seat) => seat.member)} />
       )}
     </Tile>
   );
 };
-
-const styles = StyleSheet.create({
-  member: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minWidth: '50%',
-    maxWidth: '100%',
-    minHeight: sizes.touchTarget,
-    paddingEnd: spacing.sm,
-    borderRadius: radii.button,
-  },
-  name: { flexShrink: 1 },
-});
