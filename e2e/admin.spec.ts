@@ -47,7 +47,7 @@ test('an admin previews a removal, removes the member and restores them', async 
   await clickLink(page, 'Priya Nair');
   await page.getByRole('button', { name: 'Remove from community' }).click();
   const sheet = page.getByRole('dialog');
-  await expect(sheet.getByText('1 accepted request opens for another volunteer.')).toBeVisible();
+  await expect(sheet.getByText('1 accepted request will need a new volunteer.')).toBeVisible();
   await sheet.getByRole('button', { name: 'Remove from community' }).click();
   await expect(memberPage).toHaveURL('/communities');
 

@@ -6,7 +6,7 @@ export const ATTENTION_ICONS: Record<AttentionKind, IconName> = {
   request_unfilled: 'hand-left-outline',
   review_missing: 'star-outline',
   request_overdue: 'alarm-outline',
-  hours_disputed: 'scale-outline',
+  hours_disputed: 'hourglass-outline',
   work_cancelled: 'close-circle-outline',
   event_proposed: 'calendar-outline',
   newcomer_inactive: 'person-add-outline',

@@ -6,6 +6,13 @@ import { DURATION_STEP_MINUTES } from '@hourkin/domain/limits';
 import { addMember, type UserClient } from '../apiClient';
 import type { SampleCommunity } from './community';
 
+/** Spreads the entries over the past weeks and keeps their order. */
+const BACKDATE_ADMIN_LOG_SQL = `
+  UPDATE admin_log_entries entry SET created_at = created_at - interval '23 hours 49 minutes' * (
+    SELECT count(*) FROM admin_log_entries
+    WHERE community_id = $1 AND created_at > entry.created_at)
+  WHERE community_id = $1`;
+
 const addPastMember = async (sample: SampleCommunity, displayName: string, age: string) => {
   const member = await addMember(sample.serverUrl, sample.community, {
     display_name: displayName,
@@ -88,4 +95,5 @@ export const seedModeration = async (sample: SampleCommunity): Promise<void> => 
 
   const formerMember = await addPastMember(sample, 'Joan Whitfield', '150 days');
   await formerMember.call(membershipRoutes.leaveCommunity, { params: sample.params });
+  await sample.backdate(BACKDATE_ADMIN_LOG_SQL, [sample.community.id]);
 };

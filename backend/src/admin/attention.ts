@@ -13,7 +13,7 @@ import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 import { publishAttentionChange } from './admins';
-import { ATTENTION_SOURCES_SQL } from './attentionSources';
+import { ATTENTION_SOURCES } from './attentionSources';
 
 /** The values of the fields that a kind's source does not select. */
 const ITEM_DEFAULTS = {
@@ -33,33 +33,42 @@ type AttentionRow = Pick<AttentionItem, 'id' | 'subject_type' | 'occurred_at'> &
     due_on?: string | null;
   };
 
+/** A dismissal applies to one `occurred_at`, so a request that gets a new date is listed again. */
+const buildIsDismissedSql = (kind: AttentionKind): string => `EXISTS (
+  SELECT FROM attention_dismissals d
+  WHERE d.community_id = $1 AND d.kind = '${kind}' AND d.subject_id = item.id
+    AND d.occurred_at = item.occurred_at)`;
+
 /**
- * The items of `kind` whose status is $3. A dismissal applies to one `occurred_at`, so a request
- * that is given a new date is listed again. The cast gives $2 a type where a source omits it.
+ * A subquery of the first `limitSql` items of `kind` that have status $3 and match `filterSql`.
+ * Each source is limited before the union, because PostgreSQL does not push the limit into it.
+ * The cast gives $2 a type where a source does not use it.
  */
-const buildItemsSql = (kind: AttentionKind): string => `
-  FROM (${ATTENTION_SOURCES_SQL[kind]}) item
-  WHERE $2::uuid IS NOT NULL AND ($3 = 'dismissed') = EXISTS (
-    SELECT FROM attention_dismissals d
-    WHERE d.community_id = $1 AND d.kind = '${kind}' AND d.subject_id = item.id
-      AND d.occurred_at = item.occurred_at)`;
+const buildItemsSql = (kind: AttentionKind, filterSql: string, limitSql: string): string => {
+  const pageSql = `ORDER BY occurred_at, id LIMIT ${limitSql}`;
+  const sourcePages = ATTENTION_SOURCES[kind].map(
+    (sourceSql) => `(
+      SELECT item.* FROM (${sourceSql}) item
+      WHERE $2::uuid IS NOT NULL AND ${filterSql}
+        AND ${buildIsDismissedSql(kind)} = ($3 = 'dismissed')
+      ${pageSql})`,
+  );
+  return `(SELECT merged.* FROM (${sourcePages.join(' UNION ALL ')}) merged ${pageSql})`;
+};
 
 const defineKindQueries = (kind: AttentionKind) => ({
-  selectPage: defineQuery<AttentionRow>(`
-    SELECT item.* ${buildItemsSql(kind)} AND (item.occurred_at, item.id) > ($4, $5)
-    ORDER BY item.occurred_at, item.id LIMIT $6`),
+  selectPage: defineQuery<AttentionRow>(buildItemsSql(kind, '(occurred_at, id) > ($4, $5)', '$6')),
   insertDismissal: defineQuery<{ subject_id: string }>(`
     INSERT INTO attention_dismissals (community_id, kind, subject_id, occurred_at)
-    SELECT $1, '${kind}', item.id, item.occurred_at ${buildItemsSql(kind)} AND item.id = $4
+    SELECT $1, '${kind}', id, occurred_at FROM ${buildItemsSql(kind, 'id = $4', '1')} items
     ON CONFLICT DO NOTHING RETURNING subject_id`),
 });
 
 const QUERIES_BY_KIND = new Map(ATTENTION_KINDS.map((kind) => [kind, defineKindQueries(kind)]));
 
 const buildCountSql = (kind: AttentionKind): string => `
-  SELECT '${kind}' AS kind, count(*) AS count FROM (
-    SELECT ${buildItemsSql(kind)} ORDER BY item.occurred_at, item.id LIMIT ${ATTENTION_COUNT_LIMIT}
-  ) counted`;
+  SELECT '${kind}' AS kind, count(*) AS count
+  FROM ${buildItemsSql(kind, 'true', String(ATTENTION_COUNT_LIMIT))} items`;
 
 const selectCounts = defineQuery<{ kind: AttentionKind; count: number }>(
   ATTENTION_KINDS.map(buildCountSql).join(' UNION ALL '),

@@ -46,65 +46,76 @@ const LATE_PARTIES_SQL = buildLateReviewersSql(
 const ATTENDEE_IDS_SQL = 'SELECT member_id FROM class_seats WHERE offer_id = o.id AND attended';
 const LATE_ATTENDEES_SQL = buildLateReviewersSql('o.id', 'o.held_at', ATTENDEE_IDS_SQL);
 
-export const ATTENTION_SOURCES_SQL: Record<AttentionKind, string> = {
-  report: `
-    SELECT id, 'report' AS subject_type, created_at AS occurred_at, reason,
-      ${buildMemberSummarySql('reported_id')} AS member,
-      ${buildMemberSummarySql('reporter_id')} AS other_member
-    FROM reports
-    WHERE community_id = $1 AND resolved_at IS NULL AND (reported_id <> $2 OR NOT EXISTS (
-      SELECT FROM memberships
-      WHERE community_id = $1 AND role = 'admin' AND status = 'active' AND user_id <> $2))`,
+const OPEN_REPORTS_SQL = `
+  SELECT id, 'report' AS subject_type, created_at AS occurred_at, reason,
+    ${buildMemberSummarySql('reported_id')} AS member,
+    ${buildMemberSummarySql('reporter_id')} AS other_member
+  FROM reports
+  WHERE community_id = $1 AND resolved_at IS NULL AND (reported_id <> $2 OR NOT EXISTS (
+    SELECT FROM memberships
+    WHERE community_id = $1 AND role = 'admin' AND status = 'active' AND user_id <> $2))`;
 
-  request_unfilled: `
-    SELECT ${buildRequestColumnsSql(DUE_TIME_SQL)}, r.due_on, r.due_at FROM requests r
-    WHERE r.community_id = $1 AND r.status = 'open' AND r.addressee_id IS NULL
-      AND ${DUE_TIME_SQL} BETWEEN now() - interval '${UNFILLED_RETENTION_DAYS} days'
-        AND now() + interval '${DUE_SOON_DAYS} days'`,
+const UNFILLED_REQUESTS_SQL = `
+  SELECT ${buildRequestColumnsSql(DUE_TIME_SQL)}, r.due_on, r.due_at FROM requests r
+  WHERE r.community_id = $1 AND r.status = 'open' AND r.addressee_id IS NULL
+    AND ${DUE_TIME_SQL} BETWEEN now() - interval '${UNFILLED_RETENTION_DAYS} days'
+      AND now() + interval '${DUE_SOON_DAYS} days'`;
 
-  review_missing: `
-    (SELECT ${buildRequestColumnsSql('r.completed_at')},
-      to_json(ARRAY(${LATE_PARTIES_SQL} ORDER BY reviewer.user_id = r.volunteer_id))
-        AS missing_reviewers
-    FROM requests r
-    WHERE r.community_id = $1 AND r.status = 'completed' AND EXISTS (${LATE_PARTIES_SQL})
-    ORDER BY r.completed_at, r.id)
-    UNION ALL
-    (SELECT o.id, 'class', o.held_at, o.title, ${buildMemberSummarySql('o.teacher_id')}, NULL,
-      o.minutes, $2 = o.teacher_id OR $2 IN (${ATTENDEE_IDS_SQL}),
-      to_json(ARRAY(${LATE_ATTENDEES_SQL} ORDER BY reviewer.joined_at))
-    FROM class_offers o
-    WHERE o.community_id = $1 AND o.status = 'held' AND o.settled_at IS NULL
-      AND EXISTS (${LATE_ATTENDEES_SQL})
-    ORDER BY o.held_at, o.id)`,
+const UNREVIEWED_REQUESTS_SQL = `
+  SELECT ${buildRequestColumnsSql('r.completed_at')},
+    to_json(ARRAY(${LATE_PARTIES_SQL} ORDER BY reviewer.user_id = r.volunteer_id))
+      AS missing_reviewers
+  FROM requests r
+  WHERE r.community_id = $1 AND r.status = 'completed' AND EXISTS (${LATE_PARTIES_SQL})`;
 
-  request_overdue: `
-    SELECT ${buildRequestColumnsSql(DUE_TIME_SQL)}, r.due_on, r.due_at FROM requests r
-    WHERE r.community_id = $1 AND r.status = 'accepted' AND r.addressee_id IS NULL
-      AND ${DUE_TIME_SQL} < now()
-      AND coalesce(
-        r.due_at + r.est_minutes * interval '1 minute',
-        (r.due_on + 1)::timestamp AT TIME ZONE (SELECT time_zone FROM communities WHERE id = $1)
-      ) < now()`,
+const UNREVIEWED_CLASSES_SQL = `
+  SELECT o.id, 'class' AS subject_type, o.held_at AS occurred_at, o.title,
+    ${buildMemberSummarySql('o.teacher_id')} AS member, NULL::json AS other_member,
+    o.minutes AS logged_minutes, $2 = o.teacher_id OR $2 IN (${ATTENDEE_IDS_SQL}) AS is_party,
+    to_json(ARRAY(${LATE_ATTENDEES_SQL} ORDER BY reviewer.joined_at)) AS missing_reviewers
+  FROM class_offers o
+  WHERE o.community_id = $1 AND o.status = 'held' AND o.settled_at IS NULL
+    AND EXISTS (${LATE_ATTENDEES_SQL})`;
 
-  hours_disputed: `
-    SELECT ${buildRequestColumnsSql('r.closed_at')}, r.confirmed_minutes FROM requests r
-    WHERE r.community_id = $1 AND r.confirmed_minutes * 2 < r.actual_minutes`,
+const OVERDUE_REQUESTS_SQL = `
+  SELECT ${buildRequestColumnsSql(DUE_TIME_SQL)}, r.due_on, r.due_at FROM requests r
+  WHERE r.community_id = $1 AND r.status = 'accepted' AND r.addressee_id IS NULL
+    AND ${DUE_TIME_SQL} < now()
+    AND coalesce(
+      r.due_at + r.est_minutes * interval '1 minute',
+      (r.due_on + 1)::timestamp AT TIME ZONE (SELECT time_zone FROM communities WHERE id = $1)
+    ) < now()`;
 
-  work_cancelled: `
-    SELECT ${buildRequestColumnsSql('r.cancelled_at')} FROM requests r
-    WHERE r.community_id = $1 AND r.status = 'cancelled' AND r.started_at IS NOT NULL`,
+const DISPUTED_REQUESTS_SQL = `
+  SELECT ${buildRequestColumnsSql('r.closed_at')}, r.confirmed_minutes FROM requests r
+  WHERE r.community_id = $1 AND r.confirmed_minutes * 2 < r.actual_minutes`;
 
-  event_proposed: `
-    SELECT id, 'event' AS subject_type, starts_at AS occurred_at, title, starts_at AS due_at,
-      ${buildMemberSummarySql('created_by')} AS member
-    FROM events WHERE community_id = $1 AND status = 'proposed'`,
+const CANCELLED_WORK_SQL = `
+  SELECT ${buildRequestColumnsSql('r.cancelled_at')} FROM requests r
+  WHERE r.community_id = $1 AND r.status = 'cancelled' AND r.started_at IS NOT NULL`;
 
-  newcomer_inactive: `
-    SELECT m.user_id AS id, 'member' AS subject_type, m.joined_at AS occurred_at,
-      ${buildMemberSummarySql('m.user_id')} AS member
-    FROM memberships m
-    WHERE m.community_id = $1 AND m.status = 'active' AND m.role = 'member'
-      AND m.joined_at <= now() - interval '${NEWCOMER_DELAY_DAYS} days'
-      AND NOT EXISTS (SELECT FROM ledger_entries WHERE community_id = $1 AND user_id = m.user_id)`,
+const EVENT_PROPOSALS_SQL = `
+  SELECT id, 'event' AS subject_type, starts_at AS occurred_at, title, starts_at AS due_at,
+    ${buildMemberSummarySql('created_by')} AS member
+  FROM events WHERE community_id = $1 AND status = 'proposed'`;
+
+/** The scalar subquery is one index lookup per member; NOT EXISTS can hash the whole ledger. */
+const INACTIVE_NEWCOMERS_SQL = `
+  SELECT m.user_id AS id, 'member' AS subject_type, m.joined_at AS occurred_at,
+    ${buildMemberSummarySql('m.user_id')} AS member
+  FROM memberships m
+  WHERE m.community_id = $1 AND m.status = 'active' AND m.role = 'member'
+    AND m.joined_at <= now() - interval '${NEWCOMER_DELAY_DAYS} days'
+    AND (SELECT 1 FROM ledger_entries WHERE community_id = $1 AND user_id = m.user_id LIMIT 1) IS NULL`;
+
+/** The sources of one kind select the same columns. */
+export const ATTENTION_SOURCES: Record<AttentionKind, string[]> = {
+  report: [OPEN_REPORTS_SQL],
+  request_unfilled: [UNFILLED_REQUESTS_SQL],
+  review_missing: [UNREVIEWED_REQUESTS_SQL, UNREVIEWED_CLASSES_SQL],
+  request_overdue: [OVERDUE_REQUESTS_SQL],
+  hours_disputed: [DISPUTED_REQUESTS_SQL],
+  work_cancelled: [CANCELLED_WORK_SQL],
+  event_proposed: [EVENT_PROPOSALS_SQL],
+  newcomer_inactive: [INACTIVE_NEWCOMERS_SQL],
 };

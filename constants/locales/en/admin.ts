@@ -14,10 +14,11 @@ export const admin = {
   groups: { people: 'People', hours: 'Hours', community: 'Community' },
   invite: { title: 'Invite people', description: 'Share, print or regenerate the code' },
   committees: { title: 'Committees', description: 'Groups with their own events and posts' },
-  impact: { description: 'Figures, a PDF and spreadsheets for funders' },
+  impact: { description: 'Figures and downloads for funders' },
   hiddenPosts: {
     title: 'Hidden posts',
     description: 'Read them, or put them back in the feed',
+    hint: 'To put a post back in the feed, open its menu and choose Unhide post.',
     emptyTitle: 'No posts are hidden',
     emptyMessage: 'To take a post out of the feed, open its menu and choose to hide it.',
   },

@@ -26,11 +26,11 @@ export const attention = {
     report: {
       label: 'Reports',
       hint: 'A member asked the admins to take a look.',
-      first: 'A report comes first.',
+      first: 'Start with a member’s report.',
     },
     request_unfilled: {
       label: 'No volunteer yet',
-      hint: 'These are due within days. Do you know someone who could help?',
+      hint: 'The date is close, or has just passed. Who could help?',
       first: 'Someone still needs a volunteer.',
     },
     review_missing: {
@@ -65,8 +65,8 @@ export const attention = {
     },
   },
   details: {
-    report: '{{other}} reported this about {{member}} on {{date}}.',
-    request_unfilled: '{{member}} asked for help on {{date}}.',
+    report: 'About {{member}}. Reported by {{other}} on {{date}}.',
+    request_unfilled: 'Asked by {{member}}, for {{date}}.',
     requester_review_missing:
       '{{other}} logged {{logged}} on {{date}}. {{member}} has not reviewed.',
     volunteer_review_missing:
