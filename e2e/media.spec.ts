@@ -7,7 +7,11 @@ const test = base.extend<{ viewer: Locator; composer: Page }>({
   /** The viewer, opened by keyboard on the second of three photos. */
   viewer: async ({ testCommunity: { params, priya }, openAs }, use) => {
     const image = await createImage();
-    await createPostWithFiles(priya, { params, files: [image, image, image] });
+    const files = [1, 2, 3].map((position) => ({
+      ...image,
+      description: `Raised bed ${position}`,
+    }));
+    await createPostWithFiles(priya, { params, files });
     const page = await openAs(priya, '/feed', { viewport: DESKTOP_VIEWPORT });
     await page.getByRole('button', { name: 'Photo 2 of 3' }).press('Enter');
     const viewer = page.getByRole('dialog', { name: 'Photos' });
@@ -25,6 +29,7 @@ const expectVisiblePhoto = async (viewer: Locator, position: number) => {
   await expect(viewer.getByText(`${position} of 3`)).toBeVisible();
   const photo = viewer.getByRole('img', { name: `Photo ${position} of 3` });
   await expect(photo).toBeInViewport({ ratio: 0.99 });
+  await expect(viewer.getByText(`Raised bed ${position}`)).toBeInViewport({ ratio: 0.99 });
 };
 
 const createDataTransfer = (page: Page, { name, mimeType, buffer }: GeneratedFile) =>
@@ -66,6 +71,20 @@ test('Escape closes the viewer and returns the focus to its photo', async ({ vie
   await viewer.page().keyboard.press('Escape');
   await expect(viewer).toBeHidden();
   await expect(viewer.page().getByRole('button', { name: 'Photo 2 of 3' })).toBeFocused();
+});
+
+test('going back to another tab closes the viewer', async ({ testCommunity, openAs }) => {
+  const { params, priya } = testCommunity;
+  await createPostWithFiles(priya, { params, files: [await createImage()] });
+  const page = await openAs(priya, '/requests');
+  await page.locator('a[href="/feed"]:visible').click();
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+  await expect(page.getByRole('dialog', { name: 'Photos' })).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page).toHaveURL('/requests');
+  await expect(page.getByRole('dialog', { name: 'Photos' })).toBeHidden();
 });
 
 test('a pasted image is published with its description', async ({ composer }) => {

@@ -1,11 +1,12 @@
 import { IMAGE_DESCRIPTION_MAX_LENGTH } from '@hourkin/domain/media';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FormContext } from '@/components/form/Form';
 import { FormError } from '@/components/form/FormError';
 import { TextField } from '@/components/form/TextField';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressArea } from '@/components/ui/PressArea';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -54,7 +55,7 @@ export const AttachmentRow = ({ attachment, controller }: AttachmentRowProps) =>
             <Text
               variant="secondary"
               color={isImage && !description ? 'brand' : 'muted'}
-              numberOfLines={1}
+              numberOfLines={2}
             >
               {isImage
                 ? description || t('media.description.add')
@@ -66,6 +67,11 @@ export const AttachmentRow = ({ attachment, controller }: AttachmentRowProps) =>
           <Stack style={styles.progress}>
             <ProgressBar progress={upload.progress} label={t('media.uploading', { name })} />
           </Stack>
+        )}
+        {upload?.status === 'uploaded' && (
+          <View accessible role="img" aria-label={t('media.uploaded')}>
+            <Icon name="checkmark-circle" color="success" />
+          </View>
         )}
         <IconButton
           icon="close"

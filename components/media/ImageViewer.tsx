@@ -1,6 +1,7 @@
 import type { Attachment } from '@hourkin/domain/api/media';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useRef, useState, type KeyboardEvent } from 'react';
+import { useEffect, useRef, useState, type KeyboardEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,9 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { inkColors } from '@/constants/colors';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ImagePager, type ImagePagerHandle } from './ImagePager';
+import { ViewerFooter } from './ViewerFooter';
 
 interface ImageViewerProps {
   images: Attachment[];
@@ -26,6 +28,12 @@ export const ImageViewer = ({ images, initialIndex, onClose }: ImageViewerProps)
   const [index, setIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
   const hasSeveralImages = images.length > 1;
+
+  // The browser's Back button can change the tab without unmounting this screen.
+  const isScreenFocused = useIsFocused();
+  useEffect(() => {
+    if (!isScreenFocused) onClose();
+  }, [isScreenFocused, onClose]);
 
   const handleIndexChange = (newIndex: number) => {
     setIndex(newIndex);
@@ -89,27 +97,7 @@ export const ImageViewer = ({ images, initialIndex, onClose }: ImageViewerProps)
             onIndexChange={handleIndexChange}
             onZoomChange={setIsZoomed}
           />
-          <Row gap="md" style={styles.footer}>
-            {hasSeveralImages && (
-              <IconButton
-                icon="chevron-back"
-                variant="secondary"
-                label={t('media.viewer.previous')}
-                onPress={() => showAdjacentImage(-1)}
-              />
-            )}
-            <Text variant="secondary" align="center" numberOfLines={8} style={styles.description}>
-              {images[index]?.description}
-            </Text>
-            {hasSeveralImages && (
-              <IconButton
-                icon="chevron-forward"
-                variant="secondary"
-                label={t('media.viewer.next')}
-                onPress={() => showAdjacentImage(1)}
-              />
-            )}
-          </Row>
+          <ViewerFooter images={images} index={index} onMove={showAdjacentImage} />
         </View>
       </ThemeProvider>
     </Modal>
@@ -119,11 +107,4 @@ export const ImageViewer = ({ images, initialIndex, onClose }: ImageViewerProps)
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: inkColors.midnight, outlineStyle: 'solid', outlineWidth: 0 },
   header: { padding: spacing.md },
-  footer: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentColumn,
-    padding: spacing.lg,
-  },
-  description: { flex: 1 },
 });

@@ -1,5 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { renderRouter } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 import '@/lib/i18n';
 import { ImageGrid } from '../ImageGrid';
@@ -29,7 +30,7 @@ const openViewer = async (photoLabel: string) => {
   fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', { nativeEvent });
 };
 
-beforeEach(() => void render(<ImageGrid images={IMAGES} />));
+beforeEach(() => void renderRouter({ index: () => <ImageGrid images={IMAGES} /> }));
 
 test('loads the full-size copy only of the photo that is open', async () => {
   expect(listFullSizeUris()).toEqual([]);

@@ -5,6 +5,7 @@ export const media = {
   dropPrompt: 'Drop to add to your post',
   preparing: 'Getting your files ready…',
   uploading: 'Uploading {{name}}',
+  uploaded: 'Uploaded',
   uploadFailed: 'Not uploaded. {{reason}}',
   retry: 'Retry',
   retryFile: 'Retry {{name}}',

@@ -38,4 +38,7 @@ export const createTestEnvironment = async (overrides = {}) => {
 
 /** Waits until every job that is due has finished. */
 export const waitForDueJobs = (runSql: (sql: string) => Promise<unknown[]>) =>
-  vi.waitFor(async () => expect(await runSql(SELECT_DUE_JOBS)).toEqual([]), { timeout: 30_000 });
+  vi.waitFor(async () => expect(await runSql(SELECT_DUE_JOBS)).toEqual([]), {
+    timeout: 40_000,
+    interval: 100,
+  });

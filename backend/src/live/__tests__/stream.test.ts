@@ -23,7 +23,7 @@ it('delivers a change that another server process committed', async () => {
     body: { name: 'Hillside' },
   });
 
-  await expect.poll(() => stream.changes).toContainEqual({ kind: 'community', id: community.id });
+  await stream.waitForChange({ kind: 'community', id: community.id });
 });
 
 it('drops the change of a transaction that rolls back', async () => {
