@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InkCard } from '@/components/brand/InkCard';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { getEventPostHref } from './eventLinks';
 import { EventSummary } from './EventSummary';
 
@@ -26,7 +26,6 @@ export const EventPublishedScreen = ({ event }: EventPublishedScreenProps) => {
       footer={
         <>
           <Button
-            icon="megaphone-outline"
             label={t('events.announce.confirm')}
             onPress={() => router.replace(getEventPostHref(event.id))}
           />
@@ -41,7 +40,11 @@ export const EventPublishedScreen = ({ event }: EventPublishedScreenProps) => {
       <InkCard>
         <EventSummary event={event} />
       </InkCard>
-      <Text color="muted">{t('events.announce.message')}</Text>
+      <EmptyState
+        icon="megaphone-outline"
+        title={t('events.announce.prompt')}
+        message={t('events.announce.message')}
+      />
     </Screen>
   );
 };

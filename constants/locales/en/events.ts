@@ -183,6 +183,7 @@ export const events = {
   },
   announce: {
     title: 'The event is published',
+    prompt: 'Spread the word',
     message: 'Would you like to announce it in the feed? You can add a few words or a picture.',
     confirm: 'Announce it',
   },
