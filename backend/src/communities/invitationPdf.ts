@@ -18,16 +18,15 @@ import { getCommunityRow } from './queries';
 
 // Fixed positions, in points from the top left corner, keep any community on one page.
 const MARK_SIZE = 52;
-const NAME_TOP = 186;
+const NAME_TOP = 204;
 const PANEL = { top: 410, height: 248, radius: 20 };
 const QR_CODE = { left: PDF_MARGIN + 28, top: PANEL.top + 28, size: 192 };
 const PANEL_COLUMN = { left: 304, width: 220 };
-const PAGE_COLUMN = { left: PDF_MARGIN, width: 483 };
 const SLIPS = { top: 700, height: 80, count: 3 };
 
 const TEXT_BOXES = {
-  heading: { ...PAGE_COLUMN, top: 128, height: 52, style: 'body', fontSize: 38 },
-  explanation: { ...PAGE_COLUMN, top: 312, height: 90, style: 'body', fontSize: 17 },
+  appName: { left: 122, width: 200, top: 67, height: 36, style: 'title', fontSize: 26 },
+  heading: { left: PDF_MARGIN, width: 483, top: 148, height: 52, style: 'body', fontSize: 38 },
   scan: { ...PANEL_COLUMN, top: 440, height: 62, style: 'subtitle', fontSize: 17 },
   typeCode: { ...PANEL_COLUMN, top: 506, height: 72, style: 'body', fontSize: 14 },
   code: { ...PANEL_COLUMN, top: 588, height: 50, style: 'title', fontSize: 36 },
@@ -38,6 +37,14 @@ const drawTextBox = (document: PdfDocument, box: keyof typeof TEXT_BOXES, text: 
   setTextStyle(document, style)
     .fontSize(fontSize)
     .text(text, left, top, { width, height, lineGap: 3, ellipsis: true });
+};
+
+/** Fills the space between the community's name and the panel. */
+const drawExplanation = (document: PdfDocument, text: string): void => {
+  const top = document.y + 18;
+  setTextStyle(document, 'body')
+    .fontSize(19)
+    .text(text, PDF_MARGIN, top, { height: PANEL.top - top, lineGap: 4, ellipsis: true });
 };
 
 const drawQrPanel = (document: PdfDocument, url: string): void => {
@@ -77,10 +84,11 @@ export const renderInvitationPdf = async (context: MemberContext): Promise<Buffe
   const document = createPdf(t('communities.invitation.title', { name }), language);
 
   drawBrandMark(document, PDF_MARGIN, PDF_MARGIN, MARK_SIZE);
+  drawTextBox(document, 'appName', t('communities.invitation.appName'));
   drawTextBox(document, 'heading', t('communities.invitation.heading'));
   document.y = NAME_TOP;
   await drawUserText(document, 'title', name);
-  drawTextBox(document, 'explanation', t('communities.invitation.explanation'));
+  drawExplanation(document, t('communities.invitation.explanation'));
   drawQrPanel(document, buildJoinUrl(settings, join_code));
   drawTextBox(document, 'scan', t('communities.invitation.scan'));
   drawTextBox(document, 'typeCode', t('communities.invitation.typeCode', { host }));

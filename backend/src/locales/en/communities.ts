@@ -8,6 +8,7 @@ export const communities = {
   formerMember: sharedEnglish.formerMember,
   invitation: {
     title: 'Invitation to {{name}}',
+    appName: 'Hourkin',
     heading: 'You are invited to join',
     explanation:
       'Help a neighbour for an hour and earn an hour to spend with anyone. You need no credit to ask for help.',
