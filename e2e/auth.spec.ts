@@ -106,9 +106,19 @@ test('a forgotten password is replaced after a typed code', async ({
 });
 
 test('a deep link opens after signing in', async ({ testCommunity, openSignedOut }) => {
-  const page = await openSignedOut('/code?created=true');
-  await submitSignIn(page, testCommunity.admin);
-  await expect(page.getByText('Your community is ready.')).toBeVisible();
+  const page = await openSignedOut('/events');
+  await submitSignIn(page, testCommunity.priya);
+  await expectScreen(page, 'Events');
+});
+
+test('the next user of a browser starts on the picker', async ({ testCommunity, openAs }) => {
+  const page = await openAs(testCommunity.priya, '/profile');
+  await page.getByRole('link', { name: 'Settings', exact: true }).click();
+  await clickButton(page, 'Sign out');
+  await clickButton(page.getByRole('dialog'), 'Sign out');
+
+  await submitSignIn(page, testCommunity.walter);
+  await expect(page.getByText('Good to see you, Walter.')).toBeVisible();
 });
 
 test('a 401 opens Sign in, then returns to the form with its draft', async ({ signUp, openAs }) => {
