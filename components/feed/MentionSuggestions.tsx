@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/contexts/AccountContext';
@@ -31,26 +32,23 @@ export const MentionSuggestions = ({ search, onSelect }: MentionSuggestionsProps
   if (members.length === 0) return null;
 
   return (
-    <Row
-      role="group"
-      aria-label={t('feed.composer.mentionSuggestions')}
-      aria-live="polite"
-      isWrapping
-    >
-      {members.map((member) => (
-        <Touchable
-          key={member.id}
-          aria-label={t('feed.composer.mention', { name: member.display_name })}
-          onPress={() => onSelect({ user_id: member.id, display_name: member.display_name })}
-          style={[styles.suggestion, { backgroundColor: colors.brandSoft }]}
-        >
-          <Avatar member={member} size={28} />
-          <Text variant="secondaryStrong" color="brand" numberOfLines={1}>
-            {member.display_name}
-          </Text>
-        </Touchable>
-      ))}
-    </Row>
+    <Tile label={t('feed.composer.mentionSuggestions')}>
+      <Row aria-live="polite" isWrapping>
+        {members.map((member) => (
+          <Touchable
+            key={member.id}
+            aria-label={t('feed.composer.mention', { name: member.display_name })}
+            onPress={() => onSelect({ user_id: member.id, display_name: member.display_name })}
+            style={[styles.suggestion, { backgroundColor: colors.brandSoft }]}
+          >
+            <Avatar member={member} size={28} />
+            <Text variant="secondaryStrong" color="brand" numberOfLines={1}>
+              {member.display_name}
+            </Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Tile>
   );
 };
 

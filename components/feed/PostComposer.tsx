@@ -87,6 +87,7 @@ export const PostComposer = ({
           hint={t('feed.composer.mentionHint')}
           maxLength={POST_MAX_LENGTH}
           multiline
+          readOnly={form.isSubmitting}
           autoFocus={type === 'message' && !initialPicker}
           style={styles.input}
         />

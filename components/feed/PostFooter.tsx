@@ -1,10 +1,11 @@
 import type { Post } from '@hourkin/domain/api/posts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { IconLabel } from '@/components/ui/IconLabel';
 import { PressArea } from '@/components/ui/PressArea';
 import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useThanks } from '@/hooks/feed/useThanks';
@@ -31,11 +32,10 @@ const ThanksToggle = ({ post }: Pick<PostFooterProps, 'post'>) => {
         void toggleThanks();
       }}
     >
-      <IconLabel
-        icon={hasThanked ? 'heart' : 'heart-outline'}
-        color={hasThanked ? 'accentText' : 'muted'}
-        label={count > 0 ? t('feed.post.thanks', { count }) : t('feed.post.sayThanks')}
-      />
+      <Icon name={hasThanked ? 'heart' : 'heart-outline'} color={hasThanked ? 'accent' : 'muted'} />
+      <Text variant="secondary" color={hasThanked ? 'accentText' : 'muted'}>
+        {count > 0 ? t('feed.post.thanks', { count }) : t('feed.post.sayThanks')}
+      </Text>
     </Touchable>
   );
 };
@@ -50,10 +50,10 @@ export const PostFooter = ({ post, isDetail, onOpenMenu }: PostFooterProps) => {
         <ThanksToggle key={post.id} post={post} />
         {(!isDetail || count > 0) && (
           <PressArea href={isDetail ? undefined : `/posts/${post.id}`} style={styles.action}>
-            <IconLabel
-              icon="chatbubble-outline"
-              label={count > 0 ? t('feed.post.replies', { count }) : t('feed.post.reply')}
-            />
+            <Icon name="chatbubble-outline" color="muted" />
+            <Text variant="secondary" color="muted">
+              {count > 0 ? t('feed.post.replies', { count }) : t('feed.post.reply')}
+            </Text>
           </PressArea>
         )}
       </Row>
@@ -71,7 +71,9 @@ const styles = StyleSheet.create({
   // The negative margins align the glyphs, not their touch targets, with the card's content.
   footer: { marginHorizontal: -spacing.sm, marginVertical: -10 },
   action: {
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.sm,

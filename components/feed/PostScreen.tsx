@@ -14,6 +14,7 @@ import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { PostCard } from './PostCard';
 import { ReplyRow } from './ReplyRow';
+import { ThanksSummary } from './ThanksSummary';
 
 interface PostScreenProps {
   post: Post;
@@ -50,14 +51,16 @@ export const PostScreen = ({ post, refetchPost }: PostScreenProps) => {
       ref={listRef}
       kind="detail"
       title={t('feed.post.title')}
+      isTitleHidden
       fallbackHref="/feed"
       query={replies}
       onRefresh={() => Promise.all([refetchPost(), replies.refetch()])}
       renderItem={({ item }) => <ReplyRow reply={item} />}
       empty={<Text color="muted">{t('feed.replies.empty')}</Text>}
       header={
-        <Stack gap="xxl">
+        <Stack gap="lg">
           <PostCard post={post} isDetail onRemoved={goBack} />
+          {post.thanks_count > 0 && <ThanksSummary post={post} />}
           <TileLabel label={t('feed.replies.title')} />
         </Stack>
       }

@@ -1,20 +1,25 @@
 import { locateMentions } from '@hourkin/domain/mentions';
+import { getPostType } from '@hourkin/domain/posts';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FormError } from '@/components/form/FormError';
 import { AttachmentThumbnail } from '@/components/media/AttachmentThumbnail';
+import { getDocumentIcon } from '@/components/media/documentIcons';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { IconBox } from '@/components/ui/IconBox';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
+import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
 import { deleteQueuedPost, updateQueuedPost, type QueuedPost } from '@/lib/feed/outbox';
 import { deliverOutbox, useDeliveryStore } from '@/lib/feed/outboxDelivery';
+import type { DraftAttachment } from '@/lib/media/draftAttachments';
 import { PostText } from './PostText';
 
 interface QueuedPostCardProps {
@@ -28,6 +33,19 @@ const STATUS_ICONS = {
   rejected: 'alert-circle-outline',
 } as const;
 
+const renderAttachment = (attachment: DraftAttachment) => {
+  const { id, kind, file_name } = attachment;
+  return kind === 'document' ? (
+    <View key={id} style={styles.document}>
+      <Chip icon={getDocumentIcon(file_name)} label={file_name} />
+    </View>
+  ) : (
+    <View key={id} accessible role="img" aria-label={file_name}>
+      <AttachmentThumbnail attachment={attachment} />
+    </View>
+  );
+};
+
 export const QueuedPostCard = ({ post }: QueuedPostCardProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -36,6 +54,7 @@ export const QueuedPostCard = ({ post }: QueuedPostCardProps) => {
   const isSending = useDeliveryStore((state) => state.sendingPostId === post.id);
   const status = isSending ? 'sending' : post.status;
   const { body, mentions, attachments } = post.draft;
+  const type = getPostType(post.draft.subject);
   const buttonProps = { isCompact: true, isDisabled: isSending };
 
   const sendPost = async () => {
@@ -63,18 +82,11 @@ export const QueuedPostCard = ({ post }: QueuedPostCardProps) => {
           </Stack>
         </Row>
         {status === 'rejected' && <FormError message={post.error_message} />}
+        {type !== 'message' && <Tag label={t(`feed.outbox.types.${type}`)} />}
         {body !== '' && (
           <PostText text={{ body, mentions: locateMentions(body, mentions) }} isFoldable />
         )}
-        {attachments.length > 0 && (
-          <Row isWrapping>
-            {attachments.map((attachment) => (
-              <View key={attachment.id} accessible role="img" aria-label={attachment.file_name}>
-                <AttachmentThumbnail attachment={attachment} />
-              </View>
-            ))}
-          </Row>
-        )}
+        {attachments.length > 0 && <Row isWrapping>{attachments.map(renderAttachment)}</Row>}
         <Row isWrapping>
           {post.status !== 'waiting' && (
             <Button {...buttonProps} label={t('feed.outbox.send')} onPress={sendPost} />
@@ -107,4 +119,5 @@ export const QueuedPostCard = ({ post }: QueuedPostCardProps) => {
 
 const styles = StyleSheet.create({
   card: { borderStyle: 'dashed' },
+  document: { maxWidth: '100%' },
 });

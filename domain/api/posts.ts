@@ -199,6 +199,15 @@ export const postRoutes = {
     summary: "Give or take back the caller's thanks",
     body: v.object({ has_thanked: v.boolean() }),
   }),
+  listThanks: defineRoute({
+    method: 'GET',
+    path: '/posts/:id/thanks',
+    summary: 'List the members who said thanks, latest first, without blocked members',
+    access: 'member',
+    query: PageQuerySchema,
+    output: createPageSchema(MemberSummarySchema),
+    topics: ['post', 'member'],
+  }),
   hidePost: defineRoute({
     ...adminWrite,
     path: '/posts/:id/hide',

@@ -35,6 +35,12 @@ export const scenes: Scene[] = [
     steps: (page) => page.getByRole('button', { name: 'Options for the post' }).click(),
   },
   {
+    name: 'thanks',
+    account: 'priya',
+    path: findPostPath('The beds'),
+    steps: (page) => page.getByRole('button', { name: /said thanks/ }).click(),
+  },
+  {
     name: 'image-viewer',
     account: 'walter',
     path: findPostPath('Repair café'),

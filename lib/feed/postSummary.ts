@@ -4,12 +4,10 @@ import { formatShortHoursWithUnit } from '@/lib/format/hours';
 import { getFirstName } from '@/lib/format/names';
 import { i18n } from '@/lib/i18n';
 
-export const formatAchievementHeadline = (achievement: Achievement): string => {
-  const { display_name } = achievement.member;
-  return i18n.t(`feed.achievement.headlines.${achievement.badge_code ?? 'thanks'}`, {
-    name: achievement.is_member_deleted ? display_name : getFirstName(display_name),
+export const formatAchievementHeadline = ({ badge_code, member }: Achievement): string =>
+  i18n.t(`feed.achievement.headlines.${badge_code ?? 'thanks'}`, {
+    name: getFirstName(member.display_name),
   });
-};
 
 export const formatAchievementDetail = (achievement: Achievement): string => {
   const { minutes, neighbour_count: count, first_worked_on } = achievement;

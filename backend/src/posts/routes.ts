@@ -4,7 +4,8 @@ import { previewAchievement } from './achievements';
 import { hidePost, pinPost, unhidePost, unpinPost } from './moderationService';
 import { getPost, listHiddenPosts, listPinnedPosts, listPosts } from './queries';
 import { createReply, deleteReply, getReply, listReplies } from './replyService';
-import { createPost, deletePost, setThanks, updatePost } from './service';
+import { createPost, deletePost, updatePost } from './service';
+import { listThanks, setThanks } from './thanksService';
 
 export const postHandlers: RouteHandler[] = [
   handleJson(postRoutes.listPosts, (context, { query }) => listPosts(context, query)),
@@ -29,6 +30,9 @@ export const postHandlers: RouteHandler[] = [
     execute: (context, { params, body }) => setThanks(context, params.id, body.has_thanked),
     load: getPost,
   }),
+  handleJson(postRoutes.listThanks, (context, { params, query }) =>
+    listThanks(context, params.id, query),
+  ),
   handleCommand(postRoutes.hidePost, {
     execute: (context, { params }) => hidePost(context, params.id),
     load: getPost,

@@ -12,10 +12,10 @@ import { publishChange } from '../live/messages';
 import { setPostAttachments } from '../media/attachments';
 import { deletePostAttachments } from '../media/deletion';
 import { resolveAchievementClaim } from './achievements';
-import { PostEntity, PostThanksEntity } from './entities';
+import { PostEntity } from './entities';
 import { buildStoredText } from './mentions';
 import { notifyMentionedMembers, notifyUnlessBlocked } from './notices';
-import { lockOwnPost, lockUnhiddenPost } from './postLocks';
+import { lockOwnPost } from './postLocks';
 import { getPost } from './queries';
 
 const requireContent = (type: PostType, body: string, attachmentCount: number): void => {
@@ -105,19 +105,5 @@ export const deletePost = async (context: MemberContext, postId: string): Promis
   await lockOwnPost(context, postId);
   await deletePostAttachments(context, postId);
   await context.db.delete(PostEntity, postId);
-  await publishChange(context, 'post', postId);
-};
-
-export const setThanks = async (
-  context: MemberContext,
-  postId: string,
-  hasThanked: boolean,
-): Promise<void> => {
-  await lockUnhiddenPost(context, postId);
-  const thanks = { post_id: postId, user_id: context.userId };
-  if (hasThanked === (await context.db.existsBy(PostThanksEntity, thanks))) return;
-
-  if (hasThanked) await context.db.insert(PostThanksEntity, thanks);
-  else await context.db.delete(PostThanksEntity, thanks);
   await publishChange(context, 'post', postId);
 };

@@ -35,7 +35,7 @@ export const feed = {
     steps: 'First steps',
     invite: { title: 'Invite your neighbours', detail: 'Share the join code or print it' },
     ask: { title: 'Ask for something small', detail: 'It shows others that asking is welcome' },
-    post: { title: 'Say hello', detail: 'Tell new members what this community is for' },
+    post: { title: 'Say hello', detail: 'Tell new members what this is for' },
   },
   post: {
     title: 'Post',
@@ -101,6 +101,12 @@ export const feed = {
     pin: 'The post is pinned above the feed.',
     unpin: 'The post is no longer pinned.',
   },
+  thanks: {
+    title: 'Thanks from',
+    from: '{{name}} said thanks',
+    fromSeveral_one: '{{name}} and {{count, number}} other said thanks',
+    fromSeveral_other: '{{name}} and {{count, number}} others said thanks',
+  },
   replies: {
     title: 'Replies',
     empty: 'No replies yet.',
@@ -122,7 +128,7 @@ export const feed = {
       event: 'Say why to come, or paste a link to an article',
     },
     mentionHint: 'Type @ to mention a member.',
-    mentionSuggestions: 'Members to mention',
+    mentionSuggestions: 'Mention a member',
     mention: 'Mention {{name}}',
     event: 'About an event',
     noEvent: 'No event',
@@ -142,6 +148,7 @@ export const feed = {
       paused: 'Not sent yet',
       rejected: 'Not posted',
     },
+    types: { achievement: 'Achievement post', event: 'Event post' },
     waitingHint: 'It goes out when you are connected.',
     pausedHint: 'You were editing this post.',
     send: 'Send now',

@@ -41,7 +41,7 @@ export const SAMPLE_POSTS: SamplePost[] = [
     committeeName: 'Hall committee',
     images: [
       ['hall', 'Riverside Hall from the street'],
-      ['soup', 'A pot of soup'],
+      ['soup', 'A bowl of soup and a loaf'],
       ['guitar', 'Tom’s guitar'],
     ],
     thankedBy: ['tom', 'walter', 'denise', 'mei', 'priya'],

@@ -61,6 +61,7 @@ export const postsMigration = defineSqlMigration(
   CREATE TABLE post_thanks (
     post_id uuid NOT NULL REFERENCES posts ON DELETE CASCADE,
     user_id uuid NOT NULL REFERENCES users,
+    created_at timestamptz(3) NOT NULL DEFAULT now(),
     PRIMARY KEY (post_id, user_id)
   );
   CREATE INDEX ON post_thanks (user_id);

@@ -49,3 +49,11 @@ test('takes thanks back', async () => {
     has_thanked: false,
   });
 });
+
+test('lists the members who said thanks, latest first', async () => {
+  const post = await createPost(walter);
+  await callPostRoute(priya, 'setThanks', post, { has_thanked: true });
+  await callPostRoute(admin, 'setThanks', post, { has_thanked: true });
+  const { items } = await callPostRoute(walter, 'listThanks', post);
+  expect(items.map((member) => member.id)).toEqual([admin.id, priya.id]);
+});

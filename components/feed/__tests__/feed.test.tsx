@@ -1,0 +1,56 @@
+import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { CurrentCommunityContext, CurrentUserContext } from '@/contexts/AccountContext';
+import { ToastProvider } from '@/contexts/ToastContext';
+import { interceptFetch } from '@/lib/api/__tests__/support';
+import { AUTHOR, createPost } from '@/lib/feed/__tests__/support';
+import { NewPostScreen } from '../NewPostScreen';
+import { PostCard } from '../PostCard';
+
+const renderAs = (userId, role, element) =>
+  renderRouter({
+    index: () => (
+      <CurrentUserContext value={{ id: userId }}>
+        <CurrentCommunityContext value={{ id: 'riverside', name: 'Riverside', role }}>
+          <ToastProvider>{element}</ToastProvider>
+        </CurrentCommunityContext>
+      </CurrentUserContext>
+    ),
+  });
+
+beforeEach(() => void interceptFetch());
+
+describe('PostCard', () => {
+  it('unfolds long text', async () => {
+    const post = createPost({ body: `${'word '.repeat(100)}ending` });
+    renderAs('priya', 'member', <PostCard post={post} />);
+    const toggle = await screen.findByText('Read more');
+    expect(screen.queryByText(/ending/)).toBeNull();
+    fireEvent.press(toggle);
+    expect(screen.getByText(/ending/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [AUTHOR.id, 'member', ['Edit post', 'Delete post']],
+    ['priya', 'member', ['Report post']],
+    ['denise', 'admin', ['Hide post', 'Report post']],
+  ])('offers %s (%s) the actions %j', async (userId, role, expectedLabels) => {
+    renderAs(userId, role, <PostCard post={createPost()} />);
+    fireEvent.press(await screen.findByLabelText(/^Options for the post/));
+    const items = await screen.findAllByText(/^\w+ post$/);
+    expect(items.map((item) => item.props.children)).toEqual(expectedLabels);
+  });
+});
+
+describe('NewPostScreen', () => {
+  it.each([
+    ['blank', '  ', /^Write something/],
+    ['too long', 'a'.repeat(2001), /characters/],
+  ])('keeps %s text and shows its error', async (_description, text, expectedError) => {
+    renderAs(AUTHOR.id, 'member', <NewPostScreen subject={{}} />);
+    const input = await screen.findByPlaceholderText('What would you like to share?');
+    fireEvent.changeText(input, text);
+    fireEvent.press(screen.getByText('Post'));
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+    expect(input.props.value).toBe(text);
+  });
+});

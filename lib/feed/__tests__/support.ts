@@ -1,0 +1,25 @@
+export const AUTHOR = { id: 'walter', display_name: 'Walter Hughes', avatar_url: null };
+
+export const createPost = (overrides = {}) => ({
+  id: 'post',
+  community_id: 'riverside',
+  author_id: AUTHOR.id,
+  author: AUTHOR,
+  type: 'message',
+  body: 'Hello',
+  mentions: [],
+  attachments: [],
+  committee_id: null,
+  committee_name: null,
+  event_id: null,
+  event: null,
+  achievement: null,
+  hidden: false,
+  is_pinned: false,
+  reply_count: 0,
+  thanks_count: 0,
+  has_thanked: false,
+  created_at: '2027-01-04T10:00:00.000Z',
+  edited_at: null,
+  ...overrides,
+});
