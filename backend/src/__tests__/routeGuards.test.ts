@@ -17,6 +17,7 @@ const PUBLIC_PATHS = [
   '/auth/login',
   '/auth/magic-link',
   '/auth/signup',
+  '/client-settings',
   '/files/:id',
   '/health',
   '/openapi.json',
