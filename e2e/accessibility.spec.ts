@@ -1,18 +1,28 @@
-import { expectNoAxeViolations, test } from './support/fixtures';
-import { loadScenes, prepareScene, showScene } from './support/scenes';
+import { test as base, expect, expectNoAxeViolations } from './support/fixtures';
+import { loadScenes } from './support/scenes';
+import { createSceneViewer, type SceneViewer } from './support/sceneViewer';
+
+const test = base.extend<object, { viewer: SceneViewer }>({
+  viewer: [
+    async ({ browser, server }, use) => {
+      const viewer = await createSceneViewer(browser, server.url);
+      await use(viewer);
+      await viewer.close();
+    },
+    { scope: 'worker' },
+  ],
+});
 
 test.use({ hasSampleCommunity: true });
 
 for (const scene of await loadScenes()) {
-  test(`${scene.name} meets WCAG 2.2 AA in light and dark`, async ({ createPage, server }) => {
-    const { token, scenePath } = await prepareScene(server.url, scene);
-    const page = await createPage(token, { colorScheme: 'light', reducedMotion: 'reduce' });
+  test(`${scene.name} meets WCAG 2.2 AA`, async ({ viewer }) => {
+    await viewer.showScene(scene);
+    await test.step('light', () => expectNoAxeViolations(viewer.page));
 
-    const { waitUntilIdle } = await showScene(page, scene, scenePath);
-    await test.step('light', () => expectNoAxeViolations(page));
+    await viewer.changeDisplay({ colorScheme: 'dark' });
+    await test.step('dark', () => expectNoAxeViolations(viewer.page, 'color'));
 
-    await page.emulateMedia({ colorScheme: 'dark' });
-    await waitUntilIdle();
-    await test.step('dark', () => expectNoAxeViolations(page));
+    expect(viewer.getPageErrors(), 'Uncaught page errors').toEqual([]);
   });
 }

@@ -36,6 +36,7 @@ export const Skeleton = ({ width = '100%', height = 14, radius }: SkeletonProps)
 
   return (
     <Animated.View
+      aria-busy
       style={{
         width,
         height,

@@ -9,6 +9,7 @@ import type {
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
+export const TOKEN_STORAGE_KEY = 'hourkin.token';
 
 const ACTION_TIMEOUT_MS = 20_000;
 /** The headless shell comes first: without browser windows, it opens a context twice as fast. */
@@ -55,7 +56,7 @@ export const createAppContext = async (
   { serverUrl, token }: Session,
   options: BrowserContextOptions = {},
 ): Promise<BrowserContext> => {
-  const localStorage = token ? [{ name: 'hourkin.token', value: token }] : [];
+  const localStorage = token ? [{ name: TOKEN_STORAGE_KEY, value: token }] : [];
   const context = await browser.newContext({
     baseURL: serverUrl,
     viewport: PHONE_VIEWPORT,

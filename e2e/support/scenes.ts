@@ -4,7 +4,6 @@ import { communityRoutes } from '@hourkin/domain/api/communities';
 import type { Page } from '@playwright/test';
 import { signInUser, signUpUser, type UserClient } from '../../dev/apiClient';
 import { getSampleCredentials, type SampleName } from '../../dev/sample/people';
-import { trackPageActivity } from './pageActivity';
 
 interface SceneContext {
   user: UserClient;
@@ -24,7 +23,7 @@ export interface Scene {
   account: SampleName | 'signed-out' | 'no-community' | 'empty-community';
   /** A function runs once, and may look up or create data through the API as `user`. */
   path: string | ((context: SceneContext) => Promise<string>);
-  /** Runs once for each viewport and colour scheme, so it must not change shared data. */
+  /** Runs at phone size. It must not change the sample community, which scenes share. */
   steps?: (page: Page) => Promise<unknown>;
 }
 
@@ -38,6 +37,16 @@ const loadSceneFile = async (fileName: string): Promise<Scene[]> => {
 export const loadScenes = async (): Promise<Scene[]> => {
   const fileNames = readdirSync(SCENES_DIRECTORY).filter((fileName) => fileName.endsWith('.ts'));
   return (await Promise.all(fileNames.map(loadSceneFile))).flat();
+};
+
+const sampleUsers = new Map<string, UserClient>();
+
+/** Reuses each sample user's session, because a sign-in hashes a password. */
+const getSampleUser = async (serverUrl: string, name: SampleName): Promise<UserClient> => {
+  const key = `${serverUrl} ${name}`;
+  const user = sampleUsers.get(key) ?? (await signInUser(serverUrl, getSampleCredentials(name)));
+  sampleUsers.set(key, user);
+  return user;
 };
 
 const getSceneUser = async (
@@ -57,7 +66,7 @@ const getSceneUser = async (
       return admin;
     }
     default:
-      return signInUser(serverUrl, getSampleCredentials(account));
+      return getSampleUser(serverUrl, account);
   }
 };
 
@@ -72,17 +81,4 @@ export const prepareScene = async (serverUrl: string, scene: Scene) => {
   }
   const scenePath = await scene.path({ user, params: { id: community.id }, serverUrl });
   return { token: user.token, scenePath };
-};
-
-/** Opens `scenePath`, runs the scene's steps and waits until the page is idle. */
-export const showScene = async (page: Page, scene: Scene, scenePath: string) => {
-  const waitUntilIdle = trackPageActivity(page);
-  await page.goto(scenePath);
-  await page.locator('#root', { hasText: /\S/ }).waitFor();
-  await waitUntilIdle();
-  if (scene.steps) {
-    await scene.steps(page);
-    await waitUntilIdle();
-  }
-  return { waitUntilIdle };
 };

@@ -1,19 +1,26 @@
-// npm run screenshots [-- <part of a scene name>... --phone-width 320 --phone-height 1600]
+// npm run screenshots [-- <part of a scene name>... --phone-width 320 --phone-height 1600
+//   --text-scale 2]
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { seedSampleCommunity } from '../../dev/sample';
-import { createAppContext, DESKTOP_VIEWPORT, getLaunchOptions, PHONE_VIEWPORT } from './browser';
+import { DESKTOP_VIEWPORT, getLaunchOptions, PHONE_VIEWPORT } from './browser';
 import { writeContactSheet, type Screenshot } from './contactSheet';
 import { startReleaseServer } from './releaseServer';
-import { loadScenes, prepareScene, showScene, type Scene } from './scenes';
+import { loadScenes, type Scene } from './scenes';
+import { createSceneViewer, type SceneViewer } from './sceneViewer';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 
 const { positionals: filters, values: options } = parseArgs({
   allowPositionals: true,
-  options: { 'phone-width': { type: 'string' }, 'phone-height': { type: 'string' } },
+  options: {
+    'phone-width': { type: 'string' },
+    'phone-height': { type: 'string' },
+    'text-scale': { type: 'string', default: '1' },
+  },
 });
 
+const textScale = Number(options['text-scale']);
 const viewports = {
   phone: {
     width: Number(options['phone-width'] ?? PHONE_VIEWPORT.width),
@@ -35,41 +42,33 @@ const reportFailure = (scene: Scene, error: unknown): void => {
   process.exitCode = 1;
 };
 
-const captureScene = async (scene: Scene): Promise<void> => {
-  const { token, scenePath } = await prepareScene(server.url, scene);
+const captureScene = async (viewer: SceneViewer, scene: Scene): Promise<void> => {
+  // A failed scene is still captured, to show where it stopped.
+  await viewer
+    .showScene(scene, { viewport: viewports.phone, textScale })
+    .catch((error) => reportFailure(scene, error));
 
-  const captureVariant = async (
-    device: keyof typeof viewports,
-    colorScheme: 'light' | 'dark',
-  ): Promise<Screenshot> => {
-    const viewport = viewports[device];
-    const filePath = `${OUTPUT_DIRECTORY}/${scene.name}/${device}-${colorScheme}.png`;
-    const context = await createAppContext(
-      browser,
-      { serverUrl: server.url, token },
-      { viewport, colorScheme, reducedMotion: 'reduce' },
-    );
-    const page = await context.newPage();
-    page.on('pageerror', (error) => reportFailure(scene, error));
-    // A failed scene is still captured, to show where it stopped.
-    await showScene(page, scene, scenePath).catch((error) => reportFailure(scene, error));
-    await page.screenshot({ path: filePath, animations: 'disabled' });
-    await context.close();
-    return { filePath, ...viewport };
-  };
-
-  const captureRow = (colorScheme: 'light' | 'dark') =>
-    Promise.all([captureVariant('phone', colorScheme), captureVariant('desktop', colorScheme)]);
+  const rows: Record<'light' | 'dark', Screenshot[]> = { light: [], dark: [] };
+  for (const [device, viewport] of Object.entries(viewports)) {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      const filePath = `${OUTPUT_DIRECTORY}/${scene.name}/${device}-${colorScheme}.png`;
+      await viewer.changeDisplay({ viewport, colorScheme, textScale });
+      await viewer.page.screenshot({ path: filePath, animations: 'disabled' });
+      rows[colorScheme].push({ filePath, ...viewport });
+    }
+  }
+  for (const error of viewer.getPageErrors()) reportFailure(scene, error);
 
   const contactSheetPath = `${OUTPUT_DIRECTORY}/${scene.name}.png`;
-  await writeContactSheet([await captureRow('light'), await captureRow('dark')], contactSheetPath);
+  await writeContactSheet([rows.light, rows.dark], contactSheetPath);
   console.log(contactSheetPath);
 };
 
 try {
   await seedSampleCommunity({ serverUrl: server.url, databaseUrl: server.databaseUrl });
+  const viewer = await createSceneViewer(browser, server.url);
   for (const scene of scenes) {
-    await captureScene(scene).catch((error) => reportFailure(scene, error));
+    await captureScene(viewer, scene).catch((error) => reportFailure(scene, error));
   }
 } finally {
   await browser.close();
