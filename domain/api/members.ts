@@ -45,6 +45,7 @@ export const memberRoutes = {
       ...PageQuerySchema.entries,
       search: SearchSchema,
       skill: v.optional(SkillSchema),
+      role: v.optional(RoleSchema),
       status: v.optional(MembershipStatusSchema, 'active'),
     }),
     output: createPageSchema(MemberProfileSchema),

@@ -65,13 +65,14 @@ const selectProfilePage = defineQuery<ProfileRow>(`
   ), page AS (
     SELECT m.community_id, m.user_id, m.role, m.status, m.has_left, m.joined_at
     FROM search, memberships m JOIN users u ON u.id = m.user_id
-    WHERE m.community_id = $1 AND m.status = $3 AND (${SORT_NAME_SQL}, u.id) > ($7, $8)
+    WHERE m.community_id = $1 AND m.status = $3 AND (${SORT_NAME_SQL}, u.id) > ($8, $9)
+      AND ($7::text IS NULL OR m.role = $7)
       AND ($4::text IS NULL OR ${buildHasSkillSql('ARRAY[$4]')})
       AND ($5 = ''
         OR (SELECT bool_and(strpos(fold_text(u.display_name), word) > 0)
           FROM unnest(search.words) word)
         OR ${buildHasSkillSql('search.skills')})
-    ORDER BY ${SORT_NAME_SQL}, u.id LIMIT $9
+    ORDER BY ${SORT_NAME_SQL}, u.id LIMIT $10
   )
   ${buildProfilesSql('page')}
   ORDER BY ${SORT_NAME_SQL}, u.id`);
@@ -104,12 +105,12 @@ export const getMemberProfile = async (
 /** A deleted account has no name and is in neither list. */
 export const listMembers = async (
   context: MemberContext,
-  { status, skill, search, ...pageQuery }: RouteQuery<typeof memberRoutes.listMembers>,
+  { status, skill, search, role, ...pageQuery }: RouteQuery<typeof memberRoutes.listMembers>,
 ): Promise<Page<MemberProfile>> => {
   if (status === 'removed') requireAdmin(context);
   const t = getTranslator(context.language);
   const skillLabels = Object.fromEntries(SKILLS.map((name) => [name, t(`skills.${name}`)]));
-  const filter = [context.communityId, context.userId, status, skill, search, skillLabels];
+  const filter = [context.communityId, context.userId, status, skill, search, skillLabels, role];
 
   const page = await loadPage(pageQuery, {
     order: 'textAscending',

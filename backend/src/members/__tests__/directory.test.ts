@@ -80,6 +80,10 @@ test('filters by an offered skill', async () => {
   expect(await listNames({ skill: 'pets' })).toEqual(['Priya Nair']);
 });
 
+test('filters by role', async () => {
+  expect(await listNames({ role: 'admin' })).toEqual(['Denise Okafor']);
+});
+
 test("a member's list holds no other member's balance or e-mail", async () => {
   const { items } = await walter.call(memberRoutes.listMembers, { params });
   const exposed = items.filter((member) => 'email' in member || 'balance_minutes' in member);
