@@ -56,15 +56,16 @@ const NewBadge = ({ code }: NewBadgeProps) => {
   );
 };
 
-/** The composer for the last new badge, or else for the closed request. */
+/** The composer, prepared with the last new badge or with thanks for the help received. */
 const getShareHref = (
   { kind, newBadges, exchange }: BalanceChange,
   userId: string,
 ): Href | null => {
+  if (kind === 'corrected') return null;
   const badgeCode = newBadges.at(-1);
   if (badgeCode) return getBadgePostHref(badgeCode, userId);
-  if (kind === 'corrected' || exchange?.subject_type !== 'request') return null;
-  return getRequestPostHref(exchange.subject_id);
+  const hasReceivedHelp = kind === 'debited' && exchange?.subject_type === 'request';
+  return hasReceivedHelp ? getRequestPostHref(exchange.subject_id) : '/posts/new';
 };
 
 export const CelebrationCard = ({ change, onDone }: CelebrationCardProps) => {

@@ -6,7 +6,7 @@ import type { Href } from 'expo-router';
 export const getBadgePostHref = (code: BadgeCode, userId: string): Href =>
   `/posts/new?badge=${code}&member=${userId}`;
 
-/** The post composer, prepared with a closed request. */
+/** The post composer, prepared with thanks for a closed request of the user's own. */
 export const getRequestPostHref = (requestId: string): Href => `/posts/new?request=${requestId}`;
 
 export const getExchangeHref = (exchange: {

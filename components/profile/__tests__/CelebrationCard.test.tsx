@@ -48,8 +48,14 @@ it('shares the last new badge', async () => {
   expect(screen).toHavePathnameWithParams('/posts/new?badge=hours_10&member=user-1');
 });
 
-it('shares the request when no badge is new', async () => {
+it('opens an empty composer for a volunteer without a new badge', async () => {
   await renderCard();
+  fireEvent.press(screen.getByText(SHARE_LABEL));
+  expect(screen).toHavePathnameWithParams('/posts/new');
+});
+
+it('shares the request for the member who received the help', async () => {
+  await renderCard({ kind: 'debited' });
   fireEvent.press(screen.getByText(SHARE_LABEL));
   expect(screen).toHavePathnameWithParams('/posts/new?request=request-1');
 });
