@@ -2,17 +2,20 @@ import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/ui/Icon';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
+import { useAttentionCounts } from '@/hooks/admin/useAttention';
 
 interface ProfileLink {
   icon: IconName;
   label: string;
   description?: string;
+  badgeCount?: number;
   href: Href;
 }
 
 export const useProfileLinks = () => {
   const { t } = useTranslation();
   const isAdmin = useCurrentCommunity().role === 'admin';
+  const { totalCount: attentionCount } = useAttentionCounts();
 
   const editLink: ProfileLink = {
     icon: 'create-outline',
@@ -22,6 +25,7 @@ export const useProfileLinks = () => {
   const adminLink: ProfileLink = {
     icon: 'shield-checkmark-outline',
     label: t('profile.menu.admin'),
+    badgeCount: attentionCount,
     href: '/admin',
   };
   const memberLinks: ProfileLink[] = [
