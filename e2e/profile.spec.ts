@@ -148,6 +148,37 @@ test('"Ask for help" on a profile addresses the request to that member', async (
   await expect(page).toHaveURL(`/requests/new?to=${priya.id}`);
 });
 
+test("an admin starts a post that celebrates a member's badge", async ({
+  openAs,
+  testCommunity: { community, admin, walter, priya },
+}) => {
+  await completeExchange({
+    communityId: community.id,
+    requester: walter,
+    volunteer: priya,
+    minutes: 600,
+  });
+  const page = await openAs(admin, `/members/${priya.id}`);
+
+  await page.getByRole('link', { name: 'Celebrate the 10 hours badge' }).click();
+
+  await expect(page.getByText('Priya has given 10 hours')).toBeVisible();
+});
+
+test('a member reports a review from their profile', async ({
+  openAs,
+  testCommunity: { community, walter, priya },
+}) => {
+  await completeExchange({ communityId: community.id, requester: walter, volunteer: priya });
+  const page = await openAs(priya, '/profile');
+
+  await page.getByRole('button', { name: 'Report the review by Walter Hughes' }).click();
+  await page.getByRole('radio', { name: 'Unkind or offensive' }).check();
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect(page.getByText('The admins have your report.')).toBeVisible();
+});
+
 test('a member blocked from their profile can no longer be asked for help', async ({
   openAs,
   testCommunity: { walter, priya },
