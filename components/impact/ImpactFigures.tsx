@@ -2,6 +2,7 @@ import type { ImpactReport } from '@hourkin/domain/api/impact';
 import { listImpactFigures } from '@hourkin/domain/impactFigures';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { estimateFigureWidth } from '@/components/profile/figureWidth';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -16,7 +17,9 @@ const FIGURE_MIN_WIDTH = 110;
 
 export const ImpactFigures = ({ report }: ImpactFiguresProps) => {
   const { t } = useTranslation();
-  const minWidth = FIGURE_MIN_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const getMinWidth = (value: string) =>
+    Math.max(FIGURE_MIN_WIDTH, estimateFigureWidth(value)) * fontScale;
   const figures = listImpactFigures(report, getFormatLocale(), (unit, count) =>
     t(`impact.wait.${unit}`, { count }),
   );
@@ -30,7 +33,7 @@ export const ImpactFigures = ({ report }: ImpactFiguresProps) => {
             role="listitem"
             accessible
             gap="none"
-            style={[styles.figure, { minWidth }]}
+            style={[styles.figure, { flexBasis: getMinWidth(value) }]}
           >
             <Text variant="number" color="brand">
               {value}
@@ -46,5 +49,5 @@ export const ImpactFigures = ({ report }: ImpactFiguresProps) => {
 };
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: '40%' },
+  figure: { flexShrink: 1, minWidth: '46%' },
 });

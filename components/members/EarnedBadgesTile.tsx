@@ -46,5 +46,5 @@ export const EarnedBadgesTile = ({ member }: EarnedBadgesTileProps) => {
 };
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 96, paddingTop: spacing.xs },
+  badge: { flexGrow: 1, minWidth: 96, paddingTop: spacing.xs },
 });

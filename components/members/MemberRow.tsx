@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import type { OptionalPressProps } from '@/components/ui/PressArea';
+import { Text } from '@/components/ui/Text';
 import { formatMonthYear } from '@/lib/format/dates';
 import { RoleTag } from './RoleTag';
 
@@ -29,7 +30,13 @@ export const MemberRow = ({ member, subtitle, ...rowProps }: MemberRowProps) => 
       leading={<Avatar member={member} size={44} />}
       title={member.display_name}
       isTitleStrong
-      subtitle={subtitle ?? defaultSubtitle}
+      subtitle={
+        subtitle ?? (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {defaultSubtitle}
+          </Text>
+        )
+      }
       trailing={<RoleTag member={member} />}
     />
   );

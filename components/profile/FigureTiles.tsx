@@ -2,6 +2,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
+import { spacing } from '@/constants/theme';
+import { estimateFigureWidth } from './figureWidth';
 
 interface FigureTilesProps {
   figures: readonly { label: string; value: string }[];
@@ -9,17 +11,15 @@ interface FigureTilesProps {
 
 const TILE_MIN_WIDTH = 132;
 
-/** Equal tiles side by side. They stack when the text is enlarged. */
+/** Equal tiles side by side. They stack when a value would not fit. */
 export const FigureTiles = ({ figures }: FigureTilesProps) => {
   const { fontScale } = useWindowDimensions();
+  const tileWidths = figures.map(({ value }) => estimateFigureWidth(value) + 2 * spacing.lg);
+  const flexBasis = Math.max(TILE_MIN_WIDTH, ...tileWidths) * fontScale;
   return (
     <Row gap="md" align="stretch" isWrapping>
       {figures.map(({ label, value }) => (
-        <Tile
-          key={label}
-          label={label}
-          style={[styles.tile, { flexBasis: TILE_MIN_WIDTH * fontScale }]}
-        >
+        <Tile key={label} label={label} style={[styles.tile, { flexBasis }]}>
           <Text variant="number">{value}</Text>
         </Tile>
       ))}

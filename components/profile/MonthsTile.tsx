@@ -45,7 +45,12 @@ const Bar = ({ side, minutes, peakMinutes, pointsPerMinute }: BarProps) => {
       {minutes > 0 && (
         <>
           <View style={[styles.bar, barStyle]} />
-          <Text variant="captionStrong" maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}>
+          <Text
+            variant="captionStrong"
+            align="center"
+            style={styles.value}
+            maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
+          >
             {formatShortHours(minutes, getFormatLocale())}
           </Text>
         </>
@@ -128,6 +133,8 @@ const styles = StyleSheet.create({
   given: { alignItems: 'center', flexDirection: 'column-reverse' },
   received: { alignItems: 'center' },
   bar: { width: '52%', maxWidth: 40, minHeight: 2, marginVertical: 2, borderRadius: 6 },
+  // Wider than a column on a small phone, so that a long value does not wrap.
+  value: { minWidth: 56 },
   month: { paddingTop: spacing.xs },
   swatch: { width: spacing.sm, height: spacing.sm, borderRadius: radii.pill },
 });
