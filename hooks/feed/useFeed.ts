@@ -24,10 +24,11 @@ export const useFeed = (filter: PostFilter, isScrolledToTop: () => boolean) => {
   const revealNewPosts = () => setPosition(null);
 
   // A list opens from the cache, and its first response replaces it unless reading has begun.
-  const revealFirstResponse = useEffectEvent(async () => {
-    await query.refetch();
-    if (isScrolledToTop()) revealNewPosts();
-  });
+  const revealFirstResponse = useEffectEvent(() =>
+    query.refetch().then(() => {
+      if (isScrolledToTop()) revealNewPosts();
+    }),
+  );
   useEffect(() => void revealFirstResponse(), [listKey]);
 
   const isRevealed = (post: Post) =>

@@ -1,3 +1,4 @@
+import { accountRoutes } from '@hourkin/domain/api/account';
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { expect, test } from 'vitest';
 import { addMember, signUpUser, startTestServer } from '../../__tests__/support/testServer';
@@ -22,6 +23,13 @@ test("shows a mentioned member's current name", async () => {
     body: '🌱 @Sam Ruiz!',
     mentions: [{ user_id: member.id, display_name: 'Sam Ruiz', offset: 3 }],
   });
+});
+
+test('shows a mention of a deleted account as a former member', async () => {
+  const member = await addMember(server.url, community);
+  const post = await createPost(walter, buildMentionText(member));
+  await member.call(accountRoutes.deleteAccount, { body: { password: member.password } });
+  expect((await callPostRoute(priya, 'getPost', post)).body).toBe('Thanks @Former member!');
 });
 
 test('stores no name in the text', async () => {

@@ -1,3 +1,4 @@
+import { adminRoutes } from '@hourkin/domain/api/admin';
 import { eventRoutes } from '@hourkin/domain/api/events';
 import { postRoutes } from '@hourkin/domain/api/posts';
 import { describe, expect, test } from 'vitest';
@@ -78,6 +79,29 @@ describe('achievement posts', () => {
     await expect(
       createPost(priya, { badge_code: 'hours_10', event_id: (await createEvent()).id }),
     ).rejects.toMatchObject({ status: 400 });
+  });
+});
+
+describe('after a ledger correction', async () => {
+  const { id } = await completeExchange({
+    ...exchange,
+    requester: priya,
+    volunteer: walter,
+    minutes: 600,
+  });
+  const badgePost = await createPost(walter, { badge_code: 'hours_10' });
+  const thankYouPost = await createPost(priya, { request_id: id });
+  await admin.call(adminRoutes.correctCredit, {
+    params: { ...params, exchange_id: id },
+    body: { minutes: 60, note: 'Typing mistake' },
+  });
+
+  test('marks a badge that is no longer earned', async () => {
+    expect((await callPostRoute(admin, 'getPost', badgePost)).achievement.is_revoked).toBe(true);
+  });
+
+  test("shows a thank-you's corrected hours", async () => {
+    expect((await callPostRoute(admin, 'getPost', thankYouPost)).achievement.minutes).toBe(60);
   });
 });
 
