@@ -1,5 +1,6 @@
 import type { MemberProfile } from '@hourkin/domain/api/members';
 import { useTranslation } from 'react-i18next';
+import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
 import { MemberHeader } from '@/components/members/MemberHeader';
 import { QueryView } from '@/components/navigation/QueryView';
 import { Screen } from '@/components/navigation/Screen';
@@ -63,6 +64,7 @@ export const ManageMemberScreen = ({ userId }: ManageMemberScreenProps) => {
       kind="detail"
       title={query.data?.display_name ?? t('admin.member.title')}
       isTitleHidden
+      backdrop={<SkyBackdrop />}
       fallbackHref="/admin/members"
       onRefresh={query.refetch}
     >

@@ -1,7 +1,7 @@
 import { adminRoutes, type AttentionItem } from '@hourkin/domain/api/admin';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '@/components/form/ChoiceField';
 import { Form } from '@/components/form/Form';
+import { SelectField } from '@/components/form/SelectField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { ConfirmedHoursField } from '@/components/reviews/ConfirmedHoursField';
 import { ReviewFields } from '@/components/reviews/ReviewFields';
@@ -59,7 +59,7 @@ export const MissingReviewSheet = ({ item, ...sheetProps }: MissingReviewSheetPr
       <Text color="muted">{t('admin.missingReview.intro', { name })}</Text>
       <Form form={form}>
         {reviewers.length > 1 && (
-          <ChoiceField
+          <SelectField
             {...form.getFieldProps('reviewer_id')}
             label={t('admin.missingReview.reviewer')}
             options={reviewers.map(({ id, display_name }) => ({ value: id, label: display_name }))}

@@ -79,6 +79,16 @@ export const scenes: Scene[] = [
   },
   { name: 'hidden-posts', account: 'denise', path: '/admin/hidden-posts' },
   { name: 'log', account: 'denise', path: '/admin/log' },
+  {
+    name: 'report-sheet',
+    account: 'priya',
+    path: async (lookup) => `/members/${await findMemberId(lookup, 'Grace')}`,
+    steps: async (page) => {
+      await clickButton('More options')(page);
+      await clickButton('Report to the admins')(page);
+      await page.getByRole('button', { name: 'Send report' }).waitFor();
+    },
+  },
   { name: 'blocked', account: 'ana', path: '/settings/blocked' },
   { name: 'leave-sheet', account: 'priya', path: '/settings', steps: clickButton('Leave') },
 ];

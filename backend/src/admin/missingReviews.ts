@@ -3,6 +3,7 @@ import type { adminRoutes } from '@hourkin/domain/api/admin';
 import type { RouteBody } from '@hourkin/domain/api/route';
 import { MISSING_REVIEW_DELAY_DAYS } from '@hourkin/domain/attention';
 import { getAttendeeIds } from '@hourkin/domain/classRules';
+import { millisecondsInDay } from 'date-fns/constants';
 import { recordAdminAction } from '../communities/adminLog';
 import { isActiveMember } from '../communities/queries';
 import type { MemberContext } from '../context';
@@ -24,8 +25,6 @@ interface ReviewSubject {
   dueSince: Date | null;
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 const requireEligible = async (
   context: MemberContext,
   reviewerId: string,
@@ -35,7 +34,7 @@ const requireEligible = async (
   if (!dueSince || !reviewerIds.includes(reviewerId)) {
     throw new ApiError(409, 'missing_review_not_due');
   }
-  const isLate = Date.now() - dueSince.getTime() >= MISSING_REVIEW_DELAY_DAYS * DAY_MS;
+  const isLate = Date.now() - dueSince.getTime() >= MISSING_REVIEW_DELAY_DAYS * millisecondsInDay;
   if (!isLate && (await isActiveMember(context, reviewerId))) {
     const values = { days: MISSING_REVIEW_DELAY_DAYS };
     throw new ApiError(409, 'missing_review_too_early', { values });
