@@ -43,7 +43,7 @@ export const AdminScreen = () => {
           href="/code"
         />
         <SettingsRow
-          icon="people-circle-outline"
+          icon="clipboard-outline"
           label={t('admin.committees.title')}
           description={t('admin.committees.description')}
           href="/committees"

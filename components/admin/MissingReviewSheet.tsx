@@ -48,7 +48,7 @@ export const MissingReviewSheet = ({ item, ...sheetProps }: MissingReviewSheetPr
   });
 
   const reviewer = reviewers.find(({ id }) => id === form.values.reviewer_id);
-  const name = getFirstName(reviewer?.display_name ?? '');
+  const name = reviewer?.display_name ?? '';
 
   return (
     <Sheet
@@ -56,7 +56,7 @@ export const MissingReviewSheet = ({ item, ...sheetProps }: MissingReviewSheetPr
       title={t('admin.missingReview.title', { name })}
       footer={<SubmitButton form={form} label={t('admin.missingReview.save')} />}
     >
-      <Text color="muted">{t('admin.missingReview.intro', { name })}</Text>
+      <Text color="muted">{t('admin.missingReview.intro')}</Text>
       <Form form={form}>
         {reviewers.length > 1 && (
           <SelectField

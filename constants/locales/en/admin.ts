@@ -115,7 +115,7 @@ export const admin = {
   },
   missingReview: {
     title: 'Enter {{name}}’s review',
-    intro: 'If you can, ask {{name}} how it went and write down what they say.',
+    intro: 'If you can, ask them how it went and write down what they say.',
     reviewer: 'Whose review is this?',
     effect: {
       request:
