@@ -1,4 +1,3 @@
-import type { MembershipStatus } from '@hourkin/domain/api/communities';
 import { memberRoutes } from '@hourkin/domain/api/members';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,15 +10,22 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { AdminMemberRow } from './AdminMemberRow';
 
+const FILTER_QUERIES = {
+  active: { status: 'active' },
+  admins: { status: 'active', role: 'admin' },
+  removed: { status: 'removed' },
+} as const;
+type MemberFilter = keyof typeof FILTER_QUERIES;
+
 export const AdminMembersScreen = () => {
   const { t } = useTranslation();
   const { id, name, member_count } = useCurrentCommunity();
-  const [status, setStatus] = useState<MembershipStatus>('active');
+  const [filter, setFilter] = useState<MemberFilter>('active');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
   const query = usePagedQuery(memberRoutes.listMembers, {
     params: { id },
-    query: { status, search },
+    query: { ...FILTER_QUERIES[filter], search },
   });
   const emptyKey = search ? 'noMatch' : 'noneRemoved';
 
@@ -36,14 +42,15 @@ export const AdminMembersScreen = () => {
       separator="divider"
       header={
         <>
-          <SegmentedControl<MembershipStatus>
-            label={t('admin.members.statusFilter')}
+          <SegmentedControl<MemberFilter>
+            label={t('admin.members.filter')}
             options={[
               { value: 'active', label: t('admin.members.active') },
+              { value: 'admins', label: t('admin.members.admins') },
               { value: 'removed', label: t('admin.members.removed') },
             ]}
-            value={status}
-            onChange={setStatus}
+            value={filter}
+            onChange={setFilter}
           />
           <SearchInput
             label={t('profile.members.search')}

@@ -7,7 +7,7 @@ import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
 import { useToast } from '@/contexts/ToastContext';
 import { useExitPreview } from '@/hooks/admin/useExitPreview';
 import { useCommand } from '@/hooks/useCommand';
-import { selectCommunity } from '@/lib/stores/session';
+import { evictCommunity } from '@/lib/stores/communityCache';
 import { ExitEffects } from './ExitEffects';
 import { LastAdminSheet } from './LastAdminSheet';
 
@@ -26,7 +26,7 @@ export const LeaveCommunitySheet = ({
 
   const handleConfirm = async () => {
     await leaveCommunity({ params: { id } });
-    selectCommunity(null);
+    evictCommunity(id);
     router.replace('/communities');
     showToast({ message: t('moderation.leave.done', { name }), tone: 'success' });
   };

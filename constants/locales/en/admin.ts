@@ -40,8 +40,9 @@ export const admin = {
     title: 'Members',
     description_one: '{{count, number}} person · roles, removing and restoring',
     description_other: '{{count, number}} people · roles, removing and restoring',
-    statusFilter: 'Which members to show',
+    filter: 'Which members to show',
     active: 'Current',
+    admins: 'Admins',
     removed: 'Removed',
     row: {
       active: 'Balance {{balance}} · Given {{given}}',
