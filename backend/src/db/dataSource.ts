@@ -16,9 +16,12 @@ import { requestEntities } from '../requests/entities';
 import { reviewEntities } from '../reviews/entities';
 import type { Settings } from '../settings';
 import { migrations } from './migrations';
+import { PLANNER_SETTINGS_SQL } from './query';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
 const AUXILIARY_POOL_SIZE = 6;
+/** A new connection has to prepare every statement again, so pg's default of 10 s is too short. */
+const IDLE_TIMEOUT_MS = 180_000;
 
 const createErrorLogger = (logger: Logger) => (error: Error) =>
   logger.warn({ err: error }, 'Database connection failed');
@@ -36,7 +39,13 @@ export const createDataSource = (settings: Settings, logger: Logger): DataSource
     poolSize: settings.DATABASE_POOL_SIZE,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     poolErrorHandler: createErrorLogger(logger),
-    extra: { onConnect: createClientSetup(logger) },
+    extra: {
+      idleTimeoutMillis: IDLE_TIMEOUT_MS,
+      onConnect: async (client: pg.ClientBase) => {
+        createClientSetup(logger)(client);
+        await client.query(PLANNER_SETTINGS_SQL);
+      },
+    },
     installExtensions: false,
     entities: [
       ...authEntities,
