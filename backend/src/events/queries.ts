@@ -18,16 +18,15 @@ type EventViewRow = Omit<CommunityEvent, 'author' | 'first_attendees'> & {
 
 const IS_PUBLIC = "e.status IN ('published', 'cancelled')";
 
-/** Selects the events that the caller may see. Takes the values of `getViewerValues`. */
-const SELECT_EVENTS = `
+const buildEventsSql = (viewerIdSql: string): string => `
   SELECT e.id, e.community_id, e.committee_id, e.type, e.status, e.title, e.description,
-    e.starts_at, e.ends_at, e.location, trim_scale(e.goal_amount) AS goal_amount, e.donation_url,
-    e.decline_note, e.sequence, e.created_by, e.created_at,
+    e.starts_at, e.ends_at, e.location, trim_scale(e.goal_amount)::text AS goal_amount,
+    e.donation_url, e.decline_note, e.sequence, e.created_by, e.created_at,
     ${buildMemberSummarySql('e.created_by')} AS author,
-    (SELECT currency FROM communities WHERE id = $1) AS currency,
+    (SELECT currency FROM communities WHERE id = e.community_id) AS currency,
     (SELECT json_build_object('id', id, 'name', name, 'chair_id', chair_id)
       FROM committees WHERE id = e.committee_id) AS committee,
-    (SELECT trim_scale(coalesce(sum(amount), 0)) FROM donations WHERE event_id = e.id)
+    (SELECT trim_scale(coalesce(sum(amount), 0))::text FROM donations WHERE event_id = e.id)
       AS raised_amount,
     (SELECT json_build_object(
         'yes', count(*) FILTER (WHERE answer = 'yes'),
@@ -38,8 +37,12 @@ const SELECT_EVENTS = `
       SELECT ${buildMemberSummarySql('r.user_id')} FROM rsvps r
       WHERE r.event_id = e.id AND r.answer = 'yes'
       ORDER BY r.answered_at, r.user_id LIMIT 3)) AS first_attendees,
-    (SELECT answer FROM rsvps WHERE event_id = e.id AND user_id = $2) AS my_answer
-  FROM events e
+    (SELECT answer FROM rsvps WHERE event_id = e.id AND user_id = ${viewerIdSql}) AS my_answer
+  FROM events e`;
+
+/** Selects the events that the caller may see. Takes the values of `getViewerValues`. */
+const SELECT_EVENTS = `
+  ${buildEventsSql('$2')}
   WHERE e.community_id = $1 AND (${IS_PUBLIC} OR e.created_by = $2 OR $3)`;
 
 const getViewerValues = ({ communityId, userId, role }: MemberContext) => [
@@ -50,19 +53,32 @@ const getViewerValues = ({ communityId, userId, role }: MemberContext) => [
 
 const selectEventsByIds = defineQuery<EventViewRow>(`${SELECT_EVENTS} AND e.id = ANY($4)`);
 
+/** The second condition follows from the first, and lets an index on starts_at skip the past. */
+const buildEndsAfterSql = (instantSql: string): string => `
+  e.ends_at > ${instantSql} AND e.starts_at > ${instantSql} - (
+    SELECT max(ends_at - starts_at) FROM events WHERE community_id = $1)`;
+
 const defineEventList = (conditionSql: string, order: 'timeAscending' | 'timeDescending') => {
   const [comparison, direction] = order === 'timeAscending' ? ['>', 'ASC'] : ['<', 'DESC'];
-  const selectRows = defineQuery<EventViewRow>(`
-    ${SELECT_EVENTS} AND (${conditionSql})
-      AND ($4::uuid IS NULL OR e.committee_id = $4) AND e.ends_at > $5 AND e.starts_at < $6
-      AND (e.starts_at, e.id) ${comparison} ($7, $8)
-    ORDER BY e.starts_at ${direction}, e.id ${direction} LIMIT $9`);
-  return { order, selectRows };
+  const definePageQuery = (committeeSql: string) =>
+    defineQuery<EventViewRow>(`
+      ${SELECT_EVENTS} AND (${conditionSql}) AND ${committeeSql}
+        AND ${buildEndsAfterSql('$5::timestamptz')} AND e.starts_at < $6
+        AND (e.starts_at, e.id) ${comparison} ($7, $8)
+      ORDER BY e.starts_at ${direction}, e.id ${direction} LIMIT $9`);
+  return {
+    order,
+    selectCommunityRows: definePageQuery('$4::uuid IS NULL'),
+    selectCommitteeRows: definePageQuery('e.committee_id = $4'),
+  };
 };
 
 const EVENT_LISTS = {
-  upcoming: defineEventList(`${IS_PUBLIC} AND e.ends_at > now()`, 'timeAscending'),
-  past: defineEventList(`${IS_PUBLIC} AND e.ends_at <= now()`, 'timeDescending'),
+  upcoming: defineEventList(`${IS_PUBLIC} AND ${buildEndsAfterSql('now()')}`, 'timeAscending'),
+  past: defineEventList(
+    `${IS_PUBLIC} AND e.starts_at < now() AND e.ends_at <= now()`,
+    'timeDescending',
+  ),
   all: defineEventList(IS_PUBLIC, 'timeAscending'),
   proposals: defineEventList(
     "e.status = 'proposed' OR (e.status = 'declined' AND e.created_by = $2 AND e.ends_at > now())",
@@ -93,7 +109,8 @@ export const listEvents = async (
   context: MemberContext,
   query: RouteQuery<typeof eventRoutes.listEvents>,
 ): Promise<Page<CommunityEvent>> => {
-  const { order, selectRows } = EVENT_LISTS[query.filter];
+  const { order, selectCommunityRows, selectCommitteeRows } = EVENT_LISTS[query.filter];
+  const selectRows = query.committee_id ? selectCommitteeRows : selectCommunityRows;
   const filterValues = [query.committee_id, query.from ?? '-infinity', query.to ?? 'infinity'];
   const page = await loadPage(query, {
     order,

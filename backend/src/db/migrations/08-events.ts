@@ -40,9 +40,10 @@ export const eventsMigration = defineSqlMigration(
     CHECK (ends_at > starts_at)
   );
   CREATE INDEX ON events (community_id, starts_at, id);
-  CREATE INDEX ON events (community_id, ends_at);
+  CREATE INDEX ON events (community_id, (ends_at - starts_at));
   CREATE INDEX ON events (community_id, starts_at, id) WHERE status IN ('proposed', 'declined');
-  CREATE INDEX ON events (committee_id, ends_at);
+  CREATE INDEX ON events (committee_id, community_id, starts_at, id);
+  CREATE INDEX ON events (committee_id, ends_at) WHERE status = 'published';
 
   CREATE TABLE rsvps (
     event_id uuid NOT NULL REFERENCES events,
