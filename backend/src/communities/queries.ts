@@ -14,8 +14,7 @@ type CommunityViewRow = Omit<Community, 'logo_url' | 'join_url'> &
 const SELECT_COMMUNITIES = `
   SELECT c.id, c.name, c.description, c.logo_key, c.join_code, c.time_zone, c.currency,
     c.created_by, c.owner_id, c.created_at, m.role, m.joined_at,
-    (SELECT count(*) FROM memberships WHERE community_id = c.id AND status = 'active')
-      AS member_count
+    (SELECT member_count FROM member_counts WHERE community_id = c.id) AS member_count
   FROM memberships m JOIN communities c ON c.id = m.community_id
   WHERE m.user_id = $1 AND m.status = 'active'`;
 
@@ -63,15 +62,20 @@ export const isActiveMember = (
 ): Promise<boolean> =>
   db.existsBy(MembershipEntity, { community_id: communityId, user_id: userId, status: 'active' });
 
+const selectMemberCount = defineQuery<{ member_count: number }>(
+  'SELECT member_count FROM member_counts WHERE community_id = $1',
+);
+
 export const getInvitation = async (context: UserContext, code: string): Promise<Invitation> => {
   const { db, settings, userId } = context;
   const { id, name, description, logo_key } = await findCommunityByCode(context, code);
+  const [counts] = await selectMemberCount(db, [id]);
   return {
     id,
     name,
     description,
     logo_url: signAvatarUrl(settings, logo_key),
-    member_count: await db.countBy(MembershipEntity, { community_id: id, status: 'active' }),
+    member_count: requireFound(counts).member_count,
     is_member: await isActiveMember({ db, communityId: id }, userId),
   };
 };

@@ -13,12 +13,14 @@ const createCursorSchema = (sortValueSchema: v.GenericSchema<string>) =>
 
 const TimeCursorSchema = createCursorSchema(InstantSchema);
 const TextCursorSchema = createCursorSchema(v.pipe(v.string(), v.excludes('\0')));
+const DigitsCursorSchema = createCursorSchema(v.pipe(v.string(), v.digits(), v.maxLength(15)));
 
 /** `start` sorts before every row, so the first page uses the same SQL as later pages. */
 const SORT_ORDERS = {
   timeDescending: { start: ['infinity', MAX_UUID], cursorSchema: TimeCursorSchema },
   timeAscending: { start: ['-infinity', MIN_UUID], cursorSchema: TimeCursorSchema },
   textAscending: { start: ['', MIN_UUID], cursorSchema: TextCursorSchema },
+  digitsAscending: { start: ['0', MIN_UUID], cursorSchema: DigitsCursorSchema },
 } satisfies Record<string, { start: Keyset; cursorSchema: v.GenericSchema<string, Keyset> }>;
 type SortOrder = keyof typeof SORT_ORDERS;
 

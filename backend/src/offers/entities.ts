@@ -44,6 +44,7 @@ export const ClassOfferEntity = new EntitySchema<ClassOfferRow>({
 
 export interface ClassSeatRow {
   offer_id: string;
+  offer_starts_at: Date;
   member_id: string;
   attended: boolean;
   joined_at: Date;
@@ -53,6 +54,7 @@ export const ClassSeatEntity = new EntitySchema<ClassSeatRow>({
   name: 'class_seats',
   columns: {
     offer_id: definePrimaryColumn('uuid'),
+    offer_starts_at: defineColumn('timestamptz'),
     member_id: definePrimaryColumn('uuid'),
     attended: defineColumn('boolean'),
     joined_at: defineColumn('timestamptz'),

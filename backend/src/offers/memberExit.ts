@@ -8,7 +8,7 @@ import { releaseSeat } from './seats';
 const lockUnheldOfferIds = defineQuery<{ id: string }>(`
   SELECT id FROM class_offers
   WHERE community_id = $1 AND status IN ('open', 'full')
-    AND (teacher_id = $2 OR id IN (SELECT offer_id FROM class_seats WHERE member_id = $2))
+    AND (teacher_id = $2 OR (SELECT true FROM class_seats WHERE offer_id = id AND member_id = $2))
   ORDER BY id FOR UPDATE`);
 
 /**

@@ -27,19 +27,22 @@ interface OfferViewRow extends Omit<Offer, DerivedField> {
   teacher_skill_minutes: number;
   participants: { member_id: string; member: MemberSummaryRow; attended: boolean }[];
   reviews: ReviewViewRow[];
-  agenda_key: string;
+  agenda_key: number;
 }
 
 // In every query of this module, $1 is the community's id and $2 is the viewer's id.
 
 const IS_UNHELD_SQL = `o.status IN ('open', 'full')`;
 const IS_UPCOMING_SQL = `${IS_UNHELD_SQL} AND o.starts_at + o.minutes * interval '1 minute' > now()`;
-const START_SECONDS_SQL = 'extract(epoch FROM o.starts_at)';
+/** No upcoming class starts earlier. As a bound, it lets an index skip the past classes. */
+const EARLIEST_UPCOMING_START_SQL = `now() - interval '${DURATION_MAX_MINUTES} minutes'`;
+const START_MS_SQL = '(extract(epoch FROM o.starts_at) * 1000)::bigint';
+/** More than twice the milliseconds of any date with a four-digit year. */
+const AGENDA_KEY_LIMIT = 6e14;
 
 /** Ascending, this sorts upcoming classes from the soonest, then the others from the latest. */
-const AGENDA_KEY_SQL = `to_char(
-  CASE WHEN ${IS_UPCOMING_SQL} THEN ${START_SECONDS_SQL} ELSE 9e10 - ${START_SECONDS_SQL} END,
-  'FM00000000000')`;
+const AGENDA_KEY_SQL = `
+  CASE WHEN ${IS_UPCOMING_SQL} THEN ${START_MS_SQL} ELSE ${AGENDA_KEY_LIMIT} - ${START_MS_SQL} END`;
 
 const PARTICIPANTS_SQL = `(
   SELECT coalesce(json_agg(json_build_object(
@@ -52,7 +55,9 @@ const LEDGER_MINUTES_SQL = `(
   SELECT coalesce(sum(minutes), 0) FROM ledger_entries
   WHERE user_id = $2 AND (ref_id = o.id OR (subject_id = o.id AND reason = 'correction')))`;
 
-const HAS_JOINED_SQL = 'o.id IN (SELECT offer_id FROM class_seats WHERE member_id = $2)';
+/** NULL when the viewer has no seat. */
+const HAS_ATTENDED_SQL =
+  '(SELECT attended FROM class_seats WHERE offer_id = o.id AND member_id = $2)';
 
 const UNREAD_MESSAGE_COUNT_SQL = `(
   SELECT count(*) FROM messages message
@@ -61,7 +66,7 @@ const UNREAD_MESSAGE_COUNT_SQL = `(
     AND ${buildNotBlockedSql('$2', 'message.author_id')}
     AND message.created_at > coalesce(reader.read_until, '-infinity'))`;
 
-const SELECT_OFFERS = `
+const buildOffersSql = (sourceSql: string): string => `
   SELECT o.id, o.community_id, o.teacher_id, o.title, o.description, o.skill, o.seats, o.minutes,
     o.starts_at, o.place, o.status, o.revision, o.created_at, o.held_at, o.settled_at,
     ${AGENDA_KEY_SQL} AS agenda_key,
@@ -72,46 +77,69 @@ const SELECT_OFFERS = `
     CASE WHEN o.settled_at IS NULL THEN '[]' ELSE ${buildVisibleReviewsSql('o.id', '$2')} END
       AS reviews,
     CASE WHEN o.settled_at IS NULL THEN 0 ELSE ${LEDGER_MINUTES_SQL} END AS ledger_minutes,
-    CASE WHEN o.teacher_id = $2 OR ${HAS_JOINED_SQL} THEN ${UNREAD_MESSAGE_COUNT_SQL} ELSE 0 END
-      AS unread_message_count
-  FROM class_offers o
+    CASE WHEN o.teacher_id = $2 OR ${HAS_ATTENDED_SQL} IS NOT NULL
+      THEN ${UNREAD_MESSAGE_COUNT_SQL} ELSE 0 END AS unread_message_count
+  FROM ${sourceSql} o
   WHERE o.community_id = $1`;
 
+const selectOffer = defineQuery<OfferViewRow>(`${buildOffersSql('class_offers')} AND o.id = $3`);
+
+const selectUpcomingPage = defineQuery<OfferViewRow>(`
+  ${buildOffersSql('class_offers')} AND ${IS_UPCOMING_SQL}
+    AND o.starts_at > ${EARLIEST_UPCOMING_START_SQL} AND (o.starts_at, o.id) > ($3, $4)
+  ORDER BY o.starts_at, o.id LIMIT $5`);
+
+const IS_AFTER_CURSOR_SQL = `(${AGENDA_KEY_SQL}, o.id) > ($3::bigint, $4)`;
+
+/**
+ * A page of upcoming classes and a page of the others, each read in order from an index on
+ * `startSql`. `fromSql` ends in a WHERE clause.
+ */
+const buildAgendaSourceSql = (fromSql: string, startSql: string): string => {
+  const selectSql = `SELECT o.* ${fromSql} AND o.community_id = $1 AND ${IS_AFTER_CURSOR_SQL}`;
+  return `(
+    (${selectSql} AND ${IS_UPCOMING_SQL} AND ${startSql} > ${EARLIEST_UPCOMING_START_SQL}
+      ORDER BY ${startSql}, o.id LIMIT $5)
+    UNION ALL
+    (${selectSql} AND NOT (${IS_UPCOMING_SQL})
+      AND ${startSql} <= to_timestamp(greatest(${AGENDA_KEY_LIMIT} - $3, 0) / 1000 + 1)
+      ORDER BY ${startSql} DESC, o.id LIMIT $5))`;
+};
+
+const JOINED_OFFERS_SQL = buildAgendaSourceSql(
+  'FROM class_seats seat JOIN class_offers o ON o.id = seat.offer_id WHERE seat.member_id = $2',
+  'seat.offer_starts_at',
+);
+
+const TAUGHT_OFFERS_SQL = buildAgendaSourceSql(
+  'FROM class_offers o WHERE o.teacher_id = $2',
+  'o.starts_at',
+);
+
 /** Once a class is settled no hours wait on a review, so it is asked for only for a week. */
-const IS_WAITING_ON_VIEWER_SQL = `o.id IN (
-  SELECT o.id FROM class_offers o
+const WAITING_OFFERS_SQL = `(
+  SELECT * FROM class_offers o
   WHERE o.teacher_id = $2 AND ${IS_UNHELD_SQL} AND o.starts_at <= now()
     AND EXISTS (SELECT FROM class_seats WHERE offer_id = o.id)
   UNION ALL
-  SELECT o.id FROM class_seats seat JOIN class_offers o ON o.id = seat.offer_id
-  WHERE seat.member_id = $2 AND seat.attended
-    AND (o.settled_at IS NULL OR o.held_at > now() - interval '7 days')
+  SELECT * FROM class_offers o
+  WHERE o.status = 'held' AND (o.settled_at IS NULL OR o.held_at > now() - interval '7 days')
+    AND ${HAS_ATTENDED_SQL}
     AND NOT EXISTS (SELECT FROM reviews WHERE subject_id = o.id AND from_id = $2))`;
 
-const selectOffer = defineQuery<OfferViewRow>(`${SELECT_OFFERS} AND o.id = $3`);
-
-// The lower bound on starts_at lets the index skip the community's past classes.
-const selectUpcomingPage = defineQuery<OfferViewRow>(`
-  ${SELECT_OFFERS} AND ${IS_UPCOMING_SQL}
-    AND o.starts_at > now() - interval '${DURATION_MAX_MINUTES} minutes'
-    AND (o.starts_at, o.id) > ($3, $4)
-  ORDER BY o.starts_at, o.id LIMIT $5`);
-
-/** A list of the viewer's own classes. Sorting it costs no more than their own history. */
-const defineAgendaList = (filterSql: string) =>
+const defineAgendaList = (sourceSql: string) =>
   ({
-    order: 'textAscending',
+    order: 'digitsAscending',
     sortColumn: 'agenda_key',
     selectPage: defineQuery<OfferViewRow>(`
-      ${SELECT_OFFERS} AND ${filterSql} AND (${AGENDA_KEY_SQL}, o.id) > ($3, $4)
-      ORDER BY agenda_key, o.id LIMIT $5`),
+      ${buildOffersSql(sourceSql)} AND ${IS_AFTER_CURSOR_SQL} ORDER BY agenda_key, o.id LIMIT $5`),
   }) as const;
 
 const LISTS_BY_FILTER = {
   upcoming: { order: 'timeAscending', sortColumn: 'starts_at', selectPage: selectUpcomingPage },
-  joined: defineAgendaList(HAS_JOINED_SQL),
-  teaching: defineAgendaList('o.teacher_id = $2'),
-  waiting: defineAgendaList(IS_WAITING_ON_VIEWER_SQL),
+  joined: defineAgendaList(JOINED_OFFERS_SQL),
+  teaching: defineAgendaList(TAUGHT_OFFERS_SQL),
+  waiting: defineAgendaList(WAITING_OFFERS_SQL),
 } as const;
 
 const serializeOffer = (
@@ -143,7 +171,7 @@ export const listOffers = async (
     order,
     selectRows: (bounds) =>
       selectPage(context.db, [context.communityId, context.userId, ...bounds]),
-    getSortValue: (row) => row[sortColumn],
+    getSortValue: (row) => String(row[sortColumn]),
   });
   return mapPage(page, (row) => serializeOffer(context, row));
 };

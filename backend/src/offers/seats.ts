@@ -20,7 +20,11 @@ export const joinOffer = async (
     throw new ApiError(409, 'class_cost_changed', { values });
   }
 
-  await db.insert(ClassSeatEntity, { offer_id: offerId, member_id: userId });
+  await db.insert(ClassSeatEntity, {
+    offer_id: offerId,
+    offer_starts_at: offer.starts_at,
+    member_id: userId,
+  });
   await saveOffer(context, offer, {
     status: getSeatStatus(offer.seats, offer.participants.length + 1),
   });

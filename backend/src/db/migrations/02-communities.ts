@@ -29,6 +29,25 @@ export const communitiesMigration = defineSqlMigration(
   );
   CREATE INDEX ON memberships (user_id);
 
+  -- A table of its own, so that joining or leaving does not lock the community's row.
+  CREATE TABLE member_counts (
+    community_id uuid PRIMARY KEY REFERENCES communities ON DELETE CASCADE,
+    member_count integer NOT NULL
+  );
+
+  CREATE FUNCTION update_member_count() RETURNS trigger LANGUAGE plpgsql AS $$
+  BEGIN
+    INSERT INTO member_counts AS stored VALUES (
+      coalesce(NEW.community_id, OLD.community_id),
+      (NEW.status = 'active' IS TRUE)::integer - (OLD.status = 'active' IS TRUE)::integer)
+    ON CONFLICT (community_id)
+      DO UPDATE SET member_count = stored.member_count + excluded.member_count;
+    RETURN NULL;
+  END $$;
+
+  CREATE TRIGGER count_members AFTER INSERT OR UPDATE OF status OR DELETE ON memberships
+    FOR EACH ROW EXECUTE FUNCTION update_member_count();
+
   CREATE TABLE admin_log_entries (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     community_id uuid NOT NULL REFERENCES communities,

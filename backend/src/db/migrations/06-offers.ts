@@ -18,18 +18,25 @@ export const offersMigration = defineSqlMigration(
     revision integer NOT NULL DEFAULT 0,
     created_at timestamptz(3) NOT NULL DEFAULT now(),
     held_at timestamptz(3),
-    settled_at timestamptz(3)
+    settled_at timestamptz(3),
+    UNIQUE (id, starts_at)
   );
   CREATE INDEX ON class_offers (community_id, starts_at, id);
   CREATE INDEX ON class_offers (teacher_id, community_id, starts_at, id);
+  CREATE INDEX ON class_offers (community_id, teacher_id) WHERE status IN ('open', 'full');
+  CREATE INDEX ON class_offers (community_id, held_at);
 
+  -- offer_starts_at is a copy that the foreign key keeps current. It orders a member's classes.
   CREATE TABLE class_seats (
-    offer_id uuid NOT NULL REFERENCES class_offers,
+    offer_id uuid NOT NULL,
+    offer_starts_at timestamptz(3) NOT NULL,
     member_id uuid NOT NULL REFERENCES users,
     attended boolean NOT NULL DEFAULT false,
     joined_at timestamptz(3) NOT NULL DEFAULT now(),
-    PRIMARY KEY (offer_id, member_id)
+    PRIMARY KEY (offer_id, member_id),
+    FOREIGN KEY (offer_id, offer_starts_at) REFERENCES class_offers (id, starts_at)
+      ON UPDATE CASCADE
   );
-  CREATE INDEX ON class_seats (member_id);
+  CREATE INDEX ON class_seats (member_id, offer_starts_at);
   `,
 );
