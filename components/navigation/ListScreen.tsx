@@ -61,8 +61,9 @@ export const ListScreen = <Item extends object>({
   const pager = 'hasNextPage' in query && query.hasNextPage ? query : undefined;
   const emptyState = 'message' in empty ? <EmptyState {...empty} /> : empty;
 
+  // FlashList reports each end once, and may do so before `isFetchingNextPage` is false again.
   const handleEndReached = () => {
-    if (pager && !pager.isFetchingNextPage && !pager.isOffline) void pager.fetchNextPage();
+    if (pager && pager.errorMessage === null) void pager.fetchNextPage();
   };
 
   return (

@@ -29,6 +29,7 @@ export interface Query {
   /** Incremented by this device's own writes. A response that started before one is discarded. */
   writeVersion: number;
   pendingFetch?: Promise<void>;
+  pendingPage?: { cursor: string; result: Promise<unknown> };
 }
 
 const queries = new Map<string, Query>();
@@ -117,14 +118,22 @@ export const fetchQuery = (query: Query): Promise<void> => {
   return query.pendingFetch;
 };
 
+/** Concurrent callers share one request for each cursor. */
 export const fetchNextPage = async (query: Query): Promise<void> => {
   await query.pendingFetch;
   const cursor = getCachedList(query)?.next_cursor;
   if (!cursor) return;
-  // If a refetch moved the cursor meanwhile, appending this page would leave a gap.
-  await fetchIntoCache(query, { cursor }, (list, page) =>
-    list.next_cursor === cursor ? appendPage(list, page) : list,
-  );
+
+  if (query.pendingPage?.cursor !== cursor) {
+    // If a refetch moved the cursor meanwhile, appending this page would leave a gap.
+    const result = fetchIntoCache(query, { cursor }, (list, page) =>
+      list.next_cursor === cursor ? appendPage(list, page) : list,
+    );
+    query.pendingPage = { cursor, result };
+  }
+  const { pendingPage } = query;
+  await pendingPage.result;
+  if (query.pendingPage === pendingPage) query.pendingPage = undefined;
 };
 
 /** Keeps `query` fresh until the returned function is called. */

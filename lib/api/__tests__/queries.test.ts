@@ -91,6 +91,17 @@ test('the next page is appended without repeating an item', async () => {
   expect(getCachedItems()).toEqual([firstNote, secondNote]);
 });
 
+test('concurrent fetches of the next page share a request', async () => {
+  await loadList([firstNote], 'cursor');
+
+  void fetchNextPage(listQuery);
+  void fetchNextPage(listQuery);
+  await jest.advanceTimersByTimeAsync(0);
+  await calls[1].respond({ items: [secondNote], next_cursor: null });
+
+  expect(calls).toHaveLength(2);
+});
+
 test('an invalidated query is refetched only once it is observed', async () => {
   await loadList([firstNote]);
 
