@@ -7,6 +7,7 @@ import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { SystemAppearance } from '@/components/ui/SystemAppearance';
 import { ToastViewport } from '@/components/ui/ToastViewport';
 import { fontAssets } from '@/constants/theme';
+import { TextScaleProvider } from '@/contexts/TextScaleContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useCrashReports } from '@/hooks/useCrashReports';
@@ -33,10 +34,12 @@ const RootLayout = () => {
   return (
     <ThemeProvider>
       <SystemAppearance />
-      <ToastProvider>
-        {isReady ? <ScreenStack /> : <SplashView />}
-        <ToastViewport />
-      </ToastProvider>
+      <TextScaleProvider>
+        <ToastProvider>
+          {isReady ? <ScreenStack /> : <SplashView />}
+          <ToastViewport />
+        </ToastProvider>
+      </TextScaleProvider>
     </ThemeProvider>
   );
 };

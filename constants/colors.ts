@@ -97,6 +97,12 @@ export const avatarColors = [
   '#2B6B75',
   '#6B5E23',
   '#474A8F',
+  '#8A3D73',
+  '#55606E',
+  '#A04A1C',
+  '#476B2A',
+  '#1F63A0',
+  '#9A3B34',
 ] as const;
 
 export type SkyPhase = 'dawn' | 'day' | 'dusk' | 'night';

@@ -10,7 +10,17 @@ export type SpacingName = keyof typeof spacing;
 
 export const radii = { tag: 8, button: 14, card: 20, sheet: 28, pill: 999 } as const;
 
-export const breakpoints = { tablet: 768, desktop: 1024 } as const;
+export const TEXT_SIZES = ['standard', 'large', 'larger', 'largest'] as const;
+export type TextSize = (typeof TEXT_SIZES)[number];
+export const textSizeScales: Record<TextSize, number> = {
+  standard: 1,
+  large: 1.25,
+  larger: 1.5,
+  largest: 2,
+};
+
+/** Window widths. `narrow` is compared with the width divided by the text scale. */
+export const breakpoints = { narrow: 290, tablet: 768, desktop: 1024 } as const;
 
 export const sizes = {
   touchTarget: 44,

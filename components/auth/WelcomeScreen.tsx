@@ -4,10 +4,11 @@ import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
 import { Wordmark } from '@/components/brand/Wordmark';
 import { Screen } from '@/components/navigation/Screen';
 import type { ScreenFrameProps } from '@/components/navigation/screenProps';
+import { TextSizeButton } from '@/components/settings/TextSizeButton';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useHasSideColumn } from '@/hooks/useHasSideColumn';
 import { HowItWorks } from './HowItWorks';
 import { WelcomePanel } from './WelcomePanel';
 
@@ -31,25 +32,25 @@ export const WelcomeScreen = ({
   children,
   ...frame
 }: WelcomeScreenProps) => {
-  const isDesktop = useLayoutSize() === 'desktop';
+  const hasSidePanel = useHasSideColumn();
   const eyebrow =
-    banner && !isDesktop ? (
+    banner && !hasSidePanel ? (
       <View style={styles.banner}>{banner}</View>
     ) : (
       <View style={styles.wordmark}>
-        <Wordmark size={isDesktop ? 48 : 40} />
+        <Wordmark size={hasSidePanel ? 48 : 40} />
       </View>
     );
 
   return (
     <View style={styles.columns}>
-      {isDesktop && <WelcomePanel />}
+      {hasSidePanel && <WelcomePanel />}
       <Screen
         {...frame}
         kind="detail"
         gap="xl"
         isNarrow
-        backdrop={!isDesktop && <SkyBackdrop />}
+        backdrop={!hasSidePanel && <SkyBackdrop />}
         eyebrow={eyebrow}
       >
         {intro ? (
@@ -58,7 +59,8 @@ export const WelcomeScreen = ({
           </Text>
         ) : null}
         {children}
-        {hasExplanation && !isDesktop && (
+        <TextSizeButton />
+        {hasExplanation && !hasSidePanel && (
           <Card>
             <HowItWorks />
           </Card>

@@ -79,7 +79,9 @@ export const BadgeDial = ({ code, progress, size = 56, label }: BadgeDialProps) 
             {text}
           </Text>
         ) : null}
-        {icon && <Icon name={icon} size={size * (text ? 0.2 : 0.34)} color={faceColor} />}
+        {icon && (
+          <Icon name={icon} size={size * (text ? 0.2 : 0.34)} color={faceColor} isFixedSize />
+        )}
       </Row>
     </View>
   );

@@ -29,7 +29,7 @@ export const RingIllustration = ({ icon }: RingIllustrationProps) => {
         </G>
       </Svg>
       <View style={styles.icon}>
-        <Icon name={icon} size={34} color="brand" />
+        <Icon name={icon} size={34} color="brand" isFixedSize />
       </View>
     </View>
   );

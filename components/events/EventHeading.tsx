@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { DateBlock } from '@/components/ui/DateBlock';
 import { Row } from '@/components/ui/Row';
-import { Stack } from '@/components/ui/Stack';
+import { RowBody } from '@/components/ui/RowBody';
 import { Text } from '@/components/ui/Text';
 import { formatDateBlock, formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
 
@@ -24,9 +24,9 @@ export const EventHeading = ({ event, detail, isInset = false, children }: Event
   const time = isThisYear(start) ? formatWeekdayTime(start) : formatDateTime(start);
 
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping>
       <DateBlock {...formatDateBlock(start)} background={isInset ? 'raised' : 'accentSoft'} />
-      <Stack gap="none" flex={1}>
+      <RowBody>
         <Text
           variant={isInset ? 'secondaryStrong' : 'bodyStrong'}
           style={status === 'cancelled' && styles.cancelled}
@@ -37,7 +37,7 @@ export const EventHeading = ({ event, detail, isInset = false, children }: Event
           {detail ? t('events.summary', { time, detail }) : time}
         </Text>
         {children}
-      </Stack>
+      </RowBody>
     </Row>
   );
 };

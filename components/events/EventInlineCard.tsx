@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { formatAttendance } from './attendance';
 import { EventHeading } from './EventHeading';
 import { RsvpButton } from './RsvpButton';
@@ -16,13 +17,19 @@ interface EventInlineCardProps {
   event: CommunityEvent;
 }
 
+const LINK_MIN_WIDTH = 180;
+
 /** An event inside a post, with RSVP in place. It must not be nested in another pressable. */
 export const EventInlineCard = ({ event }: EventInlineCardProps) => {
   const { t } = useTranslation();
+  const { textScale } = useTextScale();
   return (
     <Card variant="well">
       <Row isWrapping>
-        <Touchable href={`/events/${event.id}`} style={styles.link}>
+        <Touchable
+          href={`/events/${event.id}`}
+          style={[styles.link, { flexBasis: LINK_MIN_WIDTH * textScale }]}
+        >
           <EventHeading event={event} detail={formatAttendance(event)} isInset>
             {event.location ? (
               <IconLabel variant="caption" icon="location-outline" label={event.location} />
@@ -40,6 +47,6 @@ export const EventInlineCard = ({ event }: EventInlineCardProps) => {
 
 const styles = StyleSheet.create({
   // The button keeps its own width beside the link, and fills the line once it wraps.
-  link: { flexGrow: 100, flexShrink: 1, flexBasis: 180, borderRadius: radii.tag },
+  link: { flexGrow: 100, flexShrink: 1, borderRadius: radii.tag },
   button: { flexGrow: 1 },
 });

@@ -5,8 +5,10 @@ import { PAGE_MAX_LIMIT } from '@hourkin/domain/limits';
 import { useTranslation } from 'react-i18next';
 import { CommitteeCard } from '@/components/committees/CommitteeCard';
 import { CommitteesEmptyState } from '@/components/committees/CommitteesEmptyState';
+import { CommitteesTile } from '@/components/committees/CommitteesTile';
 import { NewCommitteeButton } from '@/components/committees/NewCommitteeButton';
 import { ListScreen } from '@/components/navigation/ListScreen';
+import { BalanceTile } from '@/components/profile/BalanceTile';
 import { Callout } from '@/components/ui/Callout';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -18,6 +20,7 @@ import { EventCard } from './EventCard';
 import { EventsEmptyState } from './EventsEmptyState';
 import { MonthOverview } from './MonthOverview';
 import { NewEventButton } from './NewEventButton';
+import { NextEventTile } from './NextEventTile';
 import { ProposalsCallout } from './ProposalsCallout';
 
 export const EVENT_VIEWS = ['upcoming', 'month', 'past', 'committees'] as const;
@@ -106,6 +109,12 @@ export const EventsScreen = ({
         </>
       }
       empty={renderEmptyState()}
+      sideColumn={
+        <>
+          <BalanceTile />
+          {view === 'committees' ? <NextEventTile /> : <CommitteesTile committees={committees} />}
+        </>
+      }
       floatingAction={
         view === 'committees' ? (
           <NewCommitteeButton />

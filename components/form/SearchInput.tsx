@@ -1,12 +1,13 @@
 import { SEARCH_MAX_LENGTH } from '@hourkin/domain/limits';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { InputBox, useInputTextStyle } from './InputBox';
+import { ScaledTextInput } from './ScaledTextInput';
 
 interface SearchInputProps {
   /** The placeholder and accessible name. */
@@ -30,7 +31,7 @@ export const SearchInput = ({ label, value, onChange, autoFocus }: SearchInputPr
   return (
     <InputBox style={styles.box}>
       <Icon name="search-outline" color="muted" />
-      <TextInput
+      <ScaledTextInput
         ref={inputRef}
         role="searchbox"
         aria-label={label}

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { radii, sizes, spacing, typography } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Field } from './useField';
 
@@ -23,6 +24,8 @@ const IS_WEB = Platform.OS === 'web';
 /** Android's selection dialog, and a select element on the web. */
 export const SelectInput = ({ field, value, options, onChange }: SelectInputProps) => {
   const { colors } = useTheme();
+  const { textScale } = useTextScale();
+  const fontSize = typography.body.fontSize * textScale;
   return (
     <>
       <Picker
@@ -37,7 +40,7 @@ export const SelectInput = ({ field, value, options, onChange }: SelectInputProp
         style={[
           styles.picker,
           { color: value ? colors.text : colors.muted },
-          IS_WEB && [webStyle, { backgroundColor: colors.card }],
+          IS_WEB && [webStyle, { backgroundColor: colors.card, fontSize }],
         ]}
       >
         {options.map((option) => (
@@ -56,12 +59,13 @@ export const SelectInput = ({ field, value, options, onChange }: SelectInputProp
 const webStyle = {
   appearance: 'none',
   alignSelf: 'stretch',
+  paddingVertical: spacing.md,
   paddingLeft: spacing.md,
   paddingRight: sizes.touchTarget,
   borderWidth: 0,
   borderRadius: radii.button,
   fontFamily: 'System',
-  fontSize: typography.body.fontSize,
+  textOverflow: 'ellipsis',
   outlineStyle: 'solid',
   outlineWidth: 0,
   cursor: 'pointer',

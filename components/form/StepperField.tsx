@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   StyleSheet,
-  TextInput,
+  type TextInput,
   View,
-  useWindowDimensions,
   type TextInputProps,
 } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing, typography } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { triggerHaptic } from '@/lib/device/haptics';
 import { FieldFrame } from './FieldFrame';
+import { ScaledTextInput } from './ScaledTextInput';
 import { useField, type FieldProps } from './useField';
 
 interface StepperFieldProps extends FieldProps<number> {
@@ -26,6 +27,7 @@ interface StepperFieldProps extends FieldProps<number> {
   formatValue: (value: number) => string;
 }
 
+const LABEL_MIN_WIDTH = 120;
 const INPUT_WIDTH = 76;
 const MAX_FONT_SCALE = 1.8;
 
@@ -42,7 +44,7 @@ export const StepperField = ({
 }: StepperFieldProps) => {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { textScale } = useTextScale();
   const inputRef = useRef<TextInput>(null);
   const field = useField(description, inputRef);
   const { label, hint, error } = description;
@@ -73,7 +75,7 @@ export const StepperField = ({
           { backgroundColor: colors.well, borderColor: error ? colors.danger : colors.well },
         ]}
       >
-        <View style={styles.label}>
+        <View style={[styles.label, { flexBasis: LABEL_MIN_WIDTH * textScale }]}>
           <Text variant="bodyStrong">{label}</Text>
           {Boolean(hint) && (
             <Text id={field.hintId} variant="caption" color="muted">
@@ -89,7 +91,7 @@ export const StepperField = ({
             isDisabled={value <= min}
             onPress={() => stepTo(Math.ceil(value / step) - 1)}
           />
-          <TextInput
+          <ScaledTextInput
             ref={inputRef}
             {...field.ariaProps}
             {...field.returnKeyProps}
@@ -107,7 +109,7 @@ export const StepperField = ({
             style={[
               styles.input,
               {
-                width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+                width: INPUT_WIDTH * Math.min(textScale, MAX_FONT_SCALE),
                 color: colors.text,
                 outlineColor: colors.brand,
               },
@@ -136,7 +138,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.button,
   },
-  label: { flexGrow: 1, flexBasis: 120 },
+  label: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   input: {
     minHeight: sizes.touchTarget,

@@ -1,9 +1,10 @@
 import { useRef, type ReactNode, type Ref, useImperativeHandle } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { typography } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { FieldFrame } from './FieldFrame';
 import { InputBox, useInputTextStyle } from './InputBox';
+import { ScaledTextInput } from './ScaledTextInput';
 import { useAutoHeight } from './useAutoHeight';
 import { useField, type FieldProps } from './useField';
 
@@ -44,7 +45,7 @@ export const TextField = ({
       counter={maxLength ? { length: [...value.trim()].length, limit: maxLength } : undefined}
     >
       <InputBox isInvalid={Boolean(error)}>
-        <TextInput
+        <ScaledTextInput
           ref={inputRef}
           {...field.ariaProps}
           {...(!multiline && field.returnKeyProps)}

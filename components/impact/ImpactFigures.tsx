@@ -1,12 +1,13 @@
 import type { ImpactReport } from '@hourkin/domain/api/impact';
 import { listImpactFigures } from '@hourkin/domain/impactFigures';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { estimateFigureWidth } from '@/components/profile/figureWidth';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { getFormatLocale } from '@/lib/i18n';
 
 interface ImpactFiguresProps {
@@ -17,9 +18,9 @@ const FIGURE_MIN_WIDTH = 110;
 
 export const ImpactFigures = ({ report }: ImpactFiguresProps) => {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const { textScale } = useTextScale();
   const getMinWidth = (value: string) =>
-    Math.max(FIGURE_MIN_WIDTH, estimateFigureWidth(value)) * fontScale;
+    Math.max(FIGURE_MIN_WIDTH, estimateFigureWidth(value)) * textScale;
   const figures = listImpactFigures(report, getFormatLocale(), (unit, count) =>
     t(`impact.wait.${unit}`, { count }),
   );

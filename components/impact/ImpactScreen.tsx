@@ -14,7 +14,7 @@ import { Tile } from '@/components/ui/Tile';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useDateRange } from '@/hooks/profile/useDateRange';
 import { useErrorToast } from '@/hooks/useErrorToast';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useHasSideColumn } from '@/hooks/useHasSideColumn';
 import { useQuery } from '@/hooks/useQuery';
 import { saveRouteFile } from '@/lib/api/files';
 import { formatMonthYear } from '@/lib/format/dates';
@@ -44,7 +44,7 @@ const ImpactCharts = ({ report }: { report: ImpactReport }) => {
 export const ImpactScreen = () => {
   const { t } = useTranslation();
   const { id, name } = useCurrentCommunity();
-  const isDesktop = useLayoutSize() === 'desktop';
+  const hasSideColumn = useHasSideColumn();
   const rangeState = useDateRange();
   const { range } = rangeState;
   const input = range && { params: { id }, query: range };
@@ -105,7 +105,7 @@ export const ImpactScreen = () => {
           )}
         </QueryView>
       )}
-      {!isDesktop && appendix}
+      {!hasSideColumn && appendix}
     </Screen>
   );
 };

@@ -44,7 +44,7 @@ export const CommunityLogo = ({ community, size = 44 }: CommunityLogoProps) => {
           {initials}
         </Text>
       ) : (
-        <Icon name="people" size={size / 2} color="gold" />
+        <Icon name="people" size={size / 2} color="gold" isFixedSize />
       )}
     </View>
   );

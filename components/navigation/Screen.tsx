@@ -25,7 +25,12 @@ export const Screen = ({ gap, ref, children, ...frame }: ScreenProps) => {
   useScrollToTop(scrollRef);
 
   return (
-    <ScreenFrame frame={frame} layout={layout} isCollapsed={isCollapsed}>
+    <ScreenFrame
+      frame={frame}
+      layout={layout}
+      isCollapsed={isCollapsed}
+      isContentSized={layout.isDesktop && Boolean(frame.footer)}
+    >
       <ScrollView ref={scrollRef} {...scrollProps}>
         <FormScrollContent scrollViewRef={scrollRef} style={layout.columnStyle}>
           <ScreenTitle frame={frame} isInline={layout.isTitleInline} />

@@ -14,6 +14,8 @@ interface FrameProps {
   frame: ScreenFrameProps;
   layout: ScreenLayout;
   isCollapsed: boolean;
+  /** Sizes the scroll view to its content, so that the footer follows a short page. */
+  isContentSized?: boolean;
   /** The scroll view. */
   children: ReactNode;
 }
@@ -21,7 +23,13 @@ interface FrameProps {
 const IS_WEB = Platform.OS === 'web';
 
 /** Everything around a screen's scroll view. Features use Screen or ListScreen instead. */
-export const ScreenFrame = ({ frame, layout, isCollapsed, children }: FrameProps) => {
+export const ScreenFrame = ({
+  frame,
+  layout,
+  isCollapsed,
+  isContentSized = false,
+  children,
+}: FrameProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isFocused = useIsFocused();
@@ -49,7 +57,7 @@ export const ScreenFrame = ({ frame, layout, isCollapsed, children }: FrameProps
         keyboardVerticalOffset={frame.footer ? -bottomInset : 0}
         style={styles.fill}
       >
-        <View style={styles.fill}>
+        <View style={isContentSized ? styles.contentSized : styles.fill}>
           {frame.floatingNotice ? (
             <View
               style={[
@@ -74,20 +82,6 @@ export const ScreenFrame = ({ frame, layout, isCollapsed, children }: FrameProps
               {frame.floatingAction}
             </View>
           ) : null}
-          {sideColumnWidth > 0 && (
-            <View style={[columnStyle, styles.overlay, styles.sideColumn]}>
-              <ScrollView
-                showsVerticalScrollIndicator={false}
-                style={{ width: sideColumnWidth }}
-                contentContainerStyle={[
-                  styles.sideContent,
-                  { paddingTop: layout.topInset + layout.headerHeight },
-                ]}
-              >
-                {frame.sideColumn}
-              </ScrollView>
-            </View>
-          )}
         </View>
         {frame.footer ? (
           <Stack gap="sm" style={[columnStyle, styles.footer, { marginBottom: bottomInset }]}>
@@ -95,12 +89,27 @@ export const ScreenFrame = ({ frame, layout, isCollapsed, children }: FrameProps
           </Stack>
         ) : null}
       </KeyboardAvoidingView>
+      {sideColumnWidth > 0 && (
+        <View style={[columnStyle, styles.overlay, styles.sideColumn]}>
+          <ScrollView
+            showsVerticalScrollIndicator={false}
+            style={{ width: sideColumnWidth }}
+            contentContainerStyle={[
+              styles.sideContent,
+              { paddingTop: layout.topInset + layout.headerHeight },
+            ]}
+          >
+            {frame.sideColumn}
+          </ScrollView>
+        </View>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  contentSized: { flexShrink: 1 },
   // Inactive tabs stay mounted on the web; this takes them out of the keyboard's focus order.
   unfocused: { visibility: 'hidden' },
   overlay: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },

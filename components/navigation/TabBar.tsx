@@ -11,21 +11,25 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { triggerHaptic } from '@/lib/device/haptics';
 import { TabGlow } from './TabGlow';
-import { TABS, type Tab, type TabBadgeCounts } from './tabs';
+import type { Tab } from './tabs';
+import { useTabs } from './useTabs';
 
-interface TabBarProps extends BottomTabBarProps {
-  badgeCounts?: TabBadgeCounts;
-}
+/** The tab width that the longest label needs at its standard size. */
+const LABEL_WIDTH = 66;
+/** Larger labels would exceed the bar's height. */
+const MAX_LABEL_SCALE = 1.6;
 
 /** Overlays the bottom of the tab screens. Renders nothing on desktop, which has the SideRail. */
-export const TabBar = ({ state, navigation, insets, badgeCounts }: TabBarProps) => {
+export const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
+  const tabs = useTabs();
   if (useLayoutSize() === 'desktop') return null;
 
-  const tabWidth = Math.min(width - insets.left - insets.right, sizes.contentColumn) / TABS.length;
-  const activeIndex = TABS.findIndex((tab) => tab.name === state.routes[state.index]?.name);
+  const tabWidth = Math.min(width - insets.left - insets.right, sizes.contentColumn) / tabs.length;
+  const labelScale = Math.min(MAX_LABEL_SCALE, Math.max(1, tabWidth / LABEL_WIDTH));
+  const activeIndex = tabs.findIndex((tab) => tab.name === state.routes[state.index]?.name);
 
   const openTab = (tab: Tab) => {
     triggerHaptic('selection');
@@ -44,33 +48,36 @@ export const TabBar = ({ state, navigation, insets, badgeCounts }: TabBarProps) 
       <FrostedBackground />
       <View role="tablist" style={styles.tabs}>
         <TabGlow tabIndex={activeIndex} tabWidth={tabWidth} />
-        {TABS.map((tab, index) => {
+        {tabs.map((tab, index) => {
           const isActive = index === activeIndex;
           const color = isActive ? 'activeTab' : 'muted';
-          const label = t(`navigation.tabs.${tab.name}`);
-          const count = badgeCounts?.[tab.name] ?? 0;
           return (
             <Touchable
               key={tab.name}
               role="tab"
               aria-selected={isActive}
-              aria-label={count > 0 ? t('navigation.tabWithCount', { label, count }) : label}
+              aria-label={tab.accessibleName}
               onPress={() => openTab(tab)}
               style={[styles.tab, { width: tabWidth }]}
             >
-              <Icon name={isActive ? tab.activeIcon : tab.icon} size={24} color={color} />
+              <Icon
+                name={isActive ? tab.activeIcon : tab.icon}
+                size={24}
+                color={color}
+                isFixedSize
+              />
               <Text
                 variant={isActive ? 'captionStrong' : 'caption'}
                 color={color}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={labelScale}
                 style={styles.label}
               >
-                {label}
+                {tab.label}
               </Text>
               <View aria-hidden style={styles.badge}>
-                <CountBadge count={count} />
+                <CountBadge count={tab.badgeCount} />
               </View>
             </Touchable>
           );

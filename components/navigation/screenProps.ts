@@ -9,13 +9,13 @@ export interface ScreenFrameProps {
   /** Shown above the title. A string is set as muted text. */
   eyebrow?: ReactNode;
   headerAction?: ReactNode;
-  /** Pinned under the content and above the keyboard. */
+  /** Pinned above the keyboard. On desktop it follows the content of a short Screen. */
   footer?: ReactNode;
   /** A FloatingButton. */
   floatingAction?: ReactNode;
   /** Floats over the content, centred under the header. */
   floatingNotice?: ReactNode;
-  /** Mounted on desktop only. */
+  /** Mounted only while `useHasSideColumn` is true. */
   sideColumn?: ReactNode;
   backdrop?: ReactNode;
   /** Keeps the large title for screen readers only. */

@@ -10,4 +10,3 @@ export const TABS = [
 ] as const satisfies { name: string; href: string; icon: IconName; activeIcon: IconName }[];
 
 export type Tab = (typeof TABS)[number];
-export type TabBadgeCounts = Partial<Record<Tab['name'], number>>;

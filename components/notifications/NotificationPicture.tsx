@@ -30,7 +30,7 @@ export const NotificationPicture = ({ notification }: NotificationPictureProps) 
       <View
         style={[styles.kind, { backgroundColor: colors[background], borderColor: colors.card }]}
       >
-        <Icon name={icon} size={13} color={foreground} />
+        <Icon name={icon} size={13} color={foreground} isFixedSize />
       </View>
     </View>
   );

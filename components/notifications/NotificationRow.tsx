@@ -25,6 +25,7 @@ export const NotificationRow = ({ notification }: NotificationRowProps) => {
   const community = useCurrentCommunity();
   const { id, community_id, subject_title, minutes } = notification;
   const isUnread = notification.read_at === null;
+  const time = formatTime(notification.created_at);
 
   const handleOpen = () => {
     selectCommunity(community_id);
@@ -40,26 +41,22 @@ export const NotificationRow = ({ notification }: NotificationRowProps) => {
       leading={<NotificationPicture notification={notification} />}
       title={formatNotificationTitle(notification)}
       isTitleStrong={isUnread}
+      isCompact
       subtitle={
-        <>
-          {subject_title ? (
-            <Text variant="secondary" color="muted" numberOfLines={2}>
-              {subject_title}
-            </Text>
-          ) : null}
-          <Row isWrapping style={styles.details}>
-            <Text variant="caption" color="muted">
-              {formatTime(notification.created_at)}
-            </Text>
-            {minutes !== null && (
-              <Tag
-                tone={minutes > 0 ? 'success' : 'neutral'}
-                label={formatSignedHoursWithUnit(minutes)}
-              />
-            )}
-            {community_id !== community.id && <Tag label={notification.community_name} />}
-          </Row>
-        </>
+        <Row isWrapping style={styles.details}>
+          <Text variant="caption" color="muted">
+            {subject_title
+              ? t('notifications.subjectAndTime', { subject: subject_title, time })
+              : time}
+          </Text>
+          {minutes !== null && (
+            <Tag
+              tone={minutes > 0 ? 'success' : 'neutral'}
+              label={formatSignedHoursWithUnit(minutes)}
+            />
+          )}
+          {community_id !== community.id && <Tag label={notification.community_name} />}
+        </Row>
       }
       trailing={
         isUnread && (

@@ -8,8 +8,10 @@ import { Card } from '@/components/ui/Card';
 import { DateBlock } from '@/components/ui/DateBlock';
 import { HoursFigure } from '@/components/ui/HoursFigure';
 import { Row } from '@/components/ui/Row';
+import { RowBody } from '@/components/ui/RowBody';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { formatDateBlock, formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
 import { getFormatLocale } from '@/lib/i18n';
 import { OfferTags } from './OfferTags';
@@ -25,8 +27,9 @@ const MIN_WIDTH_FOR_INLINE_COST = 360;
 
 export const OfferCard = ({ offer, now }: OfferCardProps) => {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_COST;
+  const { width } = useWindowDimensions();
+  const { textScale } = useTextScale();
+  const isNarrow = width / textScale < MIN_WIDTH_FOR_INLINE_COST;
   const { starts_at, place, teacher } = offer;
   const time = isSameYear(starts_at, now)
     ? formatWeekdayTime(starts_at)
@@ -41,9 +44,9 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
 
   return (
     <Card href={`/offers/${offer.id}`}>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <DateBlock {...formatDateBlock(starts_at)} />
-        <Stack gap="none" flex={1}>
+        <RowBody>
           <Row align="baseline">
             <Text variant="bodyStrong" style={styles.title}>
               {offer.title}
@@ -53,7 +56,7 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
           <Text variant="secondary" color="muted">
             {place ? t('offers.timeAndPlace', { time, place }) : time}
           </Text>
-        </Stack>
+        </RowBody>
       </Row>
       <Row justify="space-between" isWrapping>
         <Row style={styles.shrinking}>

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '@/components/navigation/FloatingButton';
 import { ListScreen } from '@/components/navigation/ListScreen';
+import { BalanceTile } from '@/components/profile/BalanceTile';
+import { OpenRequestsTile } from '@/components/requests/OpenRequestsTile';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { IconName } from '@/constants/icons';
 import { useOfferList } from '@/hooks/offers/useOfferList';
@@ -51,6 +53,12 @@ export const OffersScreen = ({ filter, onFilterChange }: OffersScreenProps) => {
         message: t(`offers.empty.${filter}.message`),
         action: filter === 'joined' ? browseAction : undefined,
       }}
+      sideColumn={
+        <>
+          <BalanceTile />
+          <OpenRequestsTile />
+        </>
+      }
       floatingAction={<FloatingButton label={t('offers.newOffer')} href="/offers/new" />}
     />
   );

@@ -5,6 +5,7 @@ import { QueryView } from '@/components/navigation/QueryView';
 import { Screen } from '@/components/navigation/Screen';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useWallet } from '@/hooks/profile/useWallet';
+import { useHasSideColumn } from '@/hooks/useHasSideColumn';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { invalidateQueries } from '@/lib/api/queries';
 import { formatHoursWithUnit } from '@/lib/format/hours';
@@ -21,6 +22,7 @@ export const ProfileScreen = () => {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isDesktop = useLayoutSize() === 'desktop';
+  const hasSideColumn = useHasSideColumn();
   const walletQuery = useWallet();
 
   const refreshTiles = () => {
@@ -36,7 +38,7 @@ export const ProfileScreen = () => {
       backdrop={<SkyBackdrop />}
       sideColumn={<ProfileMenu />}
       onRefresh={refreshTiles}
-      headerAction={!isDesktop && <ProfileHeaderMenu />}
+      headerAction={!hasSideColumn && <ProfileHeaderMenu />}
     >
       <QueryView query={walletQuery}>
         {(wallet) => (
@@ -62,7 +64,7 @@ export const ProfileScreen = () => {
           </>
         )}
       </QueryView>
-      {!isDesktop && <ProfileMenu />}
+      {!hasSideColumn && <ProfileMenu />}
     </Screen>
   );
 };

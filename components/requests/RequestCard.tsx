@@ -7,6 +7,7 @@ import { HoursFigure } from '@/components/ui/HoursFigure';
 import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
 import { Row } from '@/components/ui/Row';
+import { RowBody } from '@/components/ui/RowBody';
 import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { SKILL_ICONS } from '@/constants/icons';
@@ -26,15 +27,15 @@ export const RequestCard = ({ request }: RequestCardProps) => {
   return (
     <Card href={`/requests/${request.id}`}>
       <Stack gap="xs">
-        <Row align="flex-start" gap="md">
-          <Stack gap="xs" flex={1}>
+        <Row align="flex-start" gap="md" isWrapping>
+          <RowBody gap="xs">
             <IconLabel
               variant="caption"
               icon={SKILL_ICONS[category]}
               label={t(`skills.${category}`)}
             />
             <Text variant="bodyStrong">{request.title}</Text>
-          </Stack>
+          </RowBody>
           <HoursFigure
             color="brand"
             value={formatShortHours(request.est_minutes, getFormatLocale())}

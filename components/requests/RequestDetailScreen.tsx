@@ -12,7 +12,7 @@ import { SKILL_ICONS } from '@/constants/icons';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useRequestActions } from '@/hooks/requests/useRequestActions';
 import { useRequestSheets } from '@/hooks/requests/useRequestSheets';
-import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { useHasSideColumn } from '@/hooks/useHasSideColumn';
 import type { QueryState } from '@/lib/api/queryState';
 import { PersonCard } from './PersonCard';
 import { PrivateDetailsTile } from './PrivateDetailsTile';
@@ -29,7 +29,7 @@ interface RequestDetailScreenProps {
 export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const isDesktop = useLayoutSize() === 'desktop';
+  const hasSideColumn = useHasSideColumn();
   const sheets = useRequestSheets(request);
   const { mainAction, fallbackAction, stepAction, menuItems } = useRequestActions(
     request,
@@ -91,7 +91,7 @@ export const RequestDetailScreen = ({ request, query }: RequestDetailScreenProps
         <RequestSummary request={request} />
         {isHelping && privateDetails}
         <RequestProgress request={request} action={stepAction} />
-        {!isDesktop && contactSection}
+        {!hasSideColumn && contactSection}
         {!isHelping && privateDetails}
         <RequestReviews request={request} />
       </Screen>

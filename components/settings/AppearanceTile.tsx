@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Tile } from '@/components/ui/Tile';
 import { THEME_PREFERENCES, usePreferencesStore } from '@/lib/stores/preferences';
+import { TextSizeField } from './TextSizeField';
 
 export const AppearanceTile = () => {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export const AppearanceTile = () => {
         value={theme}
         onChange={setTheme}
       />
+      <TextSizeField />
     </Tile>
   );
 };

@@ -16,6 +16,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { ToastViewport } from '@/components/ui/ToastViewport';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useModalPresentation } from './useModalPresentation';
@@ -25,10 +26,13 @@ export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  /** Stays in view below the scrolling content. */
+  /** Stays in view below the scrolling content, where there is room. */
   footer?: ReactNode;
   children?: ReactNode;
 }
+
+/** In a lower window, or with larger text, a pinned footer would cover most of the content. */
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 430;
 
 /** Keep it mounted and toggle `isOpen`. Sheets that replace each other must be siblings. */
 export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) => {
@@ -36,6 +40,7 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { textScale, layoutScale } = useTextScale();
   const scrollViewRef = useRef<ScrollView>(null);
   const isDialog = useLayoutSize() !== 'phone';
   const { isVisible, hideModal, handleDismiss } = useModalPresentation(isOpen);
@@ -49,6 +54,8 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
     inputRange: [0, 1],
     outputRange: [isDialog ? spacing.xxl : height, 0],
   });
+  const isFooterPinned = height / textScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const footerView = Boolean(footer) && <View style={styles.footer}>{footer}</View>;
 
   return (
     <Modal
@@ -83,7 +90,7 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
             styles.panel,
             { backgroundColor: colors.card, transform: [{ translateY }] },
             isDialog
-              ? [styles.dialog, { opacity: progress }]
+              ? [styles.dialog, { width: sizes.dialog * layoutScale, opacity: progress }]
               : { paddingBottom: Math.max(insets.bottom, spacing.xl) },
             !isOpen && styles.closing,
           ]}
@@ -108,9 +115,10 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
               <FormScrollContent scrollViewRef={scrollViewRef} style={styles.content}>
                 {children}
               </FormScrollContent>
+              {!isFooterPinned && footerView}
             </ScrollView>
           </FormContext>
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          {isFooterPinned && footerView}
         </Animated.View>
       </KeyboardAvoidingView>
       {isOpen && <ToastViewport />}
@@ -129,7 +137,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   dialog: {
-    width: sizes.dialog,
     marginBottom: spacing.xxl,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.xs,

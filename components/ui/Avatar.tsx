@@ -28,7 +28,7 @@ export const Avatar = ({ member, size = 36 }: AvatarProps) => {
       aria-hidden
       style={[
         styles.avatar,
-        { width: size, height: size, backgroundColor: getAvatarColor(member.id) },
+        { width: size, height: size, backgroundColor: getAvatarColor(member.display_name) },
       ]}
     >
       {initials ? (
@@ -41,7 +41,7 @@ export const Avatar = ({ member, size = 36 }: AvatarProps) => {
           {initials}
         </Text>
       ) : (
-        <Icon name="person" size={size / 2} color="onAvatar" />
+        <Icon name="person" size={size / 2} color="onAvatar" isFixedSize />
       )}
       {member.avatar_url ? (
         <Image

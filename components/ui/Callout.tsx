@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { tones, type Tone } from '@/constants/colors';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
 import { PressArea, type OptionalPressProps } from './PressArea';
@@ -25,6 +26,7 @@ const TONE_ICONS: Record<Tone, IconName> = {
 
 export const Callout = ({ title, message, tone = 'accent', icon, onPress, href }: CalloutProps) => {
   const { colors } = useTheme();
+  const { isNarrow } = useTextScale();
   const { background, foreground } = tones[tone];
   return (
     <PressArea
@@ -32,7 +34,7 @@ export const Callout = ({ title, message, tone = 'accent', icon, onPress, href }
       href={href}
       style={[styles.callout, { backgroundColor: colors[background] }]}
     >
-      <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} />
+      {!isNarrow && <Icon name={icon ?? TONE_ICONS[tone]} color={foreground} />}
       <Text variant="secondary" role={tone === 'danger' ? 'alert' : undefined} style={styles.text}>
         {title ? <Text variant="secondaryStrong">{`${title} `}</Text> : null}
         {message}

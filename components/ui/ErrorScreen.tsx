@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { BrandMark } from '@/components/brand/BrandMark';
 import { SkyBackdrop } from '@/components/brand/SkyBackdrop';
 import { sizes, spacing } from '@/constants/theme';
+import { TextScaleProvider } from '@/contexts/TextScaleContext';
 import { ThemeProvider, useTheme } from '@/contexts/ThemeContext';
 import { submitCrashReport } from '@/lib/crashReports/reportQueue';
 import { isMissingChunkError, reloadOnceForChunk } from '@/lib/serviceWorker/missingChunks';
@@ -37,7 +38,7 @@ const ErrorScreenContent = ({ onRetry }: ErrorScreenContentProps) => {
   );
 };
 
-/** Has its own ThemeProvider because the root ErrorBoundary replaces the root layout. */
+/** Has its own providers because the root ErrorBoundary replaces the root layout. */
 export const ErrorScreen = ({ error, retry }: ErrorBoundaryProps) => {
   useEffect(() => {
     if (isMissingChunkError(error)) reloadOnceForChunk(error);
@@ -49,7 +50,9 @@ export const ErrorScreen = ({ error, retry }: ErrorBoundaryProps) => {
 
   return (
     <ThemeProvider>
-      <ErrorScreenContent onRetry={handleRetry} />
+      <TextScaleProvider>
+        <ErrorScreenContent onRetry={handleRetry} />
+      </TextScaleProvider>
     </ThemeProvider>
   );
 };

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { triggerHaptic } from '@/lib/device/haptics';
@@ -7,6 +8,8 @@ import { Row } from './Row';
 import type { SingleChoiceProps } from './singleChoice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const CHIP_MAX_WIDTH = 280;
 
 /** Scrolls from edge to edge on a phone, and wraps on wider screens, where a mouse is likely. */
 export const FilterChips = <Value extends string>({
@@ -16,6 +19,7 @@ export const FilterChips = <Value extends string>({
   onChange,
 }: SingleChoiceProps<Value>) => {
   const { colors } = useTheme();
+  const { textScale } = useTextScale();
   const isPhone = useLayoutSize() === 'phone';
 
   const chips = (
@@ -27,7 +31,7 @@ export const FilterChips = <Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, { maxWidth: CHIP_MAX_WIDTH * textScale }]}
             onPress={() => {
               triggerHaptic('selection');
               onChange(option.value);
@@ -70,7 +74,6 @@ const styles = StyleSheet.create({
   group: { rowGap: 0 },
   target: {
     minWidth: sizes.touchTarget,
-    maxWidth: 280,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -23,7 +23,7 @@ export const IconBox = ({ icon, tone = 'brand', size = 36 }: IconBoxProps) => {
         backgroundColor: colors[background],
       }}
     >
-      <Icon name={icon} size={Math.round(size * 0.54)} color={foreground} />
+      <Icon name={icon} size={Math.round(size * 0.54)} color={foreground} isFixedSize />
     </Stack>
   );
 };

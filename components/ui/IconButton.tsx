@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { radii, sizes } from '@/constants/theme';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePendingPress } from '@/hooks/usePendingPress';
 import { CountBadge } from './CountBadge';
@@ -67,8 +67,9 @@ export const IconButton = ({
 
 const styles = StyleSheet.create({
   button: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    padding: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -36,8 +36,8 @@ const StepMarker = ({ state }: Pick<ProgressStep, 'state'>) => {
       aria-label={t(`ui.stepStates.${state}`)}
       style={[styles.marker, stateStyles[state]]}
     >
-      {state === 'done' && <Icon name="checkmark" size={15} color="onBrand" />}
-      {state === 'cancelled' && <Icon name="close" size={15} color="onBrand" />}
+      {state === 'done' && <Icon name="checkmark" size={15} color="onBrand" isFixedSize />}
+      {state === 'cancelled' && <Icon name="close" size={15} color="onBrand" isFixedSize />}
     </View>
   );
 };

@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { radii, spacing } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePendingPress } from '@/hooks/usePendingPress';
 import { CountBadge } from './CountBadge';
@@ -39,6 +40,7 @@ export const SettingsRow = ({
   isDestructive = false,
 }: SettingsRowProps) => {
   const { colors } = useTheme();
+  const { isNarrow } = useTextScale();
   const { isPending, handlePress } = usePendingPress(
     toggle ? () => toggle.onChange(!toggle.isOn) : onPress,
   );
@@ -46,7 +48,7 @@ export const SettingsRow = ({
 
   const content = (
     <>
-      <IconBox icon={icon} tone={isDestructive ? 'danger' : 'brand'} />
+      {!isNarrow && <IconBox icon={icon} tone={isDestructive ? 'danger' : 'brand'} />}
       <Stack gap="none" flex={1}>
         <Row justify="space-between" isWrapping style={styles.labelRow}>
           <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>

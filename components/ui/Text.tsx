@@ -1,6 +1,8 @@
+import type { Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { typography, type TextVariant } from '@/constants/theme';
+import { useScaledTextStyle, useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 interface TextProps extends NativeTextProps {
@@ -9,26 +11,41 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
   /** Marks the text as a heading. Level 1 belongs to the screen frame. */
   headingLevel?: 1 | 2 | 3;
+  ref?: Ref<NativeText>;
 }
 
-/** System text scaling stops at this size, so that a title's words still fit on a phone. */
-const MAX_SCALED_FONT_SIZE = 52;
+/** Scaling stops at these sizes, so that a title's words still fit on a line. */
+const MAX_SCALED_FONT_SIZES = { narrow: 38, wide: 56 };
 
 export const Text = ({
   variant = 'body',
   color = 'text',
   align,
   headingLevel,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...textProps
 }: TextProps) => {
   const { colors } = useTheme();
+  const { isNarrow } = useTextScale();
+  const maxFontSize = MAX_SCALED_FONT_SIZES[isNarrow ? 'narrow' : 'wide'];
+  const maxScale = maxFontSizeMultiplier ?? Math.max(1, maxFontSize / typography[variant].fontSize);
+  const baseStyle = [
+    styles.text,
+    typography[variant],
+    { color: colors[color], textAlign: align },
+    style,
+  ];
+  const scaledStyle = useScaledTextStyle(baseStyle, maxScale);
+
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize)}
+      allowFontScaling={allowFontScaling}
+      maxFontSizeMultiplier={maxScale}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
-      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={allowFontScaling ? scaledStyle : baseStyle}
     />
   );
 };

@@ -10,7 +10,7 @@ export const getInitials = (displayName: string): string[] =>
     .flatMap((word) => INITIAL_PATTERN.exec(word)?.[0].toUpperCase() ?? [])
     .filter((_initial, index, initials) => index === 0 || index === initials.length - 1);
 
-export const getAvatarColor = (memberId: string): string => {
-  const checksum = [...memberId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+export const getAvatarColor = (displayName: string): string => {
+  const checksum = [...displayName].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return avatarColors[checksum % avatarColors.length] ?? avatarColors[0];
 };

@@ -1,6 +1,7 @@
 export const navigation = {
   back: 'Back',
   mainMenu: 'Main menu',
+  skipToContent: 'Skip to content',
   pageTitle: '{{title}} · Hourkin',
   tabs: {
     feed: 'Feed',

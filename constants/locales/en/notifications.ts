@@ -2,6 +2,7 @@ export const notifications = {
   inbox: 'Inbox',
   inboxWithUnread_one: 'Inbox, {{count, number}} unread',
   inboxWithUnread_other: 'Inbox, {{count, number}} unread',
+  subjectAndTime: '{{subject}} · {{time}}',
   unread: 'Unread',
   unreadCount_one: '{{count, number}} new notice',
   unreadCount_other: '{{count, number}} new notices',

@@ -2,6 +2,13 @@ export const settings = {
   title: 'Settings',
   groups: { account: 'Account', communities: 'Communities', data: 'Your data' },
   appearance: { label: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  textSize: {
+    label: 'Text size',
+    standard: 'Standard',
+    large: 'Large',
+    larger: 'Larger',
+    largest: 'Largest',
+  },
   notifications: 'Notifications',
   blocked: 'Blocked members',
   leave: 'Leave',
