@@ -1,4 +1,5 @@
 import type { Browser, BrowserContextOptions, ViewportSize } from '@playwright/test';
+import { ui } from '../../constants/locales/en/ui';
 import { createAppContext, PHONE_VIEWPORT, TOKEN_STORAGE_KEY } from './browser';
 import { trackPageActivity } from './pageActivity';
 import { prepareScene, type Scene } from './scenes';
@@ -66,6 +67,11 @@ export const createSceneViewer = async (
     // React delays a lazily loaded route, and the page is idle in the meantime.
     await page.locator('h1:visible').waitFor();
     await waitUntilIdle();
+    // An error boundary catches the error, so it raises no `pageerror` event.
+    for (const name of [ui.crash.title, ui.error.title]) {
+      if (await page.locator('h1, h2').getByText(name).count())
+        throw new Error(`${page.url()} shows "${name}"`);
+    }
   };
 
   return {
