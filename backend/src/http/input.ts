@@ -8,6 +8,12 @@ import { ApiError } from '../errors';
 const ParamsSchema = v.record(v.string(), IdSchema);
 const PARSE_CONFIG = { abortPipeEarly: true };
 
+/** Many JSON encoders write null for an omitted field. Only in a PATCH does null clear a value. */
+const getBody = ({ method, body }: Request): unknown => {
+  if (method === 'PATCH') return body ?? {};
+  return Object.fromEntries(Object.entries(body ?? {}).filter(([, value]) => value !== null));
+};
+
 /** Throws a 404 for a malformed path parameter and a ValiError for an invalid query or body. */
 export const parseRouteInput = <R extends Route>(
   route: R,
@@ -20,6 +26,6 @@ export const parseRouteInput = <R extends Route>(
     // Express extracts exactly the parameters that route.path names.
     params: params.output as ParsedRouteInput<R>['params'],
     query: route.query && v.parse(route.query, request.query, PARSE_CONFIG),
-    body: route.body && v.parse(route.body, request.body ?? {}, PARSE_CONFIG),
+    body: route.body && v.parse(route.body, getBody(request), PARSE_CONFIG),
   };
 };

@@ -64,3 +64,11 @@ it('names a missing setting', () => {
     'Setting APP_SECRET is required',
   );
 });
+
+it('treats null as an omitted field in a POST', async () => {
+  const body = { name: 'Hillside', description: null };
+
+  expect(await user.call(communityRoutes.createCommunity, { body })).toMatchObject({
+    description: '',
+  });
+});
