@@ -1,4 +1,4 @@
-import { normalizeDigits } from './hours';
+import { normalizeDigits } from './text';
 
 export const JOIN_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 export const JOIN_CODE_LENGTH = 6;

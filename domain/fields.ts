@@ -3,17 +3,26 @@ import { normalizeCode, SIGN_IN_CODE_LENGTH } from './codes';
 import { isCalendarDate, isTimeZone } from './dates';
 import * as limits from './limits';
 import { SKILLS } from './skills';
+import { countCharacters } from './text';
 import { messageKey, type ValidationKey } from './validation';
 
 const EMAIL_PATTERN =
   /^[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
 
-/** Trimmed text that may be empty. Lengths count code points. */
+const createLengthCheck = (maxLength: number) =>
+  v.rawCheck<string>(({ dataset, addIssue }) => {
+    if (dataset.typed && countCharacters(dataset.value) > maxLength) {
+      addIssue({ message: messageKey('too_long'), expected: String(maxLength) });
+    }
+  });
+
+/** Trimmed text that may be empty. `maxLength` counts visible characters. */
 export const createTextSchema = (maxLength: number) =>
   v.pipe(
     v.string(),
     v.trim(),
-    v.maxCodePoints(maxLength, messageKey('too_long')),
+    createLengthCheck(maxLength),
+    v.metadata({ maxLength }),
     // PostgreSQL's text type cannot store U+0000.
     v.excludes('\0', messageKey('unsupported_character')),
   );

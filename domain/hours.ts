@@ -1,19 +1,9 @@
+import { normalizeDigits } from './text';
+
 const MINUTES_PER_HOUR = 60;
 const MINUS_SIGN = '\u2212';
 const CLOCK_PATTERN = /^(\d{1,3})\s*[:h]\s*([0-5]\d)$/;
 const DECIMAL_PATTERN = /^(\d{1,3}\.?|\d{0,3}\.\d{1,2})$/;
-
-/** Unicode stores each script's digits as a contiguous run that starts at zero. */
-const getDigitValue = (digit: string): number => {
-  const codePoint = digit.codePointAt(0) ?? 0;
-  let offset = 0;
-  while (/\p{Nd}/u.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
-  return offset % 10;
-};
-
-/** Converts full-width characters and the decimal digits of any script to ASCII. */
-export const normalizeDigits = (text: string): string =>
-  text.normalize('NFKC').replace(/\p{Nd}/gu, (digit) => String(getDigitValue(digit)));
 
 /**
  * Parses typed hours (`1.5`, `1,5`, `1:30`, `1h30`, `1.5 h`) into integer minutes.

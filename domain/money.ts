@@ -1,4 +1,4 @@
-import { normalizeDigits } from './hours';
+import { normalizeDigits } from './text';
 
 // An amount is a decimal string such as `1250.5`. PostgreSQL's numeric type does all arithmetic.
 

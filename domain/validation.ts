@@ -25,7 +25,8 @@ export const getFieldErrors = (
   for (const issue of issues) {
     const path = v.getDotPath(issue);
     if (path === null) continue;
-    fieldErrors[path] ??= translate(getValidationKey(issue), { limit: Number(issue.requirement) });
+    const limit = Number(issue.requirement ?? issue.expected);
+    fieldErrors[path] ??= translate(getValidationKey(issue), { limit });
   }
   return fieldErrors;
 };

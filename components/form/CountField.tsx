@@ -1,4 +1,4 @@
-import { normalizeDigits } from '@hourkin/domain/hours';
+import { normalizeDigits } from '@hourkin/domain/text';
 import { StepperField } from './StepperField';
 import type { FieldProps } from './useField';
 

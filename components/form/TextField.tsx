@@ -1,3 +1,4 @@
+import { countCharacters } from '@hourkin/domain/text';
 import { useRef, type ReactNode, type Ref, useImperativeHandle } from 'react';
 import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { typography } from '@/constants/theme';
@@ -42,7 +43,7 @@ export const TextField = ({
   return (
     <FieldFrame
       field={field}
-      counter={maxLength ? { length: [...value.trim()].length, limit: maxLength } : undefined}
+      counter={maxLength ? { length: countCharacters(value.trim()), limit: maxLength } : undefined}
     >
       <InputBox isInvalid={Boolean(error)}>
         <ScaledTextInput
