@@ -78,9 +78,11 @@ export const CalendarDateSchema = v.pipe(
   v.check(isCalendarDate, messageKey('date')),
 );
 
-/** An ISO 8601 instant with an offset, normalized to UTC. */
+/** An ISO 8601 instant with an offset, normalized to UTC. The seconds may be omitted. */
 export const InstantSchema = v.pipe(
   v.string(),
+  v.metadata({ format: 'date-time' }),
+  v.transform((text) => text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')),
   v.isoTimestamp(messageKey('date_time')),
   v.check(
     (text) => isCalendarDate(text.slice(0, 10)) && !Number.isNaN(Date.parse(text)),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { expect, it } from 'vitest';
-import { NameSchema } from '../fields';
+import { InstantSchema, NameSchema } from '../fields';
 import { getFieldErrors } from '../validation';
 
 it.each([
@@ -24,4 +24,8 @@ it('passes the character limit to the message', () => {
   expect(getFieldErrors(issues, (key, { limit }) => `${key} ${limit}`)).toEqual({
     name: 'too_long 60',
   });
+});
+
+it('accepts an instant without seconds', () => {
+  expect(v.parse(InstantSchema, '2027-03-14T01:30-05:00')).toBe('2027-03-14T06:30:00.000Z');
 });
