@@ -20,6 +20,7 @@ const USER = {
   email: 'walter@example.org',
   email_confirmed: true,
   has_password: true,
+  push_token: null,
   bio: '',
   offered_skills: [],
   created_at: '2027-01-01T00:00:00.000Z',

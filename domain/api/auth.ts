@@ -17,6 +17,7 @@ export const UserSchema = v.object({
   email: v.string(),
   email_confirmed: v.boolean(),
   has_password: v.boolean(),
+  push_token: v.nullable(v.string()),
   bio: v.string(),
   offered_skills: v.array(SkillSchema),
   created_at: v.string(),

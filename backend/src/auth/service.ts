@@ -98,7 +98,7 @@ export const signInWithCode = async (
     const isFirstProof = user.email_confirmed_at === null;
     const shouldRevoke = isFirstProof && user.id !== newUser.id && callerToken === null;
     if (shouldRevoke) {
-      await db.update(UserEntity, { id: user.id }, { password_hash: null });
+      await db.update(UserEntity, { id: user.id }, { password_hash: null, push_token: null });
       await revokeAllSessions(db, user.id);
     }
     if (isFirstProof)

@@ -14,6 +14,7 @@ export const getUser = async ({ db, settings }: ServiceContext, userId: string):
     email: requireFound(user.email),
     email_confirmed: user.email_confirmed_at !== null,
     has_password: user.password_hash !== null,
+    push_token: user.push_token,
     display_name: requireFound(user.display_name),
     avatar_url: signAvatarUrl(settings, user.avatar_key),
     bio: user.bio,

@@ -1,6 +1,7 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { communityRoutes } from '@hourkin/domain/api/communities';
 import { allRoutes } from '@hourkin/domain/api/index';
+import { notificationRoutes } from '@hourkin/domain/api/notifications';
 import { systemRoutes } from '@hourkin/domain/api/system';
 import { expect, it } from 'vitest';
 import { signUpUser, startTestServer } from '../../__tests__/support/testServer';
@@ -71,4 +72,10 @@ it('treats null as an omitted field in a POST', async () => {
   expect(await user.call(communityRoutes.createCommunity, { body })).toMatchObject({
     description: '',
   });
+});
+
+it('returns the stored push token with the user', async () => {
+  await user.call(notificationRoutes.savePushToken, { body: { push_token: 'device-1' } });
+
+  expect((await user.call(authRoutes.getCurrentUser)).push_token).toBe('device-1');
 });
