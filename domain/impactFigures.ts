@@ -31,7 +31,7 @@ export const listImpactFigures = (
     median_wait_minutes === null
       ? UNDEFINED_FIGURE
       : formatInLargestUnit(median_wait_minutes, formatWait);
-  const moneyRaised = Number(report.raised_amount).toLocaleString(locale, {
+  const moneyRaised = report.raised_amount.toLocaleString(locale, {
     style: 'currency',
     currency,
   });

@@ -1,6 +1,7 @@
 import { normalizeDigits } from './text';
 
-// An amount is a decimal string such as `1250.5`. PostgreSQL's numeric type does all arithmetic.
+// An amount has at most 15 digits, so a number holds it without loss. PostgreSQL's numeric type
+// computes all sums.
 
 const AMOUNT_PATTERN = /^\d{1,12}(\.\d{1,3})?$/;
 const AFFIX_PATTERN = /^([^\d.,]*)([\d.,' \u066B]*\d[.,]?)(\D*)$/;
@@ -33,7 +34,8 @@ export const normalizeAmount = (decimal: string): string =>
 export const isValidAmount = (amount: string): boolean =>
   AMOUNT_PATTERN.test(amount) && amount !== '0';
 
-export const countFractionDigits = (amount: string): number => amount.split('.')[1]?.length ?? 0;
+export const countFractionDigits = (amount: number | string): number =>
+  String(amount).split('.')[1]?.length ?? 0;
 
 const removeGrouping = (integer: string): string => integer.replace(/\D/g, '');
 
@@ -81,11 +83,8 @@ export const parseMoney = (text: string, notation: MoneyNotation): MoneyResult =
   return isValidAmount(result.amount) ? result : { error: 'range' };
 };
 
-const toThousandths = (amount: string): bigint => {
-  const [integer = '', fraction = ''] = amount.split('.');
-  return BigInt(integer + fraction.padEnd(3, '0'));
-};
+const toThousandths = (amount: number): bigint => BigInt(Math.round(amount * 1000));
 
 /** The whole percentage of `goalAmount` that is raised, rounded down. It may exceed 100. */
-export const getRaisedPercent = (raisedAmount: string, goalAmount: string): number =>
+export const getRaisedPercent = (raisedAmount: number, goalAmount: number): number =>
   Number((toThousandths(raisedAmount) * BigInt(100)) / toThousandths(goalAmount));

@@ -29,7 +29,7 @@ export const EventPreview = ({ values, committee, currency }: EventPreviewProps)
           committee,
           currency,
           status: 'published',
-          raised_amount: '0',
+          raised_amount: 0,
         }}
       />
       <Divider />

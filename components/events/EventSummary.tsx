@@ -38,7 +38,7 @@ export const EventSummary = ({ event, trailing }: EventSummaryProps) => {
           {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </Row>
       )}
-      {(event.goal_amount !== null || event.raised_amount !== '0') && (
+      {(event.goal_amount !== null || event.raised_amount > 0) && (
         <FundraisingProgress event={event} />
       )}
     </>

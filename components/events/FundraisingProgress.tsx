@@ -19,7 +19,7 @@ const HERO_MAX_LENGTH = 9;
 export const FundraisingProgress = ({ event, isProminent = false }: FundraisingProgressProps) => {
   const { t } = useTranslation();
   const amount = formatMoney(event.raised_amount, event.currency);
-  const goal = event.goal_amount && formatMoney(event.goal_amount, event.currency);
+  const goal = event.goal_amount === null ? null : formatMoney(event.goal_amount, event.currency);
   const prominentVariant = amount.length > HERO_MAX_LENGTH ? 'detailTitle' : 'heroSmall';
 
   const bar =

@@ -22,7 +22,7 @@ export const MoneyField = ({ currency, error, ...fieldProps }: MoneyFieldProps) 
       error={error && parseError ? t(`events.money.${parseError}`, { currency }) : error}
       trailing={
         <Text variant="secondaryStrong" color="muted" style={styles.parsedAmount}>
-          {amount ? formatMoney(amount, currency) : currency}
+          {amount ? formatMoney(Number(amount), currency) : currency}
         </Text>
       }
     />

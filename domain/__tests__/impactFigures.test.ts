@@ -11,7 +11,7 @@ const EMPTY_REPORT = {
   request_count: 0,
   filled_request_count: 0,
   median_wait_minutes: null,
-  raised_amount: '0',
+  raised_amount: 0,
   currency: 'GBP',
 };
 

@@ -75,10 +75,10 @@ it.each([
 });
 
 it.each([
-  ['1240', '2000', 62],
-  ['0.29', '1', 29],
-  ['1999.99', '2000', 99],
-  ['3000', '2000', 150],
+  [1240, 2000, 62],
+  [0.29, 1, 29],
+  [1999.99, 2000, 99],
+  [3000, 2000, 150],
 ])('%s of %s is %i percent', (raised, goal, expected) => {
   expect(getRaisedPercent(raised, goal)).toBe(expected);
 });

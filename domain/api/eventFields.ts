@@ -26,6 +26,7 @@ export const AmountSchema = v.pipe(
   v.maxLength(AMOUNT_MAX_LENGTH, messageKey('money')),
   v.transform(normalizeAmount),
   v.check(isValidAmount, messageKey('money')),
+  v.toNumber(),
 );
 
 /** An address typed without a scheme gets `https://`. Android requires a lower-case scheme. */

@@ -12,8 +12,6 @@ export const RSVP_ANSWERS = ['yes', 'maybe', 'no'] as const;
 export type RsvpAnswer = (typeof RSVP_ANSWERS)[number];
 const RsvpAnswerSchema = v.picklist(RSVP_ANSWERS);
 
-const DecimalSchema = v.pipe(v.string(), v.description('An exact decimal, such as "1250.5".'));
-
 export const EventSchema = v.object({
   id: v.string(),
   community_id: v.string(),
@@ -29,8 +27,8 @@ export const EventSchema = v.object({
   ends_at: v.string(),
   location: v.nullable(v.string()),
   currency: v.string(),
-  goal_amount: v.nullable(DecimalSchema),
-  raised_amount: DecimalSchema,
+  goal_amount: v.nullable(v.number()),
+  raised_amount: v.number(),
   donation_url: v.nullable(v.string()),
   decline_note: v.nullable(v.string()),
   sequence: v.number(),
@@ -56,7 +54,7 @@ export type Rsvp = v.InferOutput<typeof RsvpSchema>;
 const DonationSchema = v.object({
   id: v.string(),
   event_id: v.string(),
-  amount: DecimalSchema,
+  amount: v.number(),
   note: v.nullable(v.string()),
   recorded_by: v.string(),
   recorder: MemberSummarySchema,

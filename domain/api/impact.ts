@@ -17,7 +17,7 @@ const ImpactReportSchema = v.object({
   request_count: createFigureSchema('Requests posted in the period, cancelled ones included.'),
   filled_request_count: createFigureSchema('Those that are accepted, completed or closed.'),
   median_wait_minutes: v.nullable(createFigureSchema('From posting to acceptance.')),
-  raised_amount: v.pipe(v.string(), v.description('The decimal sum of donations recorded.')),
+  raised_amount: createFigureSchema('The sum of the donations recorded.'),
   currency: v.string(),
   months: v.array(v.object({ month: v.string(), clock_minutes: v.number() })),
   categories: v.array(CategoryHoursSchema),

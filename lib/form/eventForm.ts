@@ -68,7 +68,7 @@ export const toEventFormValues = (event: CommunityEvent): EventFormValues => ({
   starts_at: event.starts_at,
   ends_at: event.ends_at,
   location: event.location ?? '',
-  goal_amount: formatMoneyInput(event.goal_amount ?? ''),
+  goal_amount: event.goal_amount === null ? '' : formatMoneyInput(event.goal_amount),
   donation_url: event.donation_url ?? '',
 });
 

@@ -5,12 +5,12 @@ import { getFormatLocale } from '@/lib/i18n';
 /** The separator on the device's number keypad. */
 const getDecimalSeparator = (): string => getLocales()[0].decimalSeparator ?? '.';
 
-/** `1240` → `£1,240`, `187.5` → `£187.50`. A double holds an amount's 15 digits without loss. */
-export const formatMoney = (amount: string, currency: string): string => {
+/** `1240` → `£1,240`, `187.5` → `£187.50`. */
+export const formatMoney = (amount: number, currency: string): string => {
   const amountDigits = countFractionDigits(amount);
   const fractionDigits =
     amountDigits === 0 ? 0 : Math.max(amountDigits, getCurrencyFractionDigits(currency));
-  return Number(amount).toLocaleString(getFormatLocale(), {
+  return amount.toLocaleString(getFormatLocale(), {
     style: 'currency',
     currency,
     minimumFractionDigits: fractionDigits,
@@ -19,8 +19,8 @@ export const formatMoney = (amount: string, currency: string): string => {
 };
 
 /** The text that `parseMoneyInput` reads back as `amount`. */
-export const formatMoneyInput = (amount: string): string =>
-  amount.replace('.', getDecimalSeparator());
+export const formatMoneyInput = (amount: number): string =>
+  String(amount).replace('.', getDecimalSeparator());
 
 const listCurrencyLabels = (currency: string): string[] =>
   (['code', 'symbol', 'narrowSymbol'] as const).map((currencyDisplay) =>

@@ -21,7 +21,7 @@ import { getEvent } from './queries';
 type DonationViewRow = Omit<Donation, 'recorder'> & { recorder: MemberSummaryRow };
 
 const selectDonationPage = defineQuery<DonationViewRow>(`
-  SELECT d.id, d.event_id, trim_scale(d.amount) AS amount, d.note, d.recorded_by, d.created_at,
+  SELECT d.id, d.event_id, d.amount::float8, d.note, d.recorded_by, d.created_at,
     ${buildMemberSummarySql('d.recorded_by')} AS recorder
   FROM donations d
   WHERE d.event_id = $1 AND (d.created_at, d.id) < ($2, $3)

@@ -3,6 +3,9 @@ import type { EventStatus, RsvpAnswer } from '@hourkin/domain/api/events';
 import { EntitySchema } from 'typeorm';
 import { defineColumn, defineNullableColumn, definePrimaryColumn } from '../db/columns';
 
+/** A numeric column is written as a number, and TypeORM reads it as a string. */
+type Numeric = number | string;
+
 export interface EventRow {
   id: string;
   community_id: string;
@@ -14,7 +17,7 @@ export interface EventRow {
   starts_at: Date;
   ends_at: Date;
   location: string | null;
-  goal_amount: string | null;
+  goal_amount: Numeric | null;
   donation_url: string | null;
   decline_note: string | null;
   sequence: number;
@@ -65,7 +68,7 @@ export interface DonationRow {
   id: string;
   community_id: string;
   event_id: string;
-  amount: string;
+  amount: Numeric;
   note: string | null;
   recorded_by: string;
   created_at: Date;

@@ -54,7 +54,7 @@ export const requireOrganizer = (context: MemberContext, committee: CommitteeRow
 export const requireCurrencyPrecision = async (
   context: MemberContext,
   field: string,
-  amount: string | null | undefined,
+  amount: number | null | undefined,
 ): Promise<void> => {
   if (!amount) return;
   const { currency } = await getCommunityRow(context);

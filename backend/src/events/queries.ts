@@ -20,13 +20,13 @@ const IS_PUBLIC = "e.status IN ('published', 'cancelled')";
 
 const buildEventsSql = (viewerIdSql: string): string => `
   SELECT e.id, e.community_id, e.committee_id, e.type, e.status, e.title, e.description,
-    e.starts_at, e.ends_at, e.location, trim_scale(e.goal_amount)::text AS goal_amount,
+    e.starts_at, e.ends_at, e.location, e.goal_amount::float8 AS goal_amount,
     e.donation_url, e.decline_note, e.sequence, e.created_by, e.created_at,
     ${buildMemberSummarySql('e.created_by')} AS author,
     (SELECT currency FROM communities WHERE id = e.community_id) AS currency,
     (SELECT json_build_object('id', id, 'name', name, 'chair_id', chair_id)
       FROM committees WHERE id = e.committee_id) AS committee,
-    (SELECT trim_scale(coalesce(sum(amount), 0))::text FROM donations WHERE event_id = e.id)
+    (SELECT coalesce(sum(amount), 0)::float8 FROM donations WHERE event_id = e.id)
       AS raised_amount,
     (SELECT json_build_object(
         'yes', count(*) FILTER (WHERE answer = 'yes'),

@@ -58,7 +58,7 @@ const validateUpdate = async (
   if (updatedEvent.goal_amount !== event.goal_amount) {
     await requireCurrencyPrecision(context, 'goal_amount', updatedEvent.goal_amount);
   }
-  if (event.raised_amount !== '0' && !isFundraising(updatedEvent)) {
+  if (event.raised_amount > 0 && !isFundraising(updatedEvent)) {
     throw new ApiError(409, 'event_has_donations', { field: 'type' });
   }
 };

@@ -34,7 +34,7 @@ const selectImpactReport = defineQuery<ImpactReport>(`
     posted.request_count, posted.filled_request_count, posted.median_wait_minutes,
     (SELECT count(*) FROM memberships
       WHERE community_id = $1 AND ${buildInPeriodSql('joined_at')}) AS new_member_count,
-    (SELECT trim_scale(coalesce(sum(amount), 0))::text FROM donations
+    (SELECT coalesce(sum(amount), 0)::float8 FROM donations
       WHERE community_id = $1 AND ${buildInPeriodSql('created_at')}) AS raised_amount,
     (SELECT coalesce(json_agg(json_build_object(
         'month', to_char(month, 'YYYY-MM'), 'clock_minutes', coalesce(monthly.clock_minutes, 0)

@@ -16,7 +16,7 @@ const recordDonation = (client, event, amount) =>
 describe('a fundraiser', () => {
   it.each([1250.5, '1250.50', '01250.5'])('stores the goal %j as "1250.5"', async (goal) => {
     const event = await createFundraiser({ goal_amount: goal });
-    expect(event).toMatchObject({ goal_amount: '1250.5', raised_amount: '0', currency: 'GBP' });
+    expect(event).toMatchObject({ goal_amount: 1250.5, raised_amount: 0, currency: 'GBP' });
   });
 
   it('adds https:// to a link without a scheme', async () => {
@@ -44,13 +44,13 @@ describe('a fundraiser', () => {
 describe('recording a donation', () => {
   it('adds without a rounding error', async () => {
     const event = await recordDonation(admin, await createFundraiser(), 0.1);
-    expect((await recordDonation(admin, event, 0.2)).raised_amount).toBe('0.3');
+    expect((await recordDonation(admin, event, 0.2)).raised_amount).toBe(0.3);
   });
 
   it("is open to the committee's chair", async () => {
     const event = await recordDonation(priya, await createFundraiser(), '187.50');
     const { items } = await callEventRoute(walter, 'listDonations', event);
-    expect(items).toMatchObject([{ amount: '187.5', recorder: { display_name: 'Priya Nair' } }]);
+    expect(items).toMatchObject([{ amount: 187.5, recorder: { display_name: 'Priya Nair' } }]);
   });
 
   it('rejects an ordinary member', async () => {
@@ -80,7 +80,7 @@ describe('recording a donation', () => {
 
     const event = await admin.call(eventRoutes.recordDonation, input, headers);
 
-    expect(event.raised_amount).toBe('20');
+    expect(event.raised_amount).toBe(20);
   });
 });
 
@@ -93,7 +93,7 @@ describe('deleting a donation', () => {
 
   it('lowers the total', async () => {
     const params = await createDonationParams();
-    expect((await priya.call(eventRoutes.deleteDonation, { params })).raised_amount).toBe('0');
+    expect((await priya.call(eventRoutes.deleteDonation, { params })).raised_amount).toBe(0);
   });
 
   it('rejects an ordinary member', async () => {

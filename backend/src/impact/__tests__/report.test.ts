@@ -197,7 +197,7 @@ test('sums the money recorded in the period exactly', async () => {
     ]);
   }
 
-  expect(await getReport(MARCH)).toMatchObject({ raised_amount: '0.3', currency: 'GBP' });
+  expect(await getReport(MARCH)).toMatchObject({ raised_amount: 0.3, currency: 'GBP' });
 });
 
 test('a community without activity has zero figures and no usual wait', async () => {
@@ -207,7 +207,7 @@ test('a community without activity has zero figures and no usual wait', async ()
     active_member_count: 0,
     request_count: 0,
     median_wait_minutes: null,
-    raised_amount: '0',
+    raised_amount: 0,
     categories: [],
   });
 });
