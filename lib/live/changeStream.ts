@@ -3,6 +3,7 @@ import { buildRouteUrl } from '@hourkin/domain/api/route';
 import {
   ChangeSchema,
   HEARTBEAT_EVENT,
+  HEARTBEAT_HEADER,
   HEARTBEAT_INTERVAL_MS,
   type Change,
 } from '@hourkin/domain/changes';
@@ -75,7 +76,7 @@ export const openChangeStream = (options: ChangeStreamOptions): (() => void) => 
     };
 
     source = new EventSource(url, {
-      headers: buildRequestHeaders(options.token),
+      headers: { ...buildRequestHeaders(options.token), [HEARTBEAT_HEADER]: '1' },
       lineEndingCharacter: '\n',
       timeoutBeforeConnection: 0,
       // The library raises no event when the server ends the response; it reopens after this delay.

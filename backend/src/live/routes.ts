@@ -1,5 +1,5 @@
 import { communityRoutes } from '@hourkin/domain/api/communities';
-import { HEARTBEAT_EVENT, HEARTBEAT_INTERVAL_MS } from '@hourkin/domain/changes';
+import { HEARTBEAT_EVENT, HEARTBEAT_HEADER, HEARTBEAT_INTERVAL_MS } from '@hourkin/domain/changes';
 import { createSession, type Session } from 'better-sse';
 import type { Request, Response } from 'express';
 import { authenticateMember } from '../auth/access';
@@ -21,8 +21,13 @@ const openStream = async (context: MemberContext, request: Request, response: Re
     if (response.writableLength > MAX_BUFFERED_BYTES) response.destroy();
     else session.push(data, eventName);
   };
-  const sendHeartbeat = () =>
-    pushEvent({ kind: HEARTBEAT_EVENT, id: communityId }, HEARTBEAT_EVENT);
+  const sendHeartbeat = () => {
+    if (request.get(HEARTBEAT_HEADER)) {
+      pushEvent({ kind: HEARTBEAT_EVENT, id: communityId }, HEARTBEAT_EVENT);
+    } else if (!isClosed && session?.isConnected) {
+      response.write(`:${HEARTBEAT_EVENT}\n\n`);
+    }
+  };
 
   const stream: Stream = {
     communityId,

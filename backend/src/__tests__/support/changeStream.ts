@@ -1,14 +1,15 @@
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { communityRoutes } from '@hourkin/domain/api/communities';
-import { HEARTBEAT_EVENT } from '@hourkin/domain/changes';
 import { expect, onTestFinished, vi } from 'vitest';
 
 /** Opens a member's live stream until the current test ends, and collects its changes. */
-export const openChangeStream = async (client, communityId) => {
-  const response = await client.send(communityRoutes.streamChanges, {
-    params: { id: communityId },
-  });
+export const openChangeStream = async (client, communityId, headers = {}) => {
+  const response = await client.send(
+    communityRoutes.streamChanges,
+    { params: { id: communityId } },
+    headers,
+  );
   expect(response.status).toBe(200);
 
   const body = Readable.fromWeb(response.body);
@@ -19,9 +20,7 @@ export const openChangeStream = async (client, communityId) => {
   createInterface({ input: body })
     .on('error', () => body.destroy())
     .on('line', (line) => {
-      if (!line.startsWith('data:')) return;
-      const change = JSON.parse(line.slice('data:'.length));
-      if (change.kind !== HEARTBEAT_EVENT) changes.push(change);
+      if (line.startsWith('data:')) changes.push(JSON.parse(line.slice('data:'.length)));
     });
 
   const waitForChange = (expectedChange) =>

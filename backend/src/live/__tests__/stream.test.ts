@@ -1,5 +1,6 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { communityRoutes } from '@hourkin/domain/api/communities';
+import { HEARTBEAT_EVENT, HEARTBEAT_HEADER } from '@hourkin/domain/changes';
 import { expect, it } from 'vitest';
 import { openChangeStream } from '../../__tests__/support/changeStream';
 import { startServerProcess } from '../../__tests__/support/serverProcess';
@@ -59,4 +60,17 @@ it('ends when its session signs out', async () => {
   const stream = await openChangeStream(priya, community.id);
   await priya.call(authRoutes.signOut);
   await expect(stream.closed).resolves.toBeUndefined();
+});
+
+it.each([
+  ['comments by default', {}, false],
+  ['events on request', { [HEARTBEAT_HEADER]: '1' }, true],
+])('sends heartbeats as %s', async (_name, headers, isEventExpected) => {
+  const { community, priya } = await createTestCommunity(server.url);
+  const stream = await openChangeStream(priya, community.id, headers);
+
+  await publishChange({ db, communityId: community.id }, 'post', 'first');
+
+  await stream.waitForChange({ kind: 'post', id: 'first' });
+  expect(stream.changes.some(({ kind }) => kind === HEARTBEAT_EVENT)).toBe(isEventExpected);
 });
