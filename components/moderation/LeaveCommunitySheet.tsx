@@ -22,29 +22,31 @@ export const LeaveCommunitySheet = ({
   const { showToast } = useToast();
   const previewQuery = useExitPreview(useCurrentUser().id);
   const leaveCommunity = useCommand(membershipRoutes.leaveCommunity);
-  const isLastAdmin = previewQuery.data?.is_last_admin ?? false;
+  const isOnlyMember = previewQuery.data?.is_only_member ?? false;
+  const needsSuccessor = !isOnlyMember && (previewQuery.data?.is_last_admin ?? false);
+  const action = isOnlyMember ? 'close' : 'leave';
 
   const handleConfirm = async () => {
     await leaveCommunity({ params: { id } });
     evictCommunity(id);
     router.replace('/communities');
-    showToast({ message: t('moderation.leave.done', { name }), tone: 'success' });
+    showToast({ message: t(`moderation.${action}.done`, { name }), tone: 'success' });
   };
 
   return (
     <>
-      <LastAdminSheet isOpen={isOpen && isLastAdmin} onClose={onClose} />
+      <LastAdminSheet isOpen={isOpen && needsSuccessor} onClose={onClose} />
       <ConfirmSheet
-        isOpen={isOpen && !isLastAdmin}
+        isOpen={isOpen && !needsSuccessor}
         onClose={onClose}
-        title={t('moderation.leave.title', { name })}
-        message={t('moderation.leave.message')}
-        confirmLabel={t('moderation.leave.confirm')}
+        title={t(`moderation.${action}.title`, { name })}
+        message={t(`moderation.${action}.message`)}
+        confirmLabel={t(`moderation.${action}.confirm`)}
         cancelLabel={t('moderation.leave.cancel')}
         isDestructive
         onConfirm={handleConfirm}
       >
-        <ExitEffects query={previewQuery} />
+        {!isOnlyMember && <ExitEffects query={previewQuery} />}
       </ConfirmSheet>
     </>
   );

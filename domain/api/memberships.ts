@@ -16,6 +16,7 @@ const ExitPreviewSchema = v.object({
   }),
   balance_minutes: v.number(),
   is_last_admin: v.boolean(),
+  is_only_member: v.pipe(v.boolean(), v.description('Leaving then closes the community.')),
   next_owner: v.pipe(
     v.nullable(MemberSummarySchema),
     v.description('The admin who inherits the community, when the member is its owner.'),
@@ -62,7 +63,7 @@ export const membershipRoutes = {
   leaveCommunity: defineRoute({
     method: 'POST',
     path: '/communities/:id/leave',
-    summary: 'Leave a community. The caller may rejoin with the code and keeps their balance',
+    summary: 'Leave, keeping the balance for a later rejoin. The only member closes the community',
     access: 'member',
     topics: ['community', 'notification'],
   }),

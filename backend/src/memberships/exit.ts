@@ -1,5 +1,6 @@
 import type { EntityManager } from 'typeorm';
-import { MembershipEntity } from '../communities/entities';
+import { closeCommunity } from '../communities/closure';
+import { CommunityEntity, MembershipEntity } from '../communities/entities';
 import type { CommunityScope, MemberContext } from '../context';
 import { releaseMemberEvents } from '../events/memberExit';
 import { closeStreams } from '../live/messages';
@@ -24,10 +25,20 @@ export const endMembership = async (
   await db.delete(NotificationEntity, { community_id: communityId, user_id: userId });
 };
 
+/** Makes a concurrent join either precede the choice of a successor or see the replaced code. */
+const lockOwnedCommunities = (db: EntityManager, where: { owner_id: string; id?: string }) =>
+  db.find(CommunityEntity, { where, order: { id: 'ASC' }, lock: { mode: 'pessimistic_write' } });
+
+/** The last admin is refused while other members remain. The only member closes the community. */
 export const leaveCommunity = async (context: MemberContext): Promise<void> => {
-  await lockMembership(context, context.userId);
-  await releaseOwnership(context, context.userId);
-  await endMembership(context, context.userId, { hasLeft: true });
+  const { db, communityId, userId } = context;
+  await lockMembership(context, userId);
+  const ownedCommunities = await lockOwnedCommunities(db, { id: communityId, owner_id: userId });
+  const isOnlyMember = ownedCommunities.length > 0 && !(await lockSuccessor(context, userId));
+
+  if (isOnlyMember) await closeCommunity(context);
+  else await releaseOwnership(context, userId);
+  await endMembership(context, userId, { hasLeft: true });
 };
 
 /**
@@ -35,6 +46,7 @@ export const leaveCommunity = async (context: MemberContext): Promise<void> => {
  * owns passes to its longest-standing admin, or else to its longest-standing member.
  */
 export const leaveAllCommunities = async (db: EntityManager, userId: string): Promise<void> => {
+  await lockOwnedCommunities(db, { owner_id: userId });
   // Removed memberships are locked too, so that none is restored during the deletion.
   const memberships = await db.find(MembershipEntity, {
     where: { user_id: userId },
@@ -47,6 +59,7 @@ export const leaveAllCommunities = async (db: EntityManager, userId: string): Pr
     if (await isOwner(scope, userId)) {
       const successor = await lockSuccessor(scope, userId);
       if (successor) await saveOwner(scope, successor.user_id, null);
+      else await closeCommunity(scope);
     }
     await endMembership(scope, userId, { hasLeft: true });
   }

@@ -11,7 +11,10 @@ import { requireFound } from '../errors';
 import { buildWalletTotalsSql } from '../ledger/totals';
 import { SUCCESSOR_SQL } from './ownership';
 
-interface ExitPreviewRow extends Pick<ExitPreview, 'counts' | 'balance_minutes'> {
+interface ExitPreviewRow extends Pick<
+  ExitPreview,
+  'counts' | 'balance_minutes' | 'is_only_member'
+> {
   is_owner: boolean;
   next_admin: MemberSummaryRow | null;
 }
@@ -43,7 +46,7 @@ const COUNT_PAIRS_SQL = Object.entries(COUNTED_ROWS_SQL)
 
 const selectExitPreview = defineQuery<ExitPreviewRow>(`
   SELECT json_build_object(${COUNT_PAIRS_SQL}) AS counts, totals.balance_minutes,
-    c.owner_id = m.user_id AS is_owner,
+    c.owner_id = m.user_id AS is_owner, NOT EXISTS (${SUCCESSOR_SQL}) AS is_only_member,
     (SELECT ${buildMemberSummarySql('successor.user_id')} FROM (${SUCCESSOR_SQL}) successor
       WHERE successor.role = 'admin') AS next_admin
   FROM memberships m JOIN communities c ON c.id = m.community_id,

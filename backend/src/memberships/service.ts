@@ -7,23 +7,23 @@ import type { MembershipRow } from '../communities/entities';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { NotificationEntity } from '../notifications/entities';
-import { endMembership, leaveCommunity } from './exit';
+import { endMembership } from './exit';
 import { lockMembership, requireActive, saveMembership, saveRole } from './lockedMembership';
 import { releaseOwnership } from './ownership';
 
 /** Removing a member who has already left bars them from rejoining. */
 const removeMember = async (context: MemberContext, membership: MembershipRow): Promise<void> => {
   const { user_id, status, has_left } = membership;
-  if (user_id === context.userId) return leaveCommunity(context);
+  const isLeaving = user_id === context.userId;
   if (status === 'removed' && !has_left) return;
 
   if (has_left) {
     await saveMembership(context, user_id, { has_left: false });
   } else {
     await releaseOwnership(context, user_id);
-    await endMembership(context, user_id, { hasLeft: false });
+    await endMembership(context, user_id, { hasLeft: isLeaving });
   }
-  await recordAdminAction(context, 'member_removed', user_id);
+  if (!isLeaving) await recordAdminAction(context, 'member_removed', user_id);
 };
 
 const restoreMember = async (context: MemberContext, membership: MembershipRow): Promise<void> => {

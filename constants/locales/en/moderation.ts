@@ -51,6 +51,13 @@ export const moderation = {
     cancel: 'Stay',
     done: 'You have left {{name}}.',
   },
+  close: {
+    title: 'Leave and close {{name}}?',
+    message:
+      'You are its only member, so leaving closes it for good. The joining code stops working, and nobody can open its posts or hours again.',
+    confirm: 'Leave and close',
+    done: '{{name}} is closed.',
+  },
   lastAdmin: {
     title: 'Name another admin first',
     message:

@@ -230,3 +230,13 @@ it('assigns no request to a member who accepts during their removal', async () =
   const sql = 'SELECT id FROM requests WHERE volunteer_id = $1';
   expect(await server.runSql(sql, [member.id])).toEqual([]);
 });
+
+it('closes a community when its only member leaves', async () => {
+  const { id, join_code } = await priya.call(communityRoutes.createCommunity, {
+    body: { name: 'Hillside' },
+  });
+
+  await priya.call(membershipRoutes.leaveCommunity, { params: { id } });
+
+  await expect(joinCommunity(admin, join_code)).rejects.toMatchObject({ code: 'code_not_found' });
+});
