@@ -5,7 +5,8 @@ import { postRoutes } from '@hourkin/domain/api/posts';
 import type { Page } from '@playwright/test';
 import { createImage, createPdf } from '../dev/files';
 import { probePort } from '../dev/network';
-import { attachFiles, getPostInput, submitPost } from './support/composer';
+import { chooseFiles } from './media/support';
+import { getPostInput, submitPost } from './support/composer';
 import { expect, test } from './support/fixtures';
 
 const MEGABYTE = 1024 * 1024;
@@ -44,11 +45,11 @@ test('acceptance check 8: a post with 2 images and a 4 MB PDF reaches another me
   const pdf = createPdf({ name: 'Reunión 会議.pdf', bytes: 4 * MEGABYTE });
   const [author, reader] = await Promise.all([openAs(walter, '/feed'), openAs(priya, '/feed')]);
   await startPost(author, 'Minutes and photos');
-  await attachFiles(author, 'Add photos', [
+  await chooseFiles(author, 'Add photos', [
     await createImage(),
     await createImage({ extension: 'png' }),
   ]);
-  await attachFiles(author, 'Add a document', [pdf]);
+  await chooseFiles(author, 'Add a document', [pdf]);
   await submitPost(author);
 
   const post = reader.getByRole('article', { name: 'Post by Walter Hughes' });
@@ -68,7 +69,7 @@ test('acceptance check 9: a 15 MB document is rejected and the draft is kept', a
   const requestUrls: string[] = [];
   page.on('request', (request) => requestUrls.push(request.url()));
   await getPostInput(page).fill('The roof survey');
-  await attachFiles(page, 'Add a document', [
+  await chooseFiles(page, 'Add a document', [
     createPdf({ name: 'Survey.pdf', bytes: 15 * MEGABYTE }),
   ]);
 
@@ -86,7 +87,7 @@ test('retries an upload that was interrupted midway', async ({
   const page = await openAs(walter, '/feed');
   await startPost(page, 'Minutes');
   await interruptNextUpload(page, server.url);
-  await attachFiles(page, 'Add a document', [createPdf({ bytes: 4 * MEGABYTE })]);
+  await chooseFiles(page, 'Add a document', [createPdf({ bytes: 4 * MEGABYTE })]);
   await expect(page.getByText(/^Not uploaded/)).toBeVisible();
   await expect(getPostInput(page)).toHaveValue('Minutes');
 
@@ -104,7 +105,7 @@ test('publishes a post with a photo once after an offline restart', async ({
   const page = await openAs(walter, '/feed');
   await startPost(page, 'From the allotment');
   await disconnectApi(page);
-  await attachFiles(page, 'Add photos', [await createImage()]);
+  await chooseFiles(page, 'Add photos', [await createImage()]);
   await submitPost(page);
   await expect(page.getByText('Waiting to send')).toBeVisible();
 

@@ -1,9 +1,8 @@
 import type { MentionTarget } from '@hourkin/domain/mentions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { Touchable } from '@/components/ui/Touchable';
@@ -33,7 +32,13 @@ export const MentionSuggestions = ({ search, onSelect }: MentionSuggestionsProps
 
   return (
     <Tile label={t('feed.composer.mentionSuggestions')}>
-      <Row aria-live="polite" isWrapping>
+      {/* One line, so that the text stays visible above a small phone's keyboard. */}
+      <ScrollView
+        horizontal
+        aria-live="polite"
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.suggestions}
+      >
         {members.map((member) => (
           <Touchable
             key={member.id}
@@ -47,20 +52,22 @@ export const MentionSuggestions = ({ search, onSelect }: MentionSuggestionsProps
             </Text>
           </Touchable>
         ))}
-      </Row>
+      </ScrollView>
     </Tile>
   );
 };
 
 const styles = StyleSheet.create({
+  suggestions: { gap: spacing.sm },
   suggestion: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
+    maxWidth: 240,
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,
     borderRadius: radii.pill,
+    outlineOffset: -2,
   },
 });

@@ -1,7 +1,8 @@
 import { postRoutes } from '@hourkin/domain/api/posts';
 import type { Page } from '@playwright/test';
 import { createIllustration, createPdf } from '../../dev/files';
-import { attachFiles, getPostInput, submitPost } from '../support/composer';
+import { chooseFiles } from '../media/support';
+import { getPostInput, submitPost } from '../support/composer';
 import type { Scene } from '../support/scenes';
 
 const findPostPath =
@@ -12,8 +13,8 @@ const findPostPath =
   };
 
 const writePost = async (page: Page, text: string) => {
-  await attachFiles(page, 'Add photos', [await createIllustration('gate')]);
-  await attachFiles(page, 'Add a document', [createPdf({ name: 'Hinge sizes.pdf' })]);
+  await chooseFiles(page, 'Add photos', [await createIllustration('gate')]);
+  await chooseFiles(page, 'Add a document', [createPdf({ name: 'Hinge sizes.pdf' })]);
   await page.getByText('Hinge sizes.pdf').waitFor();
   await getPostInput(page).fill(text);
 };
