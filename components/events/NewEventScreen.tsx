@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { useToast } from '@/contexts/ToastContext';
 import { useEventFormSteps } from '@/hooks/events/useEventFormSteps';
 import { useNewEventForm, type NewEventDefaults } from '@/hooks/events/useNewEventForm';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { EventBasicFields, EventFundraisingFields, EventScheduleFields } from './EventFields';
 import { EventPreview } from './EventPreview';
 import { EventPublishedScreen } from './EventPublishedScreen';
@@ -43,6 +44,7 @@ export const NewEventScreen = (defaults: NewEventDefaults) => {
     showPreviousStep,
     showNextStep,
   } = useEventFormSteps(form);
+  useHardwareBack(stepIndex > 0 && !publishedEvent, showPreviousStep);
   if (publishedEvent) return <EventPublishedScreen event={publishedEvent} />;
 
   const mode = canPublish ? 'publish' : 'propose';

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useSpringValue } from '@/hooks/useSpringValue';
 import type { ScreenFrameProps } from './screenProps';
 import { useTabHeaderSlots } from './TabHeaderProvider';
@@ -27,6 +28,9 @@ export const ScreenHeader = ({ frame, layout, isCollapsed }: ScreenHeaderProps) 
   const opacity = useSpringValue(isCollapsed ? 1 : 0);
   const isTab = frame.kind === 'tab';
   const hasSwitcher = isTab && !layout.isDesktop;
+  const hasBackButton = !isTab && !frame.isBackHidden;
+  const handleBack = frame.onBack ?? goBack;
+  useHardwareBack(hasBackButton, handleBack);
 
   return (
     <View style={[styles.header, { paddingTop: layout.topInset }]}>
@@ -34,13 +38,9 @@ export const ScreenHeader = ({ frame, layout, isCollapsed }: ScreenHeaderProps) 
         <FrostedBackground />
       </Animated.View>
       <Row gap="xs" style={[layout.columnStyle, { height: layout.headerHeight }]}>
-        {!isTab && !frame.isBackHidden && (
+        {hasBackButton && (
           <View style={styles.back}>
-            <IconButton
-              icon="chevron-back"
-              label={t('navigation.back')}
-              onPress={frame.onBack ?? goBack}
-            />
+            <IconButton icon="chevron-back" label={t('navigation.back')} onPress={handleBack} />
           </View>
         )}
         <Row gap="md" flex={1}>

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useRequestList } from '@/hooks/requests/useRequestList';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { ExchangeGuideTile } from './ExchangeGuideTile';
 import { RequestCard } from './RequestCard';
 import { WaitingCallouts } from './WaitingCallouts';
@@ -55,6 +56,8 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
     setSearchText('');
     setCategory('all');
   };
+
+  useHardwareBack(isSearching, closeSearch);
 
   const changeFilter = (nextFilter: RequestTab) => {
     closeSearch();
