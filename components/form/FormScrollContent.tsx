@@ -1,6 +1,7 @@
 import { createContext, useRef, type ReactNode, type RefObject } from 'react';
 import { View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface FormScrollContentProps {
   scrollViewRef: RefObject<ScrollView | null>;
@@ -13,6 +14,7 @@ export const ScrollToViewContext = createContext<((view: View) => void) | null>(
 /** The child of a ScrollView. It scrolls to invalid fields that phones cannot focus. */
 export const FormScrollContent = ({ scrollViewRef, style, children }: FormScrollContentProps) => {
   const contentRef = useRef<View>(null);
+  useScrollToFocusedInput(scrollViewRef);
 
   const scrollToView = (view: View) => {
     if (!contentRef.current) return;

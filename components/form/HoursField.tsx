@@ -4,6 +4,7 @@ import {
   DURATION_MIN_MINUTES,
   DURATION_STEP_MINUTES,
 } from '@hourkin/domain/limits';
+import { Platform } from 'react-native';
 import { formatHoursNumber } from '@/lib/format/hours';
 import { StepperField } from './StepperField';
 import type { FieldProps } from './useField';
@@ -12,6 +13,9 @@ interface HoursFieldProps extends FieldProps<number> {
   min?: number;
   max?: number;
 }
+
+/** Android lacks `numbers-and-punctuation`, and would show its letter keyboard. */
+const KEYBOARD_TYPE = Platform.OS === 'android' ? 'decimal-pad' : 'numbers-and-punctuation';
 
 const parseMinutes = (text: string): number => parseHours(text) ?? Number.NaN;
 
@@ -29,7 +33,7 @@ export const HoursField = ({
     min={min}
     max={max}
     step={DURATION_STEP_MINUTES}
-    keyboardType="numbers-and-punctuation"
+    keyboardType={KEYBOARD_TYPE}
     parseText={parseMinutes}
     formatValue={formatHoursNumber}
   />
