@@ -43,7 +43,8 @@ const FeedbackPressable = ({
   const { colors } = useTheme();
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, so VoiceOver would read it as plain text.
+      role={Platform.OS === 'ios' && role === 'tab' ? 'button' : role}
       {...(SPACE_ACTIVATED_ROLES.has(role) && spaceActivationProps)}
       {...pressableProps}
       style={({ pressed, hovered }) => [
