@@ -7,7 +7,8 @@ export interface SaveFileOptions {
   bytes: Uint8Array;
 }
 
-const RESERVED_PATH_CHARACTERS = /[/\\:*?"<>|%#]/g;
+/** Expo does not escape `[`, `]` and `^`, for which Android's URI parser throws. */
+const RESERVED_PATH_CHARACTERS = /[/\\:*?"<>|%#[\]^]/g;
 
 /** Opens the system share sheet, from which the file can be saved, printed or opened. */
 export const saveFile = async ({ fileName, mimeType, bytes }: SaveFileOptions): Promise<void> => {
