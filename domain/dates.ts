@@ -10,14 +10,25 @@ export const isCalendarDate = (text: string): boolean => {
   return year >= MIN_YEAR && year <= MAX_YEAR && date.toISOString().startsWith(text);
 };
 
+const DATE_PART_OPTIONS = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+
+// Constructing an Intl.DateTimeFormat is too slow to repeat for every row of a list.
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** An older phone lacks newer zone names such as Europe/Kyiv, and then uses its own zone. */
+const createDateFormatter = (timeZone: string): Intl.DateTimeFormat => {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...DATE_PART_OPTIONS, timeZone });
+  } catch {
+    return new Intl.DateTimeFormat('en-US', DATE_PART_OPTIONS);
+  }
+};
+
 /** The `YYYY-MM-DD` date of `instant` in the IANA zone `timeZone`. */
 export const getCalendarDate = (instant: Date, timeZone: string): string => {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  }).formatToParts(instant);
+  const formatter = formattersByTimeZone.get(timeZone) ?? createDateFormatter(timeZone);
+  formattersByTimeZone.set(timeZone, formatter);
+  const parts = formatter.formatToParts(instant);
   return ['year', 'month', 'day']
     .map((type) => parts.find((part) => part.type === type)?.value)
     .join('-');
