@@ -57,8 +57,14 @@ await ensureDatabase(databaseUrl).catch((error: Error) => exitWithMessage(error.
 await requireFreePort(apiPort, 'PORT');
 await requireFreePort(webPort, 'WEB_PORT');
 
+console.log('Starting Hourkin. The first start also creates the sample community.');
+
+// The sign-up mail of the sample members is not printed.
+let hasStarted = false;
 const mailbox = await startMailbox({
-  onMail: (mail) => console.log(`\nMail to ${mail.to}: ${mail.subject}\n\n${mail.text}`),
+  onMail: (mail) => {
+    if (hasStarted) console.log(`\nMail to ${mail.to}: ${mail.subject}\n\n${mail.text}`);
+  },
 });
 const server = await startServer(loadSettings(getServerEnvironment(databaseUrl, mailbox.url)));
 await seedSampleCommunity({ serverUrl: server.url, databaseUrl });
@@ -69,6 +75,7 @@ const expoExited = once(expo, 'exit');
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
 
 await waitForStartup(expo, `${webUrl}/status`);
+hasStarted = true;
 if (isRunning(expo)) printInstructions();
 
 await expoExited;
