@@ -1,6 +1,6 @@
 import type { FileVariant } from '@hourkin/domain/api/media';
 import type { ImageExtension } from '@hourkin/domain/media';
-import sharp from 'sharp';
+import sharp, { type GifOptions, type JpegOptions } from 'sharp';
 import { ApiError } from '../errors';
 
 /** Admits a 50-megapixel photo. The frames of an animation count together. */
@@ -11,6 +11,12 @@ const FEED_EDGE = 1200;
 const AVATAR_EDGE = 288;
 const PLACEHOLDER_EDGE = 16;
 const ENCODING_TIMEOUT_SECONDS = 30;
+
+/** To optimize its coding, libjpeg holds the whole image in memory, for a few percent in size. */
+const ENCODER_OPTIONS: Partial<Record<ImageExtension, GifOptions | JpegOptions>> = {
+  gif: { effort: 1 },
+  jpg: { optimiseCoding: false },
+};
 
 /** The media type of every variant but `full`, which keeps the type of the upload. */
 export const RESIZED_IMAGE_MIME_TYPE = 'image/webp';
@@ -41,7 +47,7 @@ const encodeVariants = async (inputPath: string, extension: ImageExtension) => {
   // sharp writes no EXIF, XMP or IPTC metadata. Some cameras' JPEGs cause harmless warnings.
   const full = await sharp(inputPath, { animated: true, autoOrient: true, failOn: 'error' })
     .resize(fitInside(FULL_EDGE))
-    .toFormat(extension === 'jpg' ? 'jpeg' : extension, extension === 'gif' ? { effort: 1 } : {})
+    .toFormat(extension === 'jpg' ? 'jpeg' : extension, ENCODER_OPTIONS[extension])
     .timeout({ seconds: ENCODING_TIMEOUT_SECONDS })
     .toFile(paths.full);
   await sharp(paths.full).resize(fitInside(FEED_EDGE)).webp({ effort: 2 }).toFile(paths.feed);
