@@ -35,6 +35,18 @@ const decodeCursor = (cursor: string | undefined, order: SortOrder): Keyset => {
 const encodeCursor = (keyset: Keyset): string =>
   Buffer.from(JSON.stringify(keyset)).toString('base64url');
 
+/**
+ * The keyset condition for a statement that has another bound on `sortSql`. Given a row comparison,
+ * PostgreSQL would start its index scan at the cursor even where that other bound is tighter.
+ */
+export const buildBoundedKeysetSql = (
+  [sortSql, idSql]: Keyset,
+  comparison: '<' | '>',
+  [cursorSortSql, cursorIdSql]: Keyset,
+): string => `
+  ${sortSql} ${comparison}= ${cursorSortSql}
+  AND (${sortSql} <> ${cursorSortSql} OR ${idSql} ${comparison} ${cursorIdSql})`;
+
 interface PageSource<Row> {
   order: SortOrder;
   /** Selects at most `rowLimit` rows that sort strictly after `(sortValue, id)`. */

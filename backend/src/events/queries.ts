@@ -7,7 +7,7 @@ import {
   type MemberSummaryRow,
 } from '../communities/memberSummary';
 import type { MemberContext } from '../context';
-import { loadPage, mapPage } from '../db/pagination';
+import { buildBoundedKeysetSql, loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 
@@ -59,12 +59,13 @@ const buildEndsAfterSql = (instantSql: string): string => `
     SELECT max(ends_at - starts_at) FROM events WHERE community_id = $1)`;
 
 const defineEventList = (conditionSql: string, order: 'timeAscending' | 'timeDescending') => {
-  const [comparison, direction] = order === 'timeAscending' ? ['>', 'ASC'] : ['<', 'DESC'];
+  const [comparison, direction] =
+    order === 'timeAscending' ? (['>', 'ASC'] as const) : (['<', 'DESC'] as const);
   const definePageQuery = (committeeSql: string) =>
     defineQuery<EventViewRow>(`
       ${SELECT_EVENTS} AND (${conditionSql}) AND ${committeeSql}
         AND ${buildEndsAfterSql('$5::timestamptz')} AND e.starts_at < $6
-        AND (e.starts_at, e.id) ${comparison} ($7, $8)
+        AND ${buildBoundedKeysetSql(['e.starts_at', 'e.id'], comparison, ['$7', '$8'])}
       ORDER BY e.starts_at ${direction}, e.id ${direction} LIMIT $9`);
   return {
     order,

@@ -9,7 +9,7 @@ import {
   type MemberSummaryRow,
 } from '../communities/memberSummary';
 import type { MemberContext } from '../context';
-import { loadPage, mapPage } from '../db/pagination';
+import { buildBoundedKeysetSql, loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 import { buildRatingSql, buildSkillMinutesSql } from '../ledger/totals';
@@ -86,7 +86,8 @@ const selectOffer = defineQuery<OfferViewRow>(`${buildOffersSql('class_offers')}
 
 const selectUpcomingPage = defineQuery<OfferViewRow>(`
   ${buildOffersSql('class_offers')} AND ${IS_UPCOMING_SQL}
-    AND o.starts_at > ${EARLIEST_UPCOMING_START_SQL} AND (o.starts_at, o.id) > ($3, $4)
+    AND o.starts_at > ${EARLIEST_UPCOMING_START_SQL}
+    AND ${buildBoundedKeysetSql(['o.starts_at', 'o.id'], '>', ['$3', '$4'])}
   ORDER BY o.starts_at, o.id LIMIT $5`);
 
 const IS_AFTER_CURSOR_SQL = `(${AGENDA_KEY_SQL}, o.id) > ($3::bigint, $4)`;
@@ -125,7 +126,7 @@ const WAITING_OFFERS_SQL = `(
   SELECT * FROM class_offers o
   WHERE o.status = 'held' AND (o.settled_at IS NULL OR o.held_at > now() - interval '7 days')
     AND ${HAS_ATTENDED_SQL}
-    AND NOT EXISTS (SELECT FROM reviews WHERE subject_id = o.id AND from_id = $2))`;
+    AND (SELECT id FROM reviews WHERE subject_id = o.id AND from_id = $2) IS NULL)`;
 
 const defineAgendaList = (sourceSql: string) =>
   ({
