@@ -36,7 +36,7 @@ const LedgerEntrySchema = v.object({
 });
 export type LedgerEntry = v.InferOutput<typeof LedgerEntrySchema>;
 
-/** `value` and `target` are minutes for the hour badges, and counts for the others. */
+/** `value` and `target` are minutes for the hour badges. For the others, a count up to `target`. */
 const BadgeProgressSchema = v.object({
   code: v.picklist(BADGE_CODES),
   value: v.number(),

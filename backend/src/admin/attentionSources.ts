@@ -99,14 +99,13 @@ const EVENT_PROPOSALS_SQL = `
     ${buildMemberSummarySql('created_by')} AS member
   FROM events WHERE community_id = $1 AND status = 'proposed'`;
 
-/** The scalar subquery is one index lookup per member; NOT EXISTS can hash the whole ledger. */
 const INACTIVE_NEWCOMERS_SQL = `
   SELECT m.user_id AS id, 'member' AS subject_type, m.joined_at AS occurred_at,
     ${buildMemberSummarySql('m.user_id')} AS member
   FROM memberships m
   WHERE m.community_id = $1 AND m.status = 'active' AND m.role = 'member'
     AND m.joined_at <= now() - interval '${NEWCOMER_DELAY_DAYS} days'
-    AND (SELECT 1 FROM ledger_entries WHERE community_id = $1 AND user_id = m.user_id LIMIT 1) IS NULL`;
+    AND NOT m.has_exchanged`;
 
 /** The sources of one kind select the same columns. */
 export const ATTENTION_SOURCES: Record<AttentionKind, string[]> = {

@@ -42,10 +42,10 @@ const selectCommitteePage = defineQuery<CommitteeViewRow>(`
   ORDER BY fold_text(c.name), c.id LIMIT $5`);
 
 const selectMemberPage = defineQuery<CommitteeMemberViewRow>(`
-  SELECT m.user_id AS id, m.committee_id, m.user_id, fold_text(u.display_name) AS sort_name,
+  SELECT m.user_id AS id, m.committee_id, m.user_id, u.search_name AS sort_name,
     ${buildMemberSummarySql('m.user_id')} AS member
   FROM committee_members m JOIN users u ON u.id = m.user_id
-  WHERE m.committee_id = $1 AND (fold_text(u.display_name), m.user_id) > ($2, $3)
+  WHERE m.committee_id = $1 AND (u.search_name, m.user_id) > ($2, $3)
   ORDER BY sort_name, m.user_id LIMIT $4`);
 
 const serializeCommittee = (

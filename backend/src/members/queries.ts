@@ -1,15 +1,15 @@
 import type { Page } from '@hourkin/domain/api/common';
 import type { MemberProfile, memberRoutes } from '@hourkin/domain/api/members';
 import type { RouteQuery } from '@hourkin/domain/api/route';
-import { getSkillLevel, SKILLS, type Skill } from '@hourkin/domain/skills';
+import { getSkillLevel, type Skill } from '@hourkin/domain/skills';
 import { requireAdmin } from '../auth/access';
 import { serializeMember, type MemberSummaryRow } from '../communities/memberSummary';
 import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
-import { getTranslator } from '../i18n';
-import { buildRatedReviewsSql, buildWalletTotalsSql } from '../ledger/totals';
+import { getTranslator, LANGUAGES } from '../i18n';
+import { buildWalletTotalsSql } from '../ledger/totals';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 
 type ProfileRow = MemberSummaryRow &
@@ -22,56 +22,64 @@ type ProfileRow = MemberSummaryRow &
 const SKILL_SEARCH_MIN_LENGTH = 4;
 const SORT_NAME_SQL = 'u.display_name COLLATE "und-x-icu"';
 
+const SKILL_LABELS_BY_LANGUAGE = new Map(
+  LANGUAGES.map((language) => [
+    language,
+    getTranslator(language)('skills', { returnObjects: true }),
+  ]),
+);
+
 /** Selects a ProfileRow for each row of `membershipsSql`. */
 const buildProfilesSql = (membershipsSql: string): string => `
   SELECT u.id, u.display_name, u.avatar_key, u.email, u.bio, u.offered_skills,
     m.user_id, m.community_id, m.role, m.status, m.has_left, m.joined_at,
-    totals.given_minutes, totals.balance_minutes, ratings.rating, ratings.rating_count,
+    totals.given_minutes, totals.balance_minutes,
+    ratings.rating, coalesce(ratings.rating_count, 0) AS rating_count,
     u.id = (SELECT owner_id FROM communities WHERE id = $1) AS is_owner,
     NOT (${buildNotBlockedSql('$2', 'u.id')}) AS is_blocked,
     (SELECT coalesce(json_agg(badge ORDER BY earned_at, code), '[]') FROM (
       SELECT code, earned_at FROM badges WHERE community_id = $1 AND user_id = u.id
     ) badge) AS badges,
     (SELECT coalesce(json_agg(earned ORDER BY minutes DESC, skill), '[]') FROM (
-      SELECT skill, sum(clock_minutes) AS minutes FROM ledger_entries
-      WHERE community_id = $1 AND user_id = u.id AND side = 'given'
-      GROUP BY skill HAVING sum(clock_minutes) > 0
+      SELECT skill, clock_minutes AS minutes FROM ledger_skill_totals
+      WHERE community_id = $1 AND user_id = u.id AND clock_minutes > 0
     ) earned) AS skills
   FROM ${membershipsSql} m
   JOIN users u ON u.id = m.user_id
   CROSS JOIN LATERAL ${buildWalletTotalsSql('$1', 'u.id')} totals
-  CROSS JOIN LATERAL (
-    SELECT avg(rated.stars)::float8 AS rating, count(*) AS rating_count
-    ${buildRatedReviewsSql('$1', 'u.id')}) ratings`;
+  LEFT JOIN rating_totals ratings ON ratings.community_id = $1 AND ratings.user_id = u.id`;
 
 /** A SQL condition: user `u` offers, or has given time in, one of the skills of `skillsSql`. */
 const buildHasSkillSql = (skillsSql: string): string => `(
   cardinality(${skillsSql}) > 0 AND (u.offered_skills && ${skillsSql} OR (
-    SELECT sum(clock_minutes) FROM ledger_entries
-    WHERE community_id = $1 AND user_id = u.id AND side = 'given' AND skill = ANY(${skillsSql})
+    SELECT max(clock_minutes) FROM ledger_skill_totals
+    WHERE community_id = $1 AND user_id = u.id AND skill = ANY(${skillsSql})
   ) > 0))`;
 
 const selectProfile = defineQuery<ProfileRow>(`
   ${buildProfilesSql('memberships')}
   WHERE m.community_id = $1 AND m.user_id = $3 AND (m.status = 'active' OR $4)`);
 
+/** One LIKE pattern for each word of the search `$5`. */
+const NAME_PATTERNS_SQL = String.raw`ARRAY(
+  SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
+  FROM regexp_split_to_table(fold_text($5), '\s+') word)`;
+
+/** The skills whose label in `$6` starts with the search `$5`. */
+const SEARCHED_SKILLS_SQL = `ARRAY(
+  SELECT key FROM json_each_text($6)
+  WHERE length($5) >= ${SKILL_SEARCH_MIN_LENGTH}
+    AND starts_with(fold_text(value), (SELECT fold_text($5))))`;
+
 const selectProfilePage = defineQuery<ProfileRow>(`
-  WITH search AS MATERIALIZED (
-    SELECT regexp_split_to_array(fold_text($5), '\\s+') AS words,
-      ARRAY(
-        SELECT key FROM json_each_text($6)
-        WHERE length($5) >= ${SKILL_SEARCH_MIN_LENGTH}
-          AND starts_with(fold_text(value), fold_text($5))) AS skills
-  ), page AS (
+  WITH search AS (SELECT ${SEARCHED_SKILLS_SQL} AS skills), page AS (
     SELECT m.community_id, m.user_id, m.role, m.status, m.has_left, m.joined_at
-    FROM search, memberships m JOIN users u ON u.id = m.user_id
+    FROM memberships m JOIN users u ON u.id = m.user_id
     WHERE m.community_id = $1 AND m.status = $3 AND (${SORT_NAME_SQL}, u.id) > ($8, $9)
       AND ($7::text IS NULL OR m.role = $7)
       AND ($4::text IS NULL OR ${buildHasSkillSql('ARRAY[$4]')})
-      AND ($5 = ''
-        OR (SELECT bool_and(strpos(fold_text(u.display_name), word) > 0)
-          FROM unnest(search.words) word)
-        OR ${buildHasSkillSql('search.skills')})
+      AND ($5 = '' OR u.search_name LIKE ALL (${NAME_PATTERNS_SQL})
+        OR ${buildHasSkillSql('(SELECT skills FROM search)::text[]')})
     ORDER BY ${SORT_NAME_SQL}, u.id LIMIT $10
   )
   ${buildProfilesSql('page')}
@@ -108,8 +116,7 @@ export const listMembers = async (
   { status, skill, search, role, ...pageQuery }: RouteQuery<typeof memberRoutes.listMembers>,
 ): Promise<Page<MemberProfile>> => {
   if (status === 'removed') requireAdmin(context);
-  const t = getTranslator(context.language);
-  const skillLabels = Object.fromEntries(SKILLS.map((name) => [name, t(`skills.${name}`)]));
+  const skillLabels = SKILL_LABELS_BY_LANGUAGE.get(context.language);
   const filter = [context.communityId, context.userId, status, skill, search, skillLabels, role];
 
   const page = await loadPage(pageQuery, {

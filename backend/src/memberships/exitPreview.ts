@@ -27,8 +27,9 @@ const COUNTED_ROWS_SQL: Record<keyof ExitPreview['counts'], string> = {
     WHERE community_id = $1 AND volunteer_id = $2 AND status = 'accepted'`,
   cancelled_classes: `class_offers
     WHERE community_id = $1 AND teacher_id = $2 AND status IN ('open', 'full')`,
-  seats: `class_seats JOIN class_offers o ON o.id = offer_id
-    WHERE o.community_id = $1 AND member_id = $2 AND o.status IN ('open', 'full')`,
+  seats: `class_offers o
+    WHERE o.community_id = $1 AND o.status IN ('open', 'full')
+      AND (SELECT true FROM class_seats WHERE offer_id = o.id AND member_id = $2)`,
   rsvps: `rsvps r JOIN events e ON e.id = r.event_id
     WHERE e.community_id = $1 AND r.user_id = $2 AND r.answer <> 'no'
       AND e.status = 'published' AND e.ends_at > now()`,

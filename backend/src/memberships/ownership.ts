@@ -10,11 +10,14 @@ import { lockMembership, requireActive, saveRole } from './lockedMembership';
 // The owner is always an active admin, so only the owner can be the last admin. owner_id changes
 // only under FOR UPDATE on both memberships, so a lock on one membership fixes whether it owns.
 
-/** Selects who inherits community $1 from user $2: the longest-standing admin, else member. */
+/**
+ * Selects who inherits community $1 from user $2: the longest-standing admin, else member.
+ * 'admin' sorts before 'member'.
+ */
 export const SUCCESSOR_SQL = `
   SELECT user_id, role FROM memberships
   WHERE community_id = $1 AND user_id <> $2 AND status = 'active'
-  ORDER BY role = 'admin' DESC, joined_at, user_id LIMIT 1`;
+  ORDER BY role, joined_at, user_id LIMIT 1`;
 
 type Successor = Pick<MembershipRow, 'user_id' | 'role'>;
 

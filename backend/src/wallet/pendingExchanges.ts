@@ -14,8 +14,11 @@ const PENDING_REQUESTS_SQL = `
   WHERE r.community_id = $1 AND r.status = 'completed'
     AND (r.volunteer_id = $2 OR r.requester_id = $2)`;
 
-const UNSETTLED_SEATS_SQL = `
-  FROM class_offers o JOIN class_seats seat ON seat.offer_id = o.id AND seat.attended
+/** Seats are read in subqueries: a join could start from all the seats that the member ever had. */
+const UNSETTLED_CLASSES_SQL = `
+  FROM class_offers o, LATERAL (
+    SELECT count(*) AS attendee_count, bool_or(member_id = $2) AS has_attended
+    FROM class_seats WHERE offer_id = o.id AND attended) attendance
   WHERE o.community_id = $1 AND o.status = 'held' AND o.settled_at IS NULL`;
 
 /** A SQL expression for the pending exchanges of user `$2` in community `$1`, newest first. */
@@ -30,9 +33,9 @@ export const PENDING_EXCHANGES_SQL = `(
   FROM (
     ${PENDING_REQUESTS_SQL}
     UNION ALL
-    SELECT 'class', o.id, o.title, o.held_at, true, o.minutes * count(*), NULL, 'attendees'
-    ${UNSETTLED_SEATS_SQL} AND o.teacher_id = $2 GROUP BY o.id
+    SELECT 'class', o.id, o.title, o.held_at, true, o.minutes * attendee_count, NULL, 'attendees'
+    ${UNSETTLED_CLASSES_SQL} AND o.teacher_id = $2 AND attendee_count > 0
     UNION ALL
     SELECT 'class', o.id, o.title, o.held_at, false, o.minutes, o.teacher_id, 'caller'
-    ${UNSETTLED_SEATS_SQL} AND seat.member_id = $2
+    ${UNSETTLED_CLASSES_SQL} AND has_attended
   ) pending)`;

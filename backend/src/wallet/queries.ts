@@ -6,7 +6,12 @@ import type {
   PendingExchange,
   Wallet,
 } from '@hourkin/domain/api/wallet';
-import { BADGE_CODES, BADGE_RULES } from '@hourkin/domain/badges';
+import {
+  BADGE_CODES,
+  BADGE_RULES,
+  type BadgeCode,
+  type BadgeMetrics,
+} from '@hourkin/domain/badges';
 import {
   buildMemberSummarySql,
   serializeMember,
@@ -16,16 +21,19 @@ import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
-import { BadgeEntity } from '../ledger/entities';
 import { ENTRY_TEXT_COLUMNS_SQL } from '../ledger/entryColumns';
-import { buildWalletTotalsSql, getBadgeMetrics, SIDE_TOTALS_SQL } from '../ledger/totals';
+import { BADGE_METRICS_SQL, buildWalletTotalsSql } from '../ledger/totals';
 import { PENDING_EXCHANGES_SQL } from './pendingExchanges';
 
 type ExchangeRow<Exchange> = Omit<Exchange, 'counterparty'> & {
   counterparty: MemberSummaryRow | null;
 };
+/** When each earned badge was earned. */
+type BadgeTimes = Partial<Record<BadgeCode, string>>;
 type WalletRow = Omit<Wallet, 'pending' | 'pending_minutes' | 'badge_progress'> & {
   pending: ExchangeRow<PendingExchange>[];
+  badge_metrics: BadgeMetrics;
+  badge_times: BadgeTimes;
 };
 
 const CHART_MONTH_COUNT = 6;
@@ -34,17 +42,18 @@ const CHART_MONTH_COUNT = 6;
 const selectWallet = defineQuery<WalletRow>(`
   SELECT totals.given_minutes, totals.received_minutes, totals.balance_minutes,
     ${PENDING_EXCHANGES_SQL} AS pending,
+    ${BADGE_METRICS_SQL} AS badge_metrics,
+    (SELECT coalesce(json_object_agg(code, earned_at), '{}') FROM badges
+      WHERE community_id = $1 AND user_id = $2) AS badge_times,
     (SELECT json_agg(monthly ORDER BY month) FROM (
-      SELECT month, coalesce(given_minutes, 0) AS given_minutes,
+      SELECT recent.month, coalesce(given_minutes, 0) AS given_minutes,
         coalesce(received_minutes, 0) AS received_minutes
       FROM (
         SELECT to_char(now() AT TIME ZONE time_zone - age * interval '1 month', 'YYYY-MM') AS month
         FROM communities, generate_series(0, ${CHART_MONTH_COUNT - 1}) age WHERE id = $1
       ) recent
-      LEFT JOIN (
-        SELECT to_char(worked_on, 'YYYY-MM') AS month, ${SIDE_TOTALS_SQL}
-        FROM ledger_entries WHERE community_id = $1 AND user_id = $2 GROUP BY 1
-      ) worked USING (month)
+      LEFT JOIN ledger_month_totals worked
+        ON community_id = $1 AND user_id = $2 AND worked.month = recent.month
     ) monthly) AS months
   FROM ${buildWalletTotalsSql('$1', '$2')} totals`);
 
@@ -77,26 +86,22 @@ const serializeExchange = <Row extends { counterparty: MemberSummaryRow | null }
   counterparty: counterparty && serializeMember(context, counterparty),
 });
 
-const listBadgeProgress = async (context: MemberContext): Promise<BadgeProgress[]> => {
-  const { db, communityId, userId } = context;
-  const metrics = await getBadgeMetrics(context, userId);
-  const badges = await db.findBy(BadgeEntity, { community_id: communityId, user_id: userId });
-  return BADGE_CODES.map((code) => ({
+const listBadgeProgress = (metrics: BadgeMetrics, times: BadgeTimes): BadgeProgress[] =>
+  BADGE_CODES.map((code) => ({
     code,
     value: metrics[BADGE_RULES[code].metric],
     target: BADGE_RULES[code].target,
-    earned_at: badges.find((badge) => badge.code === code)?.earned_at.toISOString() ?? null,
+    earned_at: times[code] ? new Date(times[code]).toISOString() : null,
   }));
-};
 
 export const getWallet = async (context: MemberContext): Promise<Wallet> => {
   const [row] = await selectWallet(context.db, [context.communityId, context.userId]);
-  const { pending, ...totals } = requireFound(row);
+  const { pending, badge_metrics, badge_times, ...totals } = requireFound(row);
   return {
     ...totals,
     pending_minutes: pending.reduce((sum, exchange) => sum + exchange.minutes, 0),
     pending: pending.map((exchange) => serializeExchange(context, exchange)),
-    badge_progress: await listBadgeProgress(context),
+    badge_progress: listBadgeProgress(badge_metrics, badge_times),
   };
 };
 

@@ -19,6 +19,7 @@ export const accountsMigration = defineSqlMigration(
     email_confirmed_at timestamptz(3),
     password_hash text,
     display_name text,
+    search_name text GENERATED ALWAYS AS (fold_text(display_name)) STORED,
     avatar_key text,
     push_token text,
     bio text NOT NULL DEFAULT '',

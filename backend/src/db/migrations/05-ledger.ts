@@ -4,6 +4,7 @@ export const ledgerMigration = defineSqlMigration(
   'Ledger1799000000005',
   `
   -- entered_by is the admin who entered a missing review in the name of from_id.
+  -- is_rated says whether the stars count toward the rating and badges of to_id.
   CREATE TABLE reviews (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     community_id uuid NOT NULL REFERENCES communities,
@@ -16,12 +17,13 @@ export const ledgerMigration = defineSqlMigration(
     confirmed_minutes integer CHECK (confirmed_minutes >= 0),
     entered_by uuid REFERENCES users,
     is_published boolean NOT NULL DEFAULT false,
+    is_rated boolean GENERATED ALWAYS AS (is_published AND entered_by IS NULL) STORED,
     created_at timestamptz(3) NOT NULL DEFAULT now(),
     UNIQUE (subject_id, from_id),
     CHECK (from_id <> to_id)
   );
-  CREATE INDEX ON reviews (to_id, community_id, created_at, id) INCLUDE (stars, entered_by)
-    WHERE is_published;
+  CREATE INDEX ON reviews (to_id, community_id, created_at, id) WHERE is_published;
+  CREATE INDEX ON reviews (to_id, community_id) WHERE is_rated AND stars = 5;
   CREATE INDEX ON reviews (from_id);
 
   -- ref_id groups the rows of one transaction. It equals subject_id except in a correction.
@@ -54,9 +56,8 @@ export const ledgerMigration = defineSqlMigration(
   CREATE UNIQUE INDEX ledger_single_credit ON ledger_entries (subject_id)
     WHERE reason IN ('service_given', 'class_taught');
   CREATE INDEX ON ledger_entries (subject_id);
-  CREATE INDEX ON ledger_entries (community_id, user_id, created_at, id) INCLUDE (side, minutes);
-  CREATE INDEX ON ledger_entries (community_id, user_id, skill) INCLUDE (clock_minutes)
-    WHERE side = 'given';
+  CREATE INDEX ON ledger_entries (community_id, user_id, created_at, id);
+  CREATE INDEX ON ledger_entries (community_id, user_id, subject_type) WHERE side = 'given';
   CREATE INDEX ON ledger_entries (community_id, worked_on, created_at, ref_id, id);
 
   CREATE FUNCTION reject_ledger_change() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -10,6 +10,7 @@ import { mediaMigration } from './09-media';
 import { postsMigration } from './10-posts';
 import { moderationMigration } from './11-moderation';
 import { jobsMigration } from './12-jobs';
+import { totalsMigration } from './13-totals';
 
 export const migrations = [
   accountsMigration,
@@ -24,4 +25,5 @@ export const migrations = [
   postsMigration,
   moderationMigration,
   jobsMigration,
+  totalsMigration,
 ];

@@ -9,6 +9,7 @@ import { createClass, createStartedClass } from '../../../../dev/classes';
 import { createOpenRequest } from '../../../../dev/exchanges';
 import { signUpUser, startTestServer } from '../../__tests__/support/testServer';
 import { ADMIN_INDEX, createModelExchange, getModelLedger, MODEL_RULES } from './exchangeModel';
+import { listMismatchedTotals } from './totalsOracle';
 
 const MEMBER_INDEXES = [0, 1, 2, 3];
 
@@ -183,6 +184,7 @@ it('agrees with the reference model after each random request or class action', 
     }
     for (const communityId of communityIds)
       await expectBalancesToMatch(members, communityId, exchanges);
+    expect(await listMismatchedTotals(server)).toEqual([]);
   };
 
   // Shrinking would replay hundreds of scenarios against the server and exceed the timeout.
