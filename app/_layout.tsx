@@ -11,6 +11,7 @@ import { TextScaleProvider } from '@/contexts/TextScaleContext';
 import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useCrashReports } from '@/hooks/useCrashReports';
+import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { restoreSession, useSessionStore } from '@/lib/stores/session';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/ui/ErrorScreen';
@@ -20,7 +21,8 @@ void SplashScreen.preventAutoHideAsync();
 const RootLayout = () => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isSessionRestored = useSessionStore((state) => state.isRestored);
-  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  const isLanguageReady = useLanguageSync();
+  const isReady = isSessionRestored && isLanguageReady && (areFontsLoaded || fontError !== null);
   useCrashReports();
 
   useEffect(() => {

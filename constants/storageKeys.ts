@@ -5,5 +5,6 @@ export const STORAGE_KEYS = {
   cache: 'hourkin.cache.v1',
   balanceSnapshots: 'hourkin.balances.v1',
   calendar: 'hourkin.calendar',
+  language: 'hourkin.language',
   draftPrefix: 'hourkin.draft.v1.',
 } as const;

@@ -1,8 +1,8 @@
 import type { Role } from '@hourkin/domain/api/communities';
+import type { Language, Locale } from '@hourkin/domain/languages';
 import type { Logger } from 'pino';
 import type { EntityManager } from 'typeorm';
 import type { RateLimiter } from './db/rateLimiter';
-import type { Language } from './i18n';
 import type { StreamRegistry } from './live/streamRegistry';
 import type { Mailer } from './mail/mailer';
 import type { MediaStore } from './media/store';
@@ -23,6 +23,7 @@ export interface RequestContext extends ServiceContext {
   ipAddress: string;
   userAgent: string;
   language: Language;
+  locale: Locale;
   bearerToken: string | null;
 }
 

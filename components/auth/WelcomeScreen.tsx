@@ -9,7 +9,9 @@ import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useHasSideColumn } from '@/hooks/useHasSideColumn';
+import { useHasSession } from '@/lib/stores/session';
 import { HowItWorks } from './HowItWorks';
+import { LanguageButton } from './LanguageButton';
 import { WelcomePanel } from './WelcomePanel';
 
 interface WelcomeScreenProps extends Omit<
@@ -33,6 +35,7 @@ export const WelcomeScreen = ({
   ...frame
 }: WelcomeScreenProps) => {
   const hasSidePanel = useHasSideColumn();
+  const hasSession = useHasSession();
   const eyebrow =
     banner && !hasSidePanel ? (
       <View style={styles.banner}>{banner}</View>
@@ -65,6 +68,7 @@ export const WelcomeScreen = ({
             <HowItWorks />
           </Card>
         )}
+        {!hasSession && <LanguageButton />}
       </Screen>
     </View>
   );

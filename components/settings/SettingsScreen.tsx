@@ -9,6 +9,7 @@ import { useCurrentUser } from '@/contexts/AccountContext';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
 import { AppearanceTile } from './AppearanceTile';
 import { DownloadDataRow } from './DownloadDataRow';
+import { LanguageTile } from './LanguageTile';
 import { MembershipList } from './MembershipList';
 import { SignOutSheet } from './SignOutSheet';
 
@@ -27,6 +28,7 @@ export const SettingsScreen = () => {
       />
       <ConfirmEmailCallout />
       <AppearanceTile />
+      <LanguageTile />
       <RowGroup>
         <SettingsRow
           icon="notifications-outline"

@@ -1,5 +1,5 @@
 // npm run screenshots [-- <part of a scene name>... --phone-width 320 --phone-height 1600
-//   --text-scale 2]
+//   --text-scale 2 --locale es-ES]
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { seedSampleCommunity } from '../../dev/sample';
@@ -16,6 +16,7 @@ const { positionals: filters, values: options } = parseArgs({
   options: {
     'phone-width': { type: 'string' },
     'phone-height': { type: 'string' },
+    locale: { type: 'string', default: 'en-GB' },
     'text-scale': { type: 'string', default: '1' },
   },
 });
@@ -29,9 +30,11 @@ const viewports = {
   desktop: DESKTOP_VIEWPORT,
 };
 
-const scenes = (await loadScenes()).filter(
-  (scene) => filters.length === 0 || filters.some((filter) => scene.name.includes(filter)),
-);
+// Steps find their controls by English labels.
+const canRunSteps = options.locale.startsWith('en');
+const scenes = (await loadScenes())
+  .filter((scene) => canRunSteps || !scene.steps)
+  .filter((scene) => filters.length === 0 || filters.some((filter) => scene.name.includes(filter)));
 if (scenes.length === 0) throw new Error(`No scene name contains ${filters.join(' or ')}`);
 
 const browser = await chromium.launch(getLaunchOptions());
@@ -66,7 +69,7 @@ const captureScene = async (viewer: SceneViewer, scene: Scene): Promise<void> =>
 
 try {
   await seedSampleCommunity({ serverUrl: server.url, databaseUrl: server.databaseUrl });
-  const viewer = await createSceneViewer(browser, server.url);
+  const viewer = await createSceneViewer(browser, server.url, { locale: options.locale });
   for (const scene of scenes) {
     await captureScene(viewer, scene).catch((error) => reportFailure(scene, error));
   }

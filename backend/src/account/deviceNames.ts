@@ -1,5 +1,6 @@
 import type { Session } from '@hourkin/domain/api/account';
-import { getTranslator, type Language } from '../i18n';
+import type { Language } from '@hourkin/domain/languages';
+import { getTranslator } from '../i18n';
 
 // The first match wins: Android also announces Linux, and Edge also announces Chrome and Safari.
 const SYSTEMS = [

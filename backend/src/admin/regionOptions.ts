@@ -1,5 +1,5 @@
 import type { RegionOptions } from '@hourkin/domain/api/admin';
-import type { Language } from '../i18n';
+import type { Language } from '@hourkin/domain/languages';
 
 // The server provides these because Hermes has no Intl.supportedValuesOf or Intl.DisplayNames.
 

@@ -1,8 +1,9 @@
 import type { CodeIntent } from '@hourkin/domain/api/auth';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@hourkin/domain/codes';
+import { LANGUAGES, type Language } from '@hourkin/domain/languages';
 import * as v from 'valibot';
 import type { ServiceContext } from '../context';
-import { getTranslator, LANGUAGES, type Language } from '../i18n';
+import { getTranslator } from '../i18n';
 import { defineJob } from '../jobs/job';
 import { issueEmailCode } from './emailCodes';
 import { UserEntity } from './entities';

@@ -77,11 +77,11 @@ const drawSlips = (document: PdfDocument, code: string, host: string): void => {
 
 /** A one-page poster on white, so that it prints well on a home printer. */
 export const renderInvitationPdf = async (context: MemberContext): Promise<Buffer> => {
-  const { settings, language } = context;
-  const t = getTranslator(language);
+  const { settings, locale } = context;
+  const t = getTranslator(locale);
   const { name, join_code } = await getCommunityRow(context);
   const { host } = new URL(settings.PUBLIC_URL);
-  const document = createPdf(t('communities.invitation.title', { name }), language);
+  const document = createPdf(t('communities.invitation.title', { name }), locale);
 
   drawBrandMark(document, PDF_MARGIN, PDF_MARGIN, MARK_SIZE);
   drawTextBox(document, 'appName', t('communities.invitation.appName'));

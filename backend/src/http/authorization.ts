@@ -3,7 +3,7 @@ import type { Request } from 'express';
 import { authenticateMember, authenticateUser, requireAdmin } from '../auth/access';
 import type { RequestContext, ServiceContext, UserContext } from '../context';
 import type { RateLimit } from '../db/rateLimiter';
-import { getRequestLanguage } from './language';
+import { resolveRequestLocale } from './language';
 
 const WRITE_LIMIT: RateLimit = { name: 'write', points: 1200, durationSeconds: 60 };
 const USER_AGENT_MAX_LENGTH = 300;
@@ -12,7 +12,7 @@ const createRequestContext = (services: ServiceContext, request: Request): Reque
   ...services,
   ipAddress: request.ip ?? '',
   userAgent: (request.get('User-Agent') ?? '').slice(0, USER_AGENT_MAX_LENGTH),
-  language: getRequestLanguage(request),
+  ...resolveRequestLocale(request),
   bearerToken: /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? null,
 });
 

@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { isDatabaseUnavailable } from '../db/errorCodes';
 import { ApiError } from '../errors';
 import { getTranslator } from '../i18n';
-import { getRequestLanguage } from './language';
+import { resolveRequestLocale } from './language';
 
 /** Express and its middleware mark a caller's mistake with a 4xx `status` property. */
 const MiddlewareErrorSchema = v.object({
@@ -52,7 +52,7 @@ export const createErrorHandler =
     const { retryAfterSeconds } = apiError.details;
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
     response.removeHeader('Content-Disposition');
-    const t = getTranslator(getRequestLanguage(request));
+    const t = getTranslator(resolveRequestLocale(request).locale);
     response
       .status(apiError.status)
       .type('json')

@@ -13,12 +13,12 @@ export const renderImpactPdf = async (
   context: MemberContext,
   range: DateRange,
 ): Promise<Buffer> => {
-  const { language } = context;
-  const t = getTranslator(language);
-  const formatMonth = createDateFormatter(language, { month: 'long', year: 'numeric' });
+  const { locale } = context;
+  const t = getTranslator(locale);
+  const formatMonth = createDateFormatter(locale, { month: 'long', year: 'numeric' });
   const community = await getCommunityRow(context);
   const report = await getImpactReport(context, range);
-  const figures = listImpactFigures(report, language, (unit, count) =>
+  const figures = listImpactFigures(report, locale, (unit, count) =>
     t(`impact.wait.${unit}`, { count }),
   );
   const options = {
@@ -26,12 +26,12 @@ export const renderImpactPdf = async (
     subtitle: community.name,
     range,
     community,
-    language,
+    locale,
   };
 
   return renderReport(options, (document) => {
     drawFigures(document, [
-      { label: t('impact.figures.hours'), value: formatHours(report.clock_minutes, language) },
+      { label: t('impact.figures.hours'), value: formatHours(report.clock_minutes, locale) },
       ...figures.map(({ name, value }) => ({ label: t(`impact.figures.${name}`), value })),
     ]);
 
@@ -42,11 +42,11 @@ export const renderImpactPdf = async (
         report.months.map(({ month, clock_minutes }) => ({
           label: formatMonth(month),
           value: clock_minutes,
-          valueText: formatHours(clock_minutes, language),
+          valueText: formatHours(clock_minutes, locale),
         })),
       );
     }
-    drawCategoryChart(document, language, report.categories);
+    drawCategoryChart(document, locale, report.categories);
 
     drawHeading(document, t('impact.method.title'));
     for (const note of IMPACT_METHOD_NOTES) {

@@ -12,11 +12,11 @@ export const joinOffer = async (
   offerId: string,
   maxMinutes = Infinity,
 ): Promise<void> => {
-  const { db, userId, language } = context;
+  const { db, userId, locale } = context;
   const offer = await lockOfferForAction(context, offerId, 'join');
   if (await hasBlocked(db, offer.teacher_id, userId)) throw new ApiError(403, 'member_blocked');
   if (offer.minutes > maxMinutes) {
-    const values = { hours: formatShortHours(offer.minutes, language) };
+    const values = { hours: formatShortHours(offer.minutes, locale) };
     throw new ApiError(409, 'class_cost_changed', { values });
   }
 

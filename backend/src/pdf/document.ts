@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import type { Locale } from '@hourkin/domain/languages';
 import PDFDocument from 'pdfkit';
-import type { Language } from '../i18n';
 
 export type PdfDocument = PDFKit.PDFDocument;
 
@@ -27,13 +27,13 @@ export const PDF_FONTS = {
 } as const;
 
 /** An A4 document. Its pages stay in memory until `finishPdf`, so that they can be numbered. */
-export const createPdf = (title: string, language: Language): PdfDocument =>
+export const createPdf = (title: string, locale: Locale): PdfDocument =>
   new PDFDocument({
     size: 'A4',
     margin: PDF_MARGIN,
     font: PDF_FONTS.regular,
     bufferPages: true,
-    lang: language,
+    lang: locale,
     displayTitle: true,
     info: { Title: title, Creator: 'Hourkin' },
   });

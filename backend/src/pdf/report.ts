@@ -1,7 +1,8 @@
 import { EARLIEST_DATE, type DateRange } from '@hourkin/domain/api/dateRange';
 import { getCalendarDate } from '@hourkin/domain/dates';
+import type { Locale } from '@hourkin/domain/languages';
 import type { CommunityRow } from '../communities/entities';
-import { getTranslator, type Language } from '../i18n';
+import { getTranslator } from '../i18n';
 import { drawParagraph } from './blocks';
 import {
   createPdf,
@@ -18,21 +19,21 @@ interface ReportOptions {
   subtitle: string;
   range: DateRange;
   community: CommunityRow;
-  language: Language;
+  locale: Locale;
 }
 
 const MARK_SIZE = 28;
 
 /** Returns a function that formats a `YYYY-MM-DD` or `YYYY-MM` value without shifting its day. */
-export const createDateFormatter = (language: Language, options: Intl.DateTimeFormatOptions) => {
-  const formatter = new Intl.DateTimeFormat(language, { ...options, timeZone: 'UTC' });
+export const createDateFormatter = (locale: Locale, options: Intl.DateTimeFormatOptions) => {
+  const formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
   return (calendarDate: string): string => formatter.format(new Date(calendarDate));
 };
 
 /** A period that is still running ends at `today`, since the report covers no later day. */
-const formatPeriod = ({ from, to }: DateRange, today: string, language: Language): string => {
-  const t = getTranslator(language);
-  const formatDate = createDateFormatter(language, { dateStyle: 'long' });
+const formatPeriod = ({ from, to }: DateRange, today: string, locale: Locale): string => {
+  const t = getTranslator(locale);
+  const formatDate = createDateFormatter(locale, { dateStyle: 'long' });
   const isRunning = from <= today && today < to;
   const dates = { from: formatDate(from), to: formatDate(isRunning ? today : to) };
   return t(from === EARLIEST_DATE ? 'wallet.pdf.openPeriod' : 'wallet.pdf.period', dates);
@@ -40,20 +41,20 @@ const formatPeriod = ({ from, to }: DateRange, today: string, language: Language
 
 /** Renders a branded title block, the content that `drawContent` adds, and numbered footers. */
 export const renderReport = async (
-  { title, subtitle, range, community, language }: ReportOptions,
+  { title, subtitle, range, community, locale }: ReportOptions,
   drawContent: (document: PdfDocument) => void | Promise<void>,
 ): Promise<Buffer> => {
-  const t = getTranslator(language);
+  const t = getTranslator(locale);
   const today = getCalendarDate(new Date(), community.time_zone);
-  const issueDate = createDateFormatter(language, { dateStyle: 'long' })(today);
-  const document = createPdf(title, language);
+  const issueDate = createDateFormatter(locale, { dateStyle: 'long' })(today);
+  const document = createPdf(title, locale);
 
   drawBrandMark(document, PDF_MARGIN, PDF_MARGIN, MARK_SIZE);
   setTextStyle(document, 'subtitle').text('Hourkin', PDF_MARGIN + MARK_SIZE + 9, PDF_MARGIN + 6);
   document.y = PDF_MARGIN + 2 * MARK_SIZE;
   drawParagraph(document, 'title', title);
   await drawUserText(document, 'subtitle', subtitle);
-  drawParagraph(document, 'body', formatPeriod(range, today, language));
+  drawParagraph(document, 'body', formatPeriod(range, today, locale));
 
   await drawContent(document);
 

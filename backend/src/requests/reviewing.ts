@@ -24,7 +24,7 @@ type RequestReviewInput = RouteBody<typeof requestRoutes.reviewRequest> & {
 };
 
 const validateConfirmedMinutes = (
-  { language }: MemberContext,
+  { locale }: MemberContext,
   request: LockedRequest,
   confirmedMinutes: number | null = null,
 ): number => {
@@ -33,7 +33,7 @@ const validateConfirmedMinutes = (
 
   const actualMinutes = requireFound(request.actual_minutes);
   if (confirmedMinutes > actualMinutes) {
-    const values = { hours: formatHours(actualMinutes, language) };
+    const values = { hours: formatHours(actualMinutes, locale) };
     throw new ApiError(400, 'request_confirmation_too_high', { field, values });
   }
   return confirmedMinutes;

@@ -37,21 +37,21 @@ export const renderStatementPdf = async (
   context: MemberContext,
   range: DateRange,
 ): Promise<Buffer> => {
-  const { language } = context;
-  const t = getTranslator(language);
-  const formatDate = createDateFormatter(language, { dateStyle: 'medium' });
+  const { locale } = context;
+  const t = getTranslator(locale);
+  const formatDate = createDateFormatter(locale, { dateStyle: 'medium' });
   const community = await getCommunityRow(context);
   const user = await getUser(context, context.userId);
   const lines = await listStatementLines(context, range);
   const { clock_minutes, day_count, categories } = summarizeStatement(lines);
-  const hours = formatHours(clock_minutes, language);
+  const hours = formatHours(clock_minutes, locale);
   const textValues = { name: user.display_name, community: community.name, hours };
   const title = t('wallet.statement.title');
 
   const drawContent = async (document: PdfDocument) => {
     drawFigures(document, [
       { label: t('wallet.statement.hoursGiven'), value: hours },
-      { label: t('wallet.statement.days'), value: day_count.toLocaleString(language) },
+      { label: t('wallet.statement.days'), value: day_count.toLocaleString(locale) },
       { label: t('wallet.statement.categories'), value: String(categories.length) },
     ]);
     await drawUserText(document, 'body', t('wallet.statement.introduction', textValues));
@@ -65,7 +65,7 @@ export const renderStatementPdf = async (
       t('wallet.statement.date'),
     ]);
 
-    drawCategoryChart(document, language, categories);
+    drawCategoryChart(document, locale, categories);
     drawHeading(document, t('wallet.statement.byDay'));
     drawTable(document, {
       header: [
@@ -78,14 +78,14 @@ export const renderStatementPdf = async (
         formatDate(line.worked_on),
         t(`skills.${line.skill}`),
         t(`wallet.statement.activities.${line.subject_type}`),
-        formatHours(line.clock_minutes, language),
+        formatHours(line.clock_minutes, locale),
       ]),
       footer: [t('wallet.statement.total'), hours],
     });
   };
 
   return renderReport(
-    { title, subtitle: user.display_name, range, community, language },
+    { title, subtitle: user.display_name, range, community, locale },
     drawContent,
   );
 };

@@ -9,6 +9,7 @@ export const settings = {
     larger: 'Larger',
     largest: 'Largest',
   },
+  language: { label: 'Language', system: 'Automatic' },
   notifications: 'Notifications',
   blocked: 'Blocked members',
   leave: 'Leave',

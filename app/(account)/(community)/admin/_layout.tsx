@@ -1,9 +1,10 @@
 import { AdminGuard } from '@/components/admin/AdminGuard';
+import { renderLocalizedScreen } from '@/components/navigation/LocalizedScreen';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 
 const AdminLayout = () => (
   <AdminGuard>
-    <ScreenStack />
+    <ScreenStack screenLayout={renderLocalizedScreen} />
   </AdminGuard>
 );
 

@@ -2,7 +2,6 @@ import { sharedImpact } from '@hourkin/domain/locales/en/impact';
 
 export const impact = {
   ...sharedImpact,
-  errors: {},
   csv: {
     columns: {
       workedOn: 'Date',

@@ -8,10 +8,8 @@ import { events } from './events';
 import { http } from './http';
 import { impact } from './impact';
 import { media } from './media';
-import { members } from './members';
 import { messages } from './messages';
 import { moderation } from './moderation';
-import { notifications } from './notifications';
 import { offers } from './offers';
 import { posts } from './posts';
 import { requests } from './requests';
@@ -28,10 +26,8 @@ export const english = {
   http,
   impact,
   media,
-  members,
   messages,
   moderation,
-  notifications,
   offers,
   posts,
   requests,
@@ -44,15 +40,11 @@ export const english = {
     ...communities.errors,
     ...events.errors,
     ...http.errors,
-    ...impact.errors,
     ...media.errors,
-    ...members.errors,
     ...messages.errors,
     ...moderation.errors,
-    ...notifications.errors,
     ...offers.errors,
     ...posts.errors,
     ...requests.errors,
-    ...wallet.errors,
   },
 } as const;

@@ -1,5 +1,4 @@
 export const wallet = {
-  errors: {},
   pdf: {
     period: '{{from}} to {{to}}',
     openPeriod: 'All records up to {{to}}',

@@ -1,1 +1,0 @@
-export const members = { errors: {} } as const;

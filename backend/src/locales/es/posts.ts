@@ -1,0 +1,19 @@
+import type { Translation } from '@hourkin/domain/locales/translation';
+import type { posts as english } from '../en/posts';
+
+export const posts: Translation<typeof english> = {
+  errors: {
+    post_author_required: 'Solo quien escribió esto puede cambiarlo.',
+    post_empty: 'Escribe algo o añade una foto o un documento.',
+    post_badge_not_earned: 'Esa insignia no se ha ganado en esta comunidad.',
+    post_request_not_closed: 'Podrás dar las gracias cuando estén las dos reseñas.',
+    post_requester_required: 'Solo quien recibió la ayuda puede publicar este agradecimiento.',
+    post_request_not_found: 'No encontramos esa solicitud en esta comunidad.',
+    post_event_not_found: 'No encontramos ese evento en esta comunidad.',
+    post_event_not_upcoming: 'Ese evento ya terminó o se canceló.',
+    post_committee_not_found: 'Ese comité ya no existe. Elige otro o ninguno.',
+    post_hidden: 'Esta publicación está oculta.',
+    post_pin_limit:
+      'Solo se pueden fijar {{limit}} publicaciones a la vez. Deja de fijar una primero.',
+  },
+};
