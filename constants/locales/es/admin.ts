@@ -43,8 +43,9 @@ export const admin: Translation<typeof english> = {
     description_one: '{{count, number}} persona · roles, bajas y readmisiones',
     description_many: '{{count, number}} de personas · roles, bajas y readmisiones',
     description_other: '{{count, number}} personas · roles, bajas y readmisiones',
-    statusFilter: 'Qué miembros mostrar',
+    filter: 'Qué miembros mostrar',
     active: 'Actuales',
+    admins: 'Admins',
     removed: 'De baja',
     row: {
       active: 'Saldo {{balance}} · Dio {{given}}',
@@ -124,7 +125,7 @@ export const admin: Translation<typeof english> = {
   },
   missingReview: {
     title: 'Registrar la reseña de {{name}}',
-    intro: 'Si puedes, pregunta a {{name}} qué tal fue y anota lo que diga.',
+    intro: 'Si puedes, pregúntale qué tal fue y anota lo que diga.',
     reviewer: '¿De quién es la reseña?',
     effect: {
       request:
