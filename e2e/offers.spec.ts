@@ -145,7 +145,7 @@ test('"Repeat next week" offers the same class a week later', async ({ testCommu
   const original = await createClass({ communityId: community.id, teacher: priya });
   const page = await openAs(priya, `/offers/${original.id}`, { timezoneId: 'UTC' });
 
-  await getButton(page, 'More actions').click();
+  await getButton(page, 'More options').click();
   await getButton(page, 'Repeat next week').click();
   await getButton(page, 'Offer this class').click();
   await expect(page.getByText('Your class is open for members to join.')).toBeVisible();
@@ -162,7 +162,7 @@ test('a teacher cancels a class after confirming', async ({ testCommunity, openA
   const { id } = await createClass({ communityId: community.id, teacher: priya });
   const page = await openAs(priya, `/offers/${id}`);
 
-  await getButton(page, 'More actions').click();
+  await getButton(page, 'More options').click();
   await getButton(page, 'Cancel class').click();
   await page
     .getByRole('dialog', { name: 'Cancel this class?' })

@@ -34,7 +34,7 @@ export const scenes: Scene[] = [
     account: 'tom',
     path: findClassPath('upcoming', 'Guitar for beginners'),
     steps: async (page) => {
-      await page.getByRole('button', { name: 'More actions' }).click();
+      await page.getByRole('button', { name: 'More options' }).click();
       await page.getByRole('button', { name: 'Cancel class' }).click();
     },
   },

@@ -19,7 +19,7 @@ export const committees = {
   views: { events: 'Events', posts: 'Posts', members: 'Members' },
   posts: {
     emptyTitle: 'No posts yet',
-    emptyMessage: 'Share this committee’s news, minutes or pictures. They show in the feed too.',
+    emptyMessage: 'Share this committee’s news, minutes or photos. They show in the feed too.',
   },
   empty: {
     title: 'No committees yet',

@@ -84,7 +84,7 @@ export const events = {
     menu: 'Event options',
     edit: 'Edit event',
     post: 'Write a post about it',
-    postHint: 'Share news, pictures or an article',
+    postHint: 'Share news, photos or an article',
     cancel: 'Cancel event',
     cancelTitle: 'Cancel this event?',
     cancelMessage: 'Everyone who said yes or maybe will be told. This cannot be undone.',
@@ -184,7 +184,7 @@ export const events = {
   announce: {
     title: 'The event is published',
     prompt: 'Spread the word',
-    message: 'Would you like to announce it in the feed? You can add a few words or a picture.',
+    message: 'Would you like to announce it in the feed? You can add a few words or a photo.',
     confirm: 'Announce it',
   },
 } as const;

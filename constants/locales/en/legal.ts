@@ -39,7 +39,7 @@ export const legal = {
     },
     stored: {
       heading: 'What is stored',
-      text: 'Your account: name, e-mail address, a one-way hash of your password, and any picture, introduction, skills and notification settings that you add.\nWhat you do in a community: requests, classes, reviews, hours, badges, posts, replies, thanks, messages, files, events, RSVPs, committee places, notices, reports, blocks, and your acts as an admin.\nFor each signed-in device: its browser or app and when it was last used. To stop password guessing, your network address is kept as a one-way hash for a few hours at most.\nLocation and other hidden details are removed from photos. Documents are kept as you send them.',
+      text: 'Your account: name, e-mail address, a one-way hash of your password, and any picture, introduction, skills and notification settings that you add.\nWhat you do in a community: requests, classes, reviews, hours, badges, posts, replies, thanks, messages, files, events, RSVPs, committee places, notifications, reports, blocks, and your acts as an admin.\nFor each signed-in device: its browser or app and when it was last used. To stop password guessing, your network address is kept as a one-way hash for a few hours at most.\nLocation and other hidden details are removed from photos. Documents are kept as you send them.',
     },
     visibility: {
       heading: 'Who sees it',

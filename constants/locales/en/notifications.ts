@@ -4,8 +4,8 @@ export const notifications = {
   inboxWithUnread_other: 'Inbox, {{count, number}} unread',
   subjectAndTime: '{{subject}} · {{time}}',
   unread: 'Unread',
-  unreadCount_one: '{{count, number}} new notice',
-  unreadCount_other: '{{count, number}} new notices',
+  unreadCount_one: '{{count, number}} unread',
+  unreadCount_other: '{{count, number}} unread',
   markAllRead: 'Mark all as read',
   someone: 'Someone',
   empty: {
@@ -59,17 +59,17 @@ export const notifications = {
   permission: {
     undetermined: {
       title: 'Allow notifications.',
-      message: 'The app’s icon can then show how many notices are waiting.',
+      message: 'The app’s icon can then show how many are unread.',
     },
     denied: {
       title: 'Notifications are off on this device.',
-      message: 'The bell still counts every notice. You can allow them in the device’s settings.',
+      message: 'The bell still counts every one. You can allow them in the device’s settings.',
     },
   },
   settings: {
     title: 'Notification settings',
     introduction:
-      'Choose what reaches your inbox, in all of your communities. Notices are never sent by e-mail.',
+      'Choose what reaches your inbox, in all of your communities. Notifications are never sent by e-mail.',
     groups: {
       requests: 'Requests',
       plans: 'Plans and messages',
@@ -84,7 +84,7 @@ export const notifications = {
       request_addressed: 'Someone asks me directly',
       request_accepted: 'My request is accepted',
       unassigned: 'I am no longer needed',
-      withdrawn: 'My helper can’t make it',
+      withdrawn: 'My volunteer can’t make it',
       cancelled: 'Cancellations',
       changed: 'Changes of plan',
       message: 'Messages',

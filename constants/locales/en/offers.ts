@@ -54,7 +54,7 @@ export const offers = {
   },
   detail: {
     title: 'Class',
-    menu: 'More actions',
+    menu: 'More options',
     cost: 'Costs {{hours}}',
     taughtBy: 'Taught by {{name}}',
     reputation:

@@ -15,7 +15,6 @@ export const validation = {
   date: 'Choose a real date.',
   date_time: 'Choose a real date and time.',
   date_in_past: 'Choose a date that has not passed.',
-  date_in_future: 'Choose today or an earlier day.',
   end_before_start: 'The end must come after the start.',
   hours_format: 'Enter hours like 1.5 or 1:30.',
   hours_range: 'Enter between 0.25 and 24 hours.',

@@ -18,7 +18,6 @@ export const validation: Translation<typeof english> = {
   date: 'Elige una fecha válida.',
   date_time: 'Elige una fecha y una hora válidas.',
   date_in_past: 'Elige una fecha que no haya pasado.',
-  date_in_future: 'Elige hoy o un día anterior.',
   end_before_start: 'El final debe ser posterior al inicio.',
   hours_format: 'Escribe las horas como 1,5 o 1:30.',
   hours_range: 'Escribe entre un cuarto de hora (0:15) y 24 horas.',

@@ -5,7 +5,6 @@ export const http = {
     invalid_idempotency_key: 'Idempotency-Key must have 1 to {{limit}} characters.',
     idempotency_key_reused: 'This Idempotency-Key was already used for a different action.',
     unauthenticated: 'Please sign in again.',
-    forbidden: 'You are not able to do that.',
     admin_required: 'Only an admin of this community can do that.',
     not_found: 'We could not find that. It may have been removed.',
     body_too_large: 'That is too much to send at once.',

@@ -8,7 +8,6 @@ export const http: Translation<typeof english> = {
     invalid_idempotency_key: 'Idempotency-Key debe tener de 1 a {{limit}} caracteres.',
     idempotency_key_reused: 'Esta Idempotency-Key ya se usó para otra acción.',
     unauthenticated: 'Vuelve a iniciar sesión.',
-    forbidden: 'No puedes hacer eso.',
     admin_required: 'Solo puede hacerlo la administración de esta comunidad.',
     not_found: 'No lo encontramos. Puede que se haya eliminado.',
     body_too_large: 'Es demasiado para enviarlo de una vez.',
