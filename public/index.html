@@ -40,7 +40,10 @@
     </style>
   </head>
   <body>
-    <noscript>Hourkin needs JavaScript. Please turn it on in your browser’s settings.</noscript>
+    <noscript>
+      <p>Hourkin needs JavaScript. Please turn it on in your browser’s settings.</p>
+      <p lang="es">Hourkin necesita JavaScript. Actívalo en los ajustes de tu navegador.</p>
+    </noscript>
     <div id="root"></div>
   </body>
 </html>
