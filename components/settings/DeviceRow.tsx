@@ -33,7 +33,7 @@ export const DeviceRow = ({ session, onSignOut }: DeviceRowProps) => {
       action={
         !is_current && (
           <Button
-            label={t('auth.signOut.action')}
+            label={t('settings.devices.signOut')}
             aria-label={t('settings.devices.signOutOne', { name })}
             variant="secondary"
             isCompact

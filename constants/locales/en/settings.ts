@@ -36,6 +36,7 @@ export const settings = {
     current: 'This device',
     lastUsed: 'Last used: {{date}}',
     noOthers: 'You are not signed in anywhere else.',
+    signOut: 'Sign out',
     signOutOne: 'Sign out {{name}}',
     signOutOneQuestion: 'Sign out {{name}}?',
     signOutOneWarning:

@@ -29,8 +29,8 @@ export const admin: Translation<typeof english> = {
     description: 'Nombre, logo, zona horaria y moneda',
     timeZone: 'Zona horaria',
     currency: 'Moneda',
-    searchTimeZones: 'Busca una ciudad grande cercana',
-    searchCurrencies: 'Busca por nombre o código',
+    searchTimeZones: 'Una gran ciudad cercana',
+    searchCurrencies: 'Nombre o código',
     noMatch: 'No hay resultados. Prueba con otro nombre.',
     moreMatches: 'Usa el buscador para ver el resto.',
     regionHint:

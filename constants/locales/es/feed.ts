@@ -2,7 +2,7 @@ import type { Translation } from '@hourkin/domain/locales/translation';
 import type { feed as english } from '../en/feed';
 
 export const feed: Translation<typeof english> = {
-  newPost: 'Nueva publicación',
+  newPost: 'Publicar',
   newPosts: 'Hay novedades',
   prompt: 'Comparte algo con {{community}}',
   pinnedLabel: 'Fijada: {{summary}}',

@@ -2,7 +2,7 @@ import type { Translation } from '@hourkin/domain/locales/translation';
 import type { legal as english } from '../en/legal';
 
 export const legal: Translation<typeof english> = {
-  notice: 'Al continuar, aceptas las condiciones y el aviso de privacidad.',
+  notice: 'Al continuar, aceptas los términos y el aviso de privacidad.',
   operator: { label: 'Quién opera este servicio', contact: 'Contacto: {{contact}}' },
   about: {
     link: 'Acerca de',
@@ -17,10 +17,10 @@ export const legal: Translation<typeof english> = {
       'Hourkin guarda lo que un banco de tiempo necesita y solo lo muestra dentro de tus comunidades. No tiene anuncios ni rastreo. Puedes descargar o eliminar tus datos en Ajustes.',
   },
   terms: {
-    link: 'Condiciones',
-    title: 'Condiciones',
+    link: 'Términos',
+    title: 'Términos',
     summary:
-      'Cuenta las horas con honestidad, trata bien a la gente y ten el cuidado que tendrías con cualquier persona de tu barrio. Estas condiciones son un acuerdo entre tú y la entidad operadora que se indica aquí.',
+      'Cuenta las horas con honestidad, trata bien a la gente y ten el cuidado que tendrías con cualquier persona de tu barrio. Estos términos son un acuerdo entre tú y la entidad operadora que se indica aquí.',
   },
   sections: {
     timeBank: {

@@ -15,7 +15,7 @@ export const media: Translation<typeof english> = {
   removeFile: 'Quitar {{name}}',
   documentLabel: '{{name}} · {{size}}',
   description: {
-    add: 'Añadir descripción',
+    add: 'Describir',
     label: '¿Qué hay en esta foto?',
     hint: 'Se lee en voz alta a quienes no pueden ver la foto.',
     done: 'Listo',

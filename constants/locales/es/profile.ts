@@ -48,7 +48,7 @@ export const profile: Translation<typeof english> = {
   months: { title: 'Horas por mes', summary: '{{month}}: dadas {{given}}, recibidas {{received}}' },
   badges: {
     title: 'Insignias',
-    toNext: 'A {{hours}} de otra',
+    toNext: 'Otra en {{hours}}',
     earnedLabel: 'Insignia {{badge}}, ganada',
     lockedLabel: 'Insignia {{badge}}, aún sin ganar',
     earnedOn: 'Ganada el {{date}}',
@@ -70,8 +70,8 @@ export const profile: Translation<typeof english> = {
   },
   skills: {
     title: 'Habilidades',
-    toNext: 'Lleva {{hours}} · A {{remaining}} de {{level}}',
-    given: 'Lleva {{hours}}',
+    toNext: 'Total: {{hours}} · {{remaining}} más para {{level}}',
+    given: 'Total: {{hours}}',
     progressLabel: 'Progreso en {{skill}}',
     empty: 'Con cada hora que das crece una habilidad, de Principiante a Referente.',
   },
@@ -100,7 +100,7 @@ export const profile: Translation<typeof english> = {
     title: 'Editar perfil',
     prompt: 'Añade unas palabras y las habilidades que ofreces, para que sepan qué pedirte.',
     name: 'Nombre',
-    bio: 'Unas palabras sobre ti',
+    bio: 'Algo sobre ti',
     skills: 'Habilidades que ofreces',
     skillsHint: 'Te podrán encontrar por ellas, y te señalaremos las solicitudes que coincidan.',
     save: 'Guardar perfil',

@@ -111,7 +111,7 @@ export const requestDetail: Translation<typeof english> = {
     youLogged: 'Anotaste {{hours}}',
     logged: '{{name}} anotó {{hours}}',
     workedOn: 'Día de la ayuda: {{day}}',
-    reviews: 'Cada parte escribe una reseña',
+    reviews: 'Las dos reseñas',
     reviewsDone: 'Ya están las dos reseñas',
     yourReview: 'Tu reseña',
     otherReviewWritten: '{{name}} ya escribió la suya',

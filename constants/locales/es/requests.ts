@@ -119,7 +119,7 @@ export const requests: Translation<typeof english> = {
     title: '¿Qué tal te fue con {{name}}?',
     stars: 'Valoración',
     comment: 'Comentario',
-    hours: 'Horas que confirmas',
+    hours: 'Horas por acreditar',
     logged: '{{name}} anotó {{hours}}',
     send: 'Enviar reseña',
     save: 'Guardar reseña',

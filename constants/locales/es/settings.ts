@@ -36,6 +36,7 @@ export const settings: Translation<typeof english> = {
     current: 'Este dispositivo',
     lastUsed: 'Último uso: {{date}}',
     noOthers: 'No tienes otras sesiones abiertas.',
+    signOut: 'Cerrar',
     signOutOne: 'Cerrar sesión en {{name}}',
     signOutOneQuestion: '¿Cerrar sesión en {{name}}?',
     signOutOneWarning:
