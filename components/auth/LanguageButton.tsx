@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { LANGUAGE_NAMES } from '@/constants/languageNames';
-import { spacing } from '@/constants/theme';
 import { useSelectLanguage } from '@/hooks/useSelectLanguage';
 
-/** Switches to the other language, for signed-out users, who have no Settings. */
+/** Switches to the other language, on the screens that come before a community. */
 export const LanguageButton = () => {
   const { i18n } = useTranslation();
   const selectLanguage = useSelectLanguage();
@@ -17,11 +15,6 @@ export const LanguageButton = () => {
       variant="ghost"
       isCompact
       onPress={() => selectLanguage(otherLanguage)}
-      style={styles.button}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'center', marginTop: -spacing.md },
-});

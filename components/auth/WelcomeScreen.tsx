@@ -6,10 +6,10 @@ import { Screen } from '@/components/navigation/Screen';
 import type { ScreenFrameProps } from '@/components/navigation/screenProps';
 import { TextSizeButton } from '@/components/settings/TextSizeButton';
 import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useHasSideColumn } from '@/hooks/useHasSideColumn';
-import { useHasSession } from '@/lib/stores/session';
 import { HowItWorks } from './HowItWorks';
 import { LanguageButton } from './LanguageButton';
 import { WelcomePanel } from './WelcomePanel';
@@ -35,7 +35,6 @@ export const WelcomeScreen = ({
   ...frame
 }: WelcomeScreenProps) => {
   const hasSidePanel = useHasSideColumn();
-  const hasSession = useHasSession();
   const eyebrow =
     banner && !hasSidePanel ? (
       <View style={styles.banner}>{banner}</View>
@@ -62,13 +61,15 @@ export const WelcomeScreen = ({
           </Text>
         ) : null}
         {children}
-        <TextSizeButton />
+        <Row gap="none" justify="center" isWrapping>
+          <TextSizeButton />
+          <LanguageButton />
+        </Row>
         {hasExplanation && !hasSidePanel && (
           <Card>
             <HowItWorks />
           </Card>
         )}
-        {!hasSession && <LanguageButton />}
       </Screen>
     </View>
   );

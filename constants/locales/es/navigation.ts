@@ -4,6 +4,7 @@ import type { navigation as english } from '../en/navigation';
 export const navigation: Translation<typeof english> = {
   back: 'Volver',
   mainMenu: 'Menú principal',
+  skipToContent: 'Saltar al contenido',
   pageTitle: '{{title}} · Hourkin',
   tabs: {
     feed: 'Muro',

@@ -5,6 +5,13 @@ export const settings: Translation<typeof english> = {
   title: 'Ajustes',
   groups: { account: 'Cuenta', communities: 'Comunidades', data: 'Tus datos' },
   appearance: { label: 'Aspecto', system: 'Automático', light: 'Claro', dark: 'Oscuro' },
+  textSize: {
+    label: 'Tamaño del texto',
+    standard: 'Normal',
+    large: 'Grande',
+    larger: 'Muy grande',
+    largest: 'Máximo',
+  },
   language: { label: 'Idioma', system: 'Automático' },
   notifications: 'Notificaciones',
   blocked: 'Personas bloqueadas',
