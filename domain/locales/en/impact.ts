@@ -12,7 +12,7 @@ export const sharedImpact = {
     newMembers: 'New members',
     requests: 'Requests posted',
     filledShare: 'Requests filled',
-    usualWait: 'Usual wait for a helper',
+    usualWait: 'Usual wait for a volunteer',
     moneyRaised: 'Money raised',
   },
   wait: {
@@ -30,7 +30,7 @@ export const sharedImpact = {
       'Hours are clock hours, counted on the day of the work once it has been reviewed, and after any corrections. A two-hour class is two hours, however many people came.',
     members: 'An active member gave or received time in these dates.',
     requests:
-      'A request is filled when it has a helper; a cancelled one counts as not filled. The usual wait is the middle value (median) from posting to acceptance.',
+      'A request is filled when it has a volunteer; a cancelled one counts as not filled. The usual wait is the middle value (median) from posting to acceptance.',
     money: 'Money raised is what was recorded for fundraisers in these dates.',
   },
 } as const;
