@@ -56,6 +56,13 @@ export const moderation: Translation<typeof english> = {
     cancel: 'Quedarme',
     done: 'Saliste de {{name}}.',
   },
+  close: {
+    title: '¿Salir de {{name}} y cerrarla?',
+    message:
+      'No queda nadie más, así que al salir se cierra para siempre. El código de invitación deja de funcionar y nadie podrá volver a ver sus publicaciones ni sus horas.',
+    confirm: 'Salir y cerrar',
+    done: 'Se cerró {{name}}.',
+  },
   lastAdmin: {
     title: 'Antes, elige quién administrará',
     message:
