@@ -9,6 +9,8 @@ export const ADMIN_ACTIONS = [
   'review_entered',
   'credit_corrected',
   'report_resolved',
+  'review_comment_removed',
+  'request_cancelled',
   'attention_dismissed',
   'post_hidden',
   'post_unhidden',

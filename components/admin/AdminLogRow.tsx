@@ -19,7 +19,7 @@ const ACTIONS_BY_SUBJECT_PATH: Record<string, AdminAction[]> = {
     'member_restored',
   ],
   '/admin/exchanges': ['credit_corrected'],
-  '/admin/reports': ['report_resolved'],
+  '/admin/reports': ['report_resolved', 'review_comment_removed', 'request_cancelled'],
   '/posts': ['post_hidden', 'post_unhidden', 'post_pinned', 'post_unpinned', 'reply_deleted'],
   '/events': [
     'event_created',

@@ -14,7 +14,7 @@ interface ReportedContentTileProps {
 export const ReportedContentTile = ({ report }: ReportedContentTileProps) => {
   const { t } = useTranslation();
   const { subject_type, reported_member, content } = report;
-  const { title, stars, text, is_hidden } = content ?? {};
+  const { title, stars, text, is_hidden, request_status } = content ?? {};
 
   return (
     <Tile
@@ -23,6 +23,12 @@ export const ReportedContentTile = ({ report }: ReportedContentTileProps) => {
         <>
           {!content && <Tag tone="neutral" label={t('admin.report.deleted')} />}
           {is_hidden && <Tag tone="neutral" label={t('admin.report.hidden')} />}
+          {request_status === 'cancelled' && (
+            <Tag tone="neutral" label={t('admin.report.cancelled')} />
+          )}
+          {subject_type === 'review' && !text && (
+            <Tag tone="neutral" label={t('admin.report.noComment')} />
+          )}
         </>
       }
     >

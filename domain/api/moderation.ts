@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { CommentSchema, IdSchema } from '../fields';
+import { REQUEST_STATUSES } from '../requestTransitions';
 import { messageKey } from '../validation';
 import { createPageSchema, MemberSummarySchema, PageQuerySchema } from './common';
 import { defineRoute } from './route';
@@ -28,6 +29,7 @@ const ReportedContentSchema = v.object({
   post_id: v.pipe(v.nullable(v.string()), v.description('The post, or the post of the reply.')),
   is_hidden: v.boolean(),
   is_addressed: v.boolean(),
+  request_status: v.nullable(v.picklist(REQUEST_STATUSES)),
 });
 
 const ReportSchema = v.object({
@@ -68,6 +70,15 @@ export const moderationRoutes = {
     output: ReportSchema,
     resource: 'report',
     topics: ['report', 'post', 'reply', 'request', 'member'],
+  }),
+  removeReportedContent: defineRoute({
+    method: 'POST',
+    path: '/reports/:id/remove-content',
+    summary: "Remove a reported review's comment, or cancel a reported request that is open",
+    access: 'admin',
+    output: ReportSchema,
+    resource: 'report',
+    topics: ['report', 'request', 'offer', 'member'],
   }),
   resolveReport: defineRoute({
     method: 'POST',

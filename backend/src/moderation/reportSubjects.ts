@@ -13,6 +13,7 @@ const EMPTY_CONTENT: ReportedContent = {
   post_id: null,
   is_hidden: false,
   is_addressed: false,
+  request_status: null,
 };
 
 /** $1 is the community's id and $2 is the subject's id. */
@@ -33,7 +34,7 @@ const SUBJECT_QUERIES = {
     WHERE r.community_id = $1 AND r.id = $2`),
   request: defineSubjectQuery(`
     SELECT r.requester_id AS author_id, r.title, r.description AS text,
-      r.addressee_id IS NOT NULL AS is_addressed,
+      r.addressee_id IS NOT NULL AS is_addressed, r.status AS request_status,
       r.addressee_id IS NULL OR viewer.id IN (r.requester_id, r.addressee_id) AS is_visible
     FROM viewer, requests r WHERE r.community_id = $1 AND r.id = $2`),
   review: defineSubjectQuery(`

@@ -1,6 +1,7 @@
 import { moderationRoutes } from '@hourkin/domain/api/moderation';
 import { handleCommand, handleJson, type RouteHandler } from '../http/handlers';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
+import { removeReportedContent } from './contentRemoval';
 import { createReport, getReport, getReportReceipt, resolveReport } from './reports';
 
 export const moderationHandlers: RouteHandler[] = [
@@ -9,6 +10,10 @@ export const moderationHandlers: RouteHandler[] = [
     load: getReportReceipt,
   }),
   handleJson(moderationRoutes.getReport, (context, { params }) => getReport(context, params.id)),
+  handleCommand(moderationRoutes.removeReportedContent, {
+    execute: (context, { params }) => removeReportedContent(context, params.id),
+    load: getReport,
+  }),
   handleCommand(moderationRoutes.resolveReport, {
     execute: (context, { params }) => resolveReport(context, params.id),
     load: getReport,

@@ -72,6 +72,11 @@ const listMemberIds = async ({ db, communityId }: CommunityScope, filter?: { rol
   return memberships.map((membership) => membership.user_id);
 };
 
+export const retractCommunityNotifications = async (
+  scope: CommunityScope,
+  content: Pick<NotificationContent, 'kind' | 'subjectId'>,
+): Promise<void> => retractNotifications(scope, await listMemberIds(scope), content);
+
 export const notifyAdmins = async (
   scope: CommunityScope,
   content: NotificationContent,

@@ -178,6 +178,8 @@ export const admin = {
     manageMember: 'Contact or remove this member',
     deleted: 'Deleted',
     hidden: 'Hidden',
+    cancelled: 'Cancelled',
+    noComment: 'No comment',
     reportedBy: 'Reported by',
     openPost: 'Open the post',
     openRequest: 'Open the request',
@@ -191,6 +193,18 @@ export const admin = {
       title: 'Delete this reply?',
       message: 'It is deleted for everyone, and cannot be brought back.',
     },
+    removeComment: {
+      label: 'Remove the comment',
+      title: 'Remove this comment?',
+      message:
+        'It cannot be brought back, and its author is told. The stars and the hours stay as they are.',
+    },
+    cancelRequest: {
+      label: 'Cancel the request',
+      title: 'Cancel this request?',
+      message: 'It leaves the open requests for good, and the member who asked is told.',
+    },
+    keepContent: 'Keep it',
     resolve: 'Mark as handled',
     resolved: 'The report is marked as handled.',
     resolvedOn: 'This was marked as handled on {{date}}.',

@@ -17,6 +17,8 @@ export const adminLog = {
     review_entered: '{{actor}} entered a missing review',
     credit_corrected: '{{actor}} corrected a credit',
     report_resolved: '{{actor}} handled a report',
+    review_comment_removed: '{{actor}} removed the comment from a reported review',
+    request_cancelled: '{{actor}} cancelled a reported request',
     attention_dismissed: '{{actor}} dismissed an item from Needs attention',
     post_hidden: '{{actor}} hid a post',
     post_unhidden: '{{actor}} put a post back in the feed',

@@ -192,6 +192,8 @@ export const admin: Translation<typeof english> = {
     manageMember: 'Contactar o dar de baja',
     deleted: 'Eliminada',
     hidden: 'Oculta',
+    cancelled: 'Cancelada',
+    noComment: 'Sin comentario',
     reportedBy: 'Lo reportó',
     openPost: 'Abrir la publicación',
     openRequest: 'Abrir la solicitud',
@@ -206,6 +208,18 @@ export const admin: Translation<typeof english> = {
       title: '¿Eliminar esta respuesta?',
       message: 'Nadie volverá a verla y no se podrá recuperar.',
     },
+    removeComment: {
+      label: 'Quitar el comentario',
+      title: '¿Quitar este comentario?',
+      message:
+        'No se podrá recuperar y avisaremos a quien lo escribió. Las estrellas y las horas no cambian.',
+    },
+    cancelRequest: {
+      label: 'Cancelar la solicitud',
+      title: '¿Cancelar esta solicitud?',
+      message: 'Saldrá para siempre de las solicitudes abiertas y avisaremos a quien la hizo.',
+    },
+    keepContent: 'Conservar',
     resolve: 'Marcar como atendido',
     resolved: 'Reporte marcado como atendido.',
     resolvedOn: 'Se marcó como atendido el {{date}}.',

@@ -20,6 +20,8 @@ export const adminLog: Translation<typeof english> = {
     review_entered: '{{actor}} registró una reseña pendiente',
     credit_corrected: '{{actor}} corrigió unas horas',
     report_resolved: '{{actor}} atendió un reporte',
+    review_comment_removed: '{{actor}} quitó el comentario de una reseña reportada',
+    request_cancelled: '{{actor}} canceló una solicitud reportada',
     attention_dismissed: '{{actor}} descartó un asunto de Por atender',
     post_hidden: '{{actor}} ocultó una publicación',
     post_unhidden: '{{actor}} devolvió una publicación al muro',

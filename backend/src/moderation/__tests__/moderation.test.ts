@@ -1,5 +1,7 @@
+import { adminRoutes } from '@hourkin/domain/api/admin';
 import { moderationRoutes } from '@hourkin/domain/api/moderation';
 import { postRoutes } from '@hourkin/domain/api/posts';
+import { requestRoutes } from '@hourkin/domain/api/requests';
 import { describe, expect, it } from 'vitest';
 import { startTestServer } from '../../__tests__/support/testServer';
 import {
@@ -131,6 +133,58 @@ describe('a report', () => {
     expect(await other.listAttention('report')).toHaveLength(1);
     expect(await other.listAttention('report', {}, other.walter)).toEqual([]);
     await expect(getReport(report, other.walter)).rejects.toMatchObject({ status: 404 });
+  });
+});
+
+describe('removing reported content', () => {
+  const removeContent = ({ id }) =>
+    admin.call(moderationRoutes.removeReportedContent, { params: { id } });
+
+  const getRequest = ({ id }) => walter.call(requestRoutes.getRequest, { params: { id } });
+
+  it("erases a review's comment and keeps its stars and minutes", async () => {
+    const review = await SUBJECT_FACTORIES.review('Reported text');
+
+    await removeContent(await sendReport(priya, 'review', review));
+
+    const { reviews } = await getRequest({ id: review.subject_id });
+    expect(reviews).toContainEqual({ ...review, comment: null });
+  });
+
+  it("notifies the review's author", async () => {
+    const review = await SUBJECT_FACTORIES.review('Reported text');
+
+    await removeContent(await sendReport(priya, 'review', review));
+
+    const noticeKinds = await listNoticeKinds(server, walter, { id: review.subject_id });
+    expect(noticeKinds).toContain('review_comment_removed');
+  });
+
+  it('cancels an open request and notifies the requester', async () => {
+    const request = await createOpenRequest({ ...exchange, fields: { addressee_id: priya.id } });
+
+    await removeContent(await sendReport(priya, 'request', request));
+
+    expect(await getRequest(request)).toMatchObject({ status: 'cancelled' });
+    expect(await listNoticeKinds(server, walter, request)).toEqual(['cancelled_by_admin']);
+  });
+
+  it('is refused for a request that is no longer open', async () => {
+    const report = await sendReport(priya, 'request', await createCompletedRequest(exchange));
+
+    await expect(removeContent(report)).rejects.toMatchObject({ status: 409 });
+  });
+
+  it.each([
+    ['review', 'review_comment_removed'],
+    ['request', 'request_cancelled'],
+  ])('logs the removal of a %s once when it is repeated', async (type, action) => {
+    const report = await sendReport(priya, type, await SUBJECT_FACTORIES[type]('Reported text'));
+
+    await Promise.all([removeContent(report), removeContent(report)]);
+
+    const { items } = await admin.call(adminRoutes.listAdminLog, { params });
+    expect(items.filter((entry) => entry.subject_id === report.id)).toMatchObject([{ action }]);
   });
 });
 
