@@ -49,6 +49,7 @@ export const AdminLogRow = ({ entry }: AdminLogRowProps) => {
 
   return (
     <ListRow
+      isCompact
       href={href}
       leading={<Avatar member={actor} />}
       title={t(`admin.log.actions.${isOwnDemotion ? 'stepped_down' : action}`, {

@@ -88,6 +88,7 @@ export const SkillClock = ({ size }: SkillClockProps) => {
               name={SKILL_ICONS[skill]}
               size={Math.round((size * ICON_SIZE) / 100)}
               color={isHighlighted ? 'onGold' : 'brand'}
+              isFixedSize
             />
           </View>
         );

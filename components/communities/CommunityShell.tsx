@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +19,8 @@ interface CommunityShellProps {
 export const CommunityShell = ({ children }: CommunityShellProps) => {
   const { t } = useTranslation();
   const router = useRouter();
+  // The form's submit button has the same label as the rail's button.
+  const isRequestFormOpen = usePathname() === '/requests/new';
   useLiveUpdates();
   useOutboxDelivery();
 
@@ -31,10 +33,12 @@ export const CommunityShell = ({ children }: CommunityShellProps) => {
         <SideRail
           communitySwitcher={<CommunitySwitcher placement="rail" />}
           mainAction={
-            <Button
-              label={t('requests.askForHelp')}
-              onPress={() => router.navigate('/requests/new')}
-            />
+            !isRequestFormOpen && (
+              <Button
+                label={t('requests.askForHelp')}
+                onPress={() => router.navigate('/requests/new')}
+              />
+            )
           }
         />
         <View style={styles.content}>{children}</View>

@@ -30,7 +30,7 @@ export const CommunitySwitcher = ({ placement }: CommunitySwitcherProps) => {
         <Text
           variant={isRail ? 'secondaryStrong' : 'bodyStrong'}
           numberOfLines={isRail ? 2 : 1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={isRail ? undefined : 1.5}
         >
           {name}
         </Text>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { combineDateAndTime, toDateString, toTimeString } from '@/lib/format/dateValues';
 import { DateTimeInput, type DateTimeInputProps } from './DateTimeInput';
 import { FieldFrame } from './FieldFrame';
@@ -13,6 +14,9 @@ interface DateTimeParts {
   date: string | null;
   time: string | null;
 }
+
+const DATE_WIDTH = 176;
+const TIME_WIDTH = 148;
 
 const splitInstant = (instant: string | null): DateTimeParts =>
   instant
@@ -27,6 +31,7 @@ const joinParts = ({ date, time }: DateTimeParts): string | null => {
 /** `value` is an ISO instant, edited in local time; null when empty, and '' when incomplete. */
 export const DateTimeField = ({ value, onChange, minDate, ...description }: DateTimeFieldProps) => {
   const { t } = useTranslation();
+  const { textScale } = useTextScale();
   const field = useField(description);
   const { label } = description;
   const [editedParts, setEditedParts] = useState(() => splitInstant(value));
@@ -40,7 +45,7 @@ export const DateTimeField = ({ value, onChange, minDate, ...description }: Date
   return (
     <FieldFrame field={field}>
       <View style={styles.row}>
-        <View style={styles.date}>
+        <View style={[styles.date, { flexBasis: DATE_WIDTH * textScale }]}>
           <DateTimeInput
             field={field}
             mode="date"
@@ -50,7 +55,7 @@ export const DateTimeField = ({ value, onChange, minDate, ...description }: Date
             minDate={minDate}
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.time, { flexBasis: TIME_WIDTH * textScale }]}>
           <DateTimeInput
             field={field}
             mode="time"
@@ -66,6 +71,6 @@ export const DateTimeField = ({ value, onChange, minDate, ...description }: Date
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  date: { flexGrow: 3, flexBasis: 176 },
-  time: { flexGrow: 2, flexBasis: 148 },
+  date: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 2, flexShrink: 1 },
 });

@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     padding: spacing.md,
     fontSize: typography.body.fontSize,
+    textOverflow: 'ellipsis',
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -37,6 +37,7 @@ export const StarsField = ({
                 <Icon
                   name={isFilled ? 'star' : 'star-outline'}
                   size={40}
+                  isFixedSize
                   color={isFilled ? 'accent' : 'edge'}
                 />
               </Selectable>

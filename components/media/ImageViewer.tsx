@@ -11,6 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { inkColors } from '@/constants/colors';
 import { spacing } from '@/constants/theme';
 import { ThemeProvider } from '@/contexts/ThemeContext';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { ImagePager, type ImagePagerHandle } from './ImagePager';
 import { ViewerFooter } from './ViewerFooter';
 
@@ -23,6 +25,8 @@ interface ImageViewerProps {
 /** Covers the screen for as long as it is mounted. */
 export const ImageViewer = ({ images, initialIndex, onClose }: ImageViewerProps) => {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  useCloseOnBlur(true, onClose);
   const insets = useSafeAreaInsets();
   const pagerRef = useRef<ImagePagerHandle>(null);
   const [index, setIndex] = useState(initialIndex);
@@ -59,7 +63,7 @@ export const ImageViewer = ({ images, initialIndex, onClose }: ImageViewerProps)
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={t('media.viewer.title')}
       onRequestClose={onClose}

@@ -9,7 +9,7 @@ import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
+import { CardSlice } from '@/components/ui/CardSlice';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Stack } from '@/components/ui/Stack';
@@ -30,7 +30,7 @@ interface ListScreenProps<Item>
   header?: ReactNode;
   empty: EmptyStateProps | ReactElement;
   skeleton?: ReactNode;
-  /** `gap` suits cards and `divider` suits ListRow items. */
+  /** `gap` suits cards and `divider` joins ListRow items into one card. */
   separator?: 'gap' | 'divider' | 'none';
   ref?: RefObject<FlashListRef<Item> | null>;
 }
@@ -80,8 +80,13 @@ export const ListScreen = <Item extends object>({
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={(info) => (
           <View style={[layout.columnStyle, separator === 'gap' && styles.spacedItem]}>
-            {separator === 'divider' && info.index > 0 && <Divider />}
-            {renderItem(info)}
+            {separator === 'divider' ? (
+              <CardSlice isFirst={info.index === 0} isLast={info.item === items?.at(-1)}>
+                {renderItem(info)}
+              </CardSlice>
+            ) : (
+              renderItem(info)
+            )}
           </View>
         )}
         ListHeaderComponent={

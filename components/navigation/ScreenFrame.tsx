@@ -34,6 +34,7 @@ export const ScreenFrame = ({
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const { columnStyle, bottomInset, sideColumnWidth } = layout;
+  const footerFade = `0 -6px 8px 4px ${colors.canvas}`;
 
   return (
     <View
@@ -84,7 +85,14 @@ export const ScreenFrame = ({
           ) : null}
         </View>
         {frame.footer ? (
-          <Stack gap="sm" style={[columnStyle, styles.footer, { marginBottom: bottomInset }]}>
+          <Stack
+            gap="sm"
+            style={[
+              columnStyle,
+              styles.footer,
+              { marginBottom: bottomInset, boxShadow: footerFade },
+            ]}
+          >
             {frame.footer}
           </Stack>
         ) : null}

@@ -17,8 +17,8 @@ import { SkipLink } from './SkipLink';
 import { useTabs } from './useTabs';
 
 interface SideRailProps {
-  communitySwitcher: ReactNode;
-  mainAction: ReactNode;
+  communitySwitcher?: ReactNode;
+  mainAction?: ReactNode;
 }
 
 /** The desktop navigation. Renders nothing on narrower layouts, which have the TabBar. */
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 46,
     paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
   label: { flex: 1 },

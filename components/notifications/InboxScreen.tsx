@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListScreen } from '@/components/navigation/ListScreen';
 import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
+import { CardSlice } from '@/components/ui/CardSlice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TileLabel } from '@/components/ui/TileLabel';
-import { radii, spacing } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
+import { spacing } from '@/constants/theme';
 import { useUnreadCount } from '@/hooks/notifications/useUnreadCount';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
@@ -25,12 +24,9 @@ interface DayGroupItemProps {
   next?: InboxNotification;
 }
 
-/** One row of a day's card. Rows stay separate list items, so a busy day is still virtualized. */
 const DayGroupItem = ({ notification, previous, next }: DayGroupItemProps) => {
-  const { colors } = useTheme();
   const isFirst = !previous || !isSameDay(previous.created_at, notification.created_at);
   const isLast = !next || !isSameDay(next.created_at, notification.created_at);
-  const surface = { backgroundColor: colors.card, borderColor: colors.line };
 
   return (
     <>
@@ -39,10 +35,9 @@ const DayGroupItem = ({ notification, previous, next }: DayGroupItemProps) => {
           <TileLabel label={formatRelativeDate(notification.created_at)} />
         </View>
       )}
-      <View style={[styles.row, surface, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-        {!isFirst && <Divider />}
+      <CardSlice isFirst={isFirst} isLast={isLast}>
         <NotificationRow notification={notification} />
-      </View>
+      </CardSlice>
     </>
   );
 };
@@ -109,17 +104,4 @@ export const InboxScreen = () => {
 const styles = StyleSheet.create({
   dayLabel: { paddingHorizontal: spacing.xs, paddingBottom: spacing.sm },
   laterDayLabel: { paddingTop: spacing.xxl },
-  row: { paddingHorizontal: spacing.lg, borderLeftWidth: 1, borderRightWidth: 1 },
-  firstRow: {
-    paddingTop: spacing.xs,
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    paddingBottom: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
 });

@@ -44,9 +44,9 @@ export const NotificationRow = ({ notification }: NotificationRowProps) => {
       isCompact
       subtitle={
         <Row isWrapping style={styles.details}>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={2}>
             {subject_title
-              ? t('notifications.subjectAndTime', { subject: subject_title, time })
+              ? t('notifications.timeAndSubject', { subject: subject_title, time })
               : time}
           </Text>
           {minutes !== null && (

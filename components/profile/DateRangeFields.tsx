@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateField } from '@/components/form/DateField';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { Row } from '@/components/ui/Row';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import type { DateRangeState } from '@/hooks/profile/useDateRange';
 import { RANGE_PRESETS, type RangePreset } from '@/lib/dateRangePresets';
 
@@ -10,9 +11,12 @@ interface DateRangeFieldsProps {
   state: DateRangeState;
 }
 
+const FIELD_WIDTH = 160;
+
 export const DateRangeFields = ({ state }: DateRangeFieldsProps) => {
   const { values, errors, preset, changeValues, selectPreset } = state;
   const { t } = useTranslation();
+  const { textScale } = useTextScale();
   return (
     <>
       <FilterChips<RangePreset | 'custom'>
@@ -28,7 +32,7 @@ export const DateRangeFields = ({ state }: DateRangeFieldsProps) => {
       />
       <Row gap="md" align="flex-start" isWrapping>
         {(['from', 'to'] as const).map((name) => (
-          <View key={name} style={styles.field}>
+          <View key={name} style={[styles.field, { flexBasis: FIELD_WIDTH * textScale }]}>
             <DateField
               label={t(`profile.range.${name}`)}
               value={values[name]}
@@ -43,5 +47,5 @@ export const DateRangeFields = ({ state }: DateRangeFieldsProps) => {
 };
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 160 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { THEME_PREFERENCES, usePreferencesStore } from '@/lib/stores/preferences';
-import { TextSizeField } from './TextSizeField';
+import { TextSizeControl } from './TextSizeControl';
 
 export const AppearanceTile = () => {
   const { t } = useTranslation();
@@ -19,7 +20,8 @@ export const AppearanceTile = () => {
         value={theme}
         onChange={setTheme}
       />
-      <TextSizeField />
+      <Text variant="secondaryStrong">{t('settings.textSize.label')}</Text>
+      <TextSizeControl />
     </Tile>
   );
 };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
-import { TextSizeField } from './TextSizeField';
+import { TextSizeControl } from './TextSizeControl';
 
 /** Offers the text size on the screens that come before Settings can be opened. */
 export const TextSizeButton = () => {
@@ -20,7 +20,7 @@ export const TextSizeButton = () => {
         onPress={() => setIsOpen(true)}
       />
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <TextSizeField isLabelHidden />
+        <TextSizeControl />
       </Sheet>
     </Row>
   );

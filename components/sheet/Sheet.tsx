@@ -18,6 +18,7 @@ import { ToastViewport } from '@/components/ui/ToastViewport';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useModalPresentation } from './useModalPresentation';
 import { useSheetAnimation } from './useSheetAnimation';
@@ -26,13 +27,10 @@ export interface SheetProps {
   isOpen: boolean;
   onClose: () => void;
   title: string;
-  /** Stays in view below the scrolling content, where there is room. */
+  /** Stays in view below the scrolling content. */
   footer?: ReactNode;
   children?: ReactNode;
 }
-
-/** In a lower window, or with larger text, a pinned footer would cover most of the content. */
-const MIN_HEIGHT_FOR_PINNED_FOOTER = 430;
 
 /** Keep it mounted and toggle `isOpen`. Sheets that replace each other must be siblings. */
 export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) => {
@@ -40,9 +38,10 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const { textScale, layoutScale } = useTextScale();
+  const { layoutScale } = useTextScale();
   const scrollViewRef = useRef<ScrollView>(null);
   const isDialog = useLayoutSize() !== 'phone';
+  useCloseOnBlur(isOpen, onClose);
   const { isVisible, hideModal, handleDismiss } = useModalPresentation(isOpen);
   const { progress, dragHandlers } = useSheetAnimation({
     isOpen,
@@ -54,8 +53,6 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
     inputRange: [0, 1],
     outputRange: [isDialog ? spacing.xxl : height, 0],
   });
-  const isFooterPinned = height / textScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
-  const footerView = Boolean(footer) && <View style={styles.footer}>{footer}</View>;
 
   return (
     <Modal
@@ -115,10 +112,9 @@ export const Sheet = ({ isOpen, onClose, title, footer, children }: SheetProps) 
               <FormScrollContent scrollViewRef={scrollViewRef} style={styles.content}>
                 {children}
               </FormScrollContent>
-              {!isFooterPinned && footerView}
             </ScrollView>
           </FormContext>
-          {isFooterPinned && footerView}
+          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
       {isOpen && <ToastViewport />}

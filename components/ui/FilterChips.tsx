@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -58,7 +58,8 @@ export const FilterChips = <Value extends string>({
   return (
     <ScrollView
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // A mouse needs the scrollbar in a narrow or zoomed browser window.
+      showsHorizontalScrollIndicator={Platform.OS === 'web'}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollContent}

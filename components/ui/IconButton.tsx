@@ -1,7 +1,8 @@
 import type { Href } from 'expo-router';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { radii, sizes } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePendingPress } from '@/hooks/usePendingPress';
 import { CountBadge } from './CountBadge';
@@ -39,6 +40,8 @@ export const IconButton = ({
   const { colors } = useTheme();
   const { isPending, handlePress } = usePendingPress(onPress);
   const { background, foreground } = VARIANT_COLORS[variant];
+  const { layoutScale } = useTextScale();
+  const size = Math.min(sizes.touchTarget * layoutScale, sizes.header);
 
   return (
     <Touchable
@@ -49,6 +52,7 @@ export const IconButton = ({
       disabled={isDisabled}
       style={[
         styles.button,
+        { width: size, height: size },
         background && { backgroundColor: colors[background] },
         isDisabled && styles.disabled,
       ]}
@@ -67,9 +71,6 @@ export const IconButton = ({
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
-    padding: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -63,7 +63,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     minHeight: sizes.touchTarget,
     // Extends the hover tint past the text without moving the text.
     marginHorizontal: -spacing.sm,

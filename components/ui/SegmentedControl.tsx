@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { triggerHaptic } from '@/lib/device/haptics';
 import type { SingleChoiceProps } from './singleChoice';
@@ -14,6 +15,7 @@ export const SegmentedControl = <Value extends string>({
   onChange,
 }: SingleChoiceProps<Value>) => {
   const { colors } = useTheme();
+  const { isNarrow } = useTextScale();
   const thumbColors = { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.shadow}` };
 
   const selectSegment = (nextValue: Value) => {
@@ -35,7 +37,7 @@ export const SegmentedControl = <Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => selectSegment(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isNarrow && styles.paddedSegment]}
           >
             {isSelected && <View style={[styles.thumb, thumbColors]} />}
             <Text
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
+  paddedSegment: { paddingHorizontal: spacing.md },
   thumb: { position: 'absolute', inset: THUMB_INSET, borderRadius: radii.button - THUMB_INSET },
 });

@@ -5,6 +5,7 @@ const findTextDefects = (): string[] => {
   const TOLERANCE = 1.5;
   /** Longer tokens, such as addresses and file names, may break anywhere. */
   const WORD_PATTERN = /(?<![^\s-])[^\s@-]{2,16}(?![^\s-])/g;
+  const ICON_PATTERN = /^\p{Private_Use}$/u;
   const range = document.createRange();
 
   const getLineRects = (node: Text, start = 0, end = node.length) => {
@@ -66,11 +67,26 @@ const findTextDefects = (): string[] => {
     // react-native-web sets `dir` on the outermost element of a Text.
     const element = node.parentElement?.closest<HTMLElement>('[dir]');
     if (!element?.checkVisibility({ visibilityProperty: true, opacityProperty: true })) continue;
+    if (ICON_PATTERN.test(node.data)) continue;
     const isVisuallyHidden = element.offsetWidth === 1 && element.offsetHeight === 1;
     const defect = isVisuallyHidden ? undefined : describeDefect(node, element);
     if (defect) defects.push(`"${node.data}" ${defect}`);
   }
   return defects;
+};
+
+/** Runs in the page. A date or time input hides its text when it is below its natural width. */
+const findClippedDateInputs = (): string[] => {
+  const inputs = document.querySelectorAll<HTMLElement>('[type="date"], [type="time"]');
+  return [...inputs].flatMap((input) => {
+    const { offsetWidth } = input;
+    const { width } = input.style;
+    input.style.width = 'auto';
+    // The natural width includes a margin of about 1 em before the picker's icon.
+    const minWidth = input.offsetWidth - parseFloat(getComputedStyle(input).fontSize);
+    input.style.width = width;
+    return offsetWidth < minWidth ? [`"${input.ariaLabel}" is narrower than ${minWidth}`] : [];
+  });
 };
 
 /** Runs in the page. Links inside a sentence are exempt, as they are in WCAG. */
@@ -90,8 +106,13 @@ const findSmallTargets = (): string[] => {
     );
 };
 
-export const expectNoClippedText = async (page: Page): Promise<void> =>
-  expect(await page.evaluate(findTextDefects), `Clipped text at ${page.url()}`).toEqual([]);
+export const expectNoClippedText = async (page: Page): Promise<void> => {
+  const defects = [
+    ...(await page.evaluate(findTextDefects)),
+    ...(await page.evaluate(findClippedDateInputs)),
+  ];
+  expect(defects, `Clipped text at ${page.url()}`).toEqual([]);
+};
 
 export const expectNoSmallTargets = async (page: Page): Promise<void> =>
   expect(await page.evaluate(findSmallTargets), `Small targets at ${page.url()}`).toEqual([]);

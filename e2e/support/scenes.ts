@@ -21,9 +21,9 @@ export interface Scene {
   name: string;
   /** 'empty-community' is the admin and only member of a new community. */
   account: SampleName | 'signed-out' | 'no-community' | 'empty-community';
-  /** A function runs once, and may look up or create data through the API as `user`. */
+  /** A function may look up or create data through the API as `user`. */
   path: string | ((context: SceneContext) => Promise<string>);
-  /** Runs at phone size. It must not change the sample community, which scenes share. */
+  /** Runs at phone and at desktop size. It must not change the shared sample community. */
   steps?: (page: Page) => Promise<unknown>;
 }
 

@@ -46,13 +46,12 @@ const reportFailure = (scene: Scene, error: unknown): void => {
 };
 
 const captureScene = async (viewer: SceneViewer, scene: Scene): Promise<void> => {
-  // A failed scene is still captured, to show where it stopped.
-  await viewer
-    .showScene(scene, { viewport: viewports.phone, textScale })
-    .catch((error) => reportFailure(scene, error));
-
   const rows: Record<'light' | 'dark', Screenshot[]> = { light: [], dark: [] };
   for (const [device, viewport] of Object.entries(viewports)) {
+    // A failed scene is still captured, to show where it stopped.
+    await viewer
+      .showScene(scene, { viewport, textScale })
+      .catch((error) => reportFailure(scene, error));
     for (const colorScheme of ['light', 'dark'] as const) {
       const filePath = `${OUTPUT_DIRECTORY}/${scene.name}/${device}-${colorScheme}.png`;
       await viewer.changeDisplay({ viewport, colorScheme, textScale });

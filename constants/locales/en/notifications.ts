@@ -2,7 +2,7 @@ export const notifications = {
   inbox: 'Inbox',
   inboxWithUnread_one: 'Inbox, {{count, number}} unread',
   inboxWithUnread_other: 'Inbox, {{count, number}} unread',
-  subjectAndTime: '{{subject}} · {{time}}',
+  timeAndSubject: '{{time}} · {{subject}}',
   unread: 'Unread',
   unreadCount_one: '{{count, number}} unread',
   unreadCount_other: '{{count, number}} unread',

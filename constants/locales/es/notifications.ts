@@ -6,7 +6,7 @@ export const notifications: Translation<typeof english> = {
   inboxWithUnread_one: 'Buzón, {{count, number}} sin leer',
   inboxWithUnread_many: 'Buzón, {{count, number}} sin leer',
   inboxWithUnread_other: 'Buzón, {{count, number}} sin leer',
-  subjectAndTime: '{{subject}} · {{time}}',
+  timeAndSubject: '{{time}} · {{subject}}',
   unread: 'Sin leer',
   unreadCount_one: '{{count, number}} sin leer',
   unreadCount_many: '{{count, number}} sin leer',
