@@ -1,6 +1,7 @@
 import type { Page } from '@hourkin/domain/api/common';
 import type { MemberProfile, memberRoutes } from '@hourkin/domain/api/members';
 import type { RouteQuery } from '@hourkin/domain/api/route';
+import { LANGUAGES } from '@hourkin/domain/languages';
 import { getSkillLevel, type Skill } from '@hourkin/domain/skills';
 import { requireAdmin } from '../auth/access';
 import { serializeMember, type MemberSummaryRow } from '../communities/memberSummary';
@@ -8,7 +9,7 @@ import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
-import { getTranslator, LANGUAGES } from '../i18n';
+import { getTranslator } from '../i18n';
 import { buildWalletTotalsSql } from '../ledger/totals';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 
