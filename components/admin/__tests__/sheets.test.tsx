@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { CurrentCommunityContext, CurrentUserContext } from '@/contexts/AccountContext';
-import { ToastProvider } from '@/contexts/ToastContext';
+import { MemberProviders } from '@/components/__tests__/support';
 import { CorrectionSheet } from '../CorrectionSheet';
 import { MissingReviewSheet } from '../MissingReviewSheet';
 
@@ -10,11 +9,9 @@ const DENISE = { id: 'denise', display_name: 'Denise Okafor' };
 
 const renderAsAdmin = (sheet, userId = 'admin') =>
   render(
-    <ToastProvider>
-      <CurrentUserContext value={{ id: userId }}>
-        <CurrentCommunityContext value={{ id: 'community' }}>{sheet}</CurrentCommunityContext>
-      </CurrentUserContext>
-    </ToastProvider>,
+    <MemberProviders userId={userId} role="admin">
+      {sheet}
+    </MemberProviders>,
   );
 
 describe('CorrectionSheet', () => {

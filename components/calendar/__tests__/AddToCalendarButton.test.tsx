@@ -1,9 +1,10 @@
 import { eventRoutes } from '@hourkin/domain/api/events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import * as Calendar from 'expo-calendar/legacy';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { pressButton } from '@/components/__tests__/support';
 import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useCalendarStore } from '@/lib/stores/calendar';
@@ -73,9 +74,6 @@ const renderButton = (overrides) =>
     <AddToCalendarButton entry={{ ...ENTRY, ...overrides }} icsRoute={eventRoutes.getEventIcs} />,
     { wrapper: ToastProvider },
   );
-
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 const addEntry = async () => {
   const { unmount } = renderButton();

@@ -1,6 +1,5 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { CurrentCommunityContext, CurrentUserContext } from '@/contexts/AccountContext';
-import { ToastProvider } from '@/contexts/ToastContext';
+import { MemberProviders } from '@/components/__tests__/support';
 import { interceptFetch } from '@/lib/api/__tests__/support';
 import { AUTHOR, createPost } from '@/lib/feed/__tests__/support';
 import { NewPostScreen } from '../NewPostScreen';
@@ -9,11 +8,9 @@ import { PostCard } from '../PostCard';
 const renderAs = (userId, role, element) =>
   renderRouter({
     index: () => (
-      <CurrentUserContext value={{ id: userId }}>
-        <CurrentCommunityContext value={{ id: 'riverside', name: 'Riverside', role }}>
-          <ToastProvider>{element}</ToastProvider>
-        </CurrentCommunityContext>
-      </CurrentUserContext>
+      <MemberProviders userId={userId} role={role}>
+        {element}
+      </MemberProviders>
     ),
   });
 

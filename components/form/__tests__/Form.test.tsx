@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { Button } from '@/components/ui/Button';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ApiError, createOfflineError } from '@/lib/api/errors';
-import { clearDrafts } from '@/lib/stores/drafts';
+import { useDraftStore } from '@/lib/stores/drafts';
 import { Form } from '../Form';
 import { HoursField } from '../HoursField';
 import { SubmitButton } from '../SubmitButton';
@@ -46,8 +46,8 @@ const submitValidForm = async (props) => {
 const rejectWithFields = (fields) =>
   jest.fn().mockRejectedValue(new ApiError(400, 'invalid', 'Invalid input', fields));
 
-beforeEach(async () => {
-  await clearDrafts();
+beforeEach(() => {
+  useDraftStore.setState({}, true);
   jest.useFakeTimers();
 });
 afterEach(() => jest.useRealTimers());

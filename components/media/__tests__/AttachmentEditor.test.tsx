@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { pressButton } from '@/components/__tests__/support';
 import { CurrentUserContext } from '@/contexts/AccountContext';
 import { useAttachments } from '@/hooks/media/useAttachments';
 import { getLocalFileUri } from '@/lib/device/localFiles';
@@ -12,7 +13,6 @@ import {
   createPickerAsset,
   FILE_HEADERS,
   MEGABYTE,
-  pressButton,
 } from './support';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

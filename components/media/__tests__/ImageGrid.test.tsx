@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { renderRouter } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
+import { pressButton } from '@/components/__tests__/support';
 import '@/lib/i18n';
 import { ImageGrid } from '../ImageGrid';
-import { pressButton } from './support';
 
 const IMAGES = ['garden', 'gate', 'soup'].map((name) => ({
   id: name,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 
 export const MEGABYTE = 1024 * 1024;
@@ -53,6 +53,3 @@ export const buildUploadResponse = (storageKey: string): string =>
     bytes: 2048,
     mime: 'application/pdf',
   });
-
-export const pressButton = (name: string | RegExp) =>
-  act(async () => void fireEvent.press(screen.getByRole('button', { name })));

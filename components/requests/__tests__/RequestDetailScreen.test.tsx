@@ -1,19 +1,14 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { CurrentCommunityContext, CurrentUserContext } from '@/contexts/AccountContext';
-import { ToastProvider } from '@/contexts/ToastContext';
+import { MemberProviders } from '@/components/__tests__/support';
 import { RequestDetailScreen } from '../RequestDetailScreen';
 import { ACCEPTED, COMPLETED, OPEN, TIMESTAMP } from './fixtures';
 
 const renderDetail = (request, userId) =>
   renderRouter({
     index: () => (
-      <ToastProvider>
-        <CurrentUserContext value={{ id: userId }}>
-          <CurrentCommunityContext value={{ id: 'community', time_zone: 'Europe/London' }}>
-            <RequestDetailScreen request={request} query={{ data: request, errorMessage: null }} />
-          </CurrentCommunityContext>
-        </CurrentUserContext>
-      </ToastProvider>
+      <MemberProviders userId={userId}>
+        <RequestDetailScreen request={request} query={{ data: request, errorMessage: null }} />
+      </MemberProviders>
     ),
   });
 

@@ -7,7 +7,7 @@ const PRIYA = { id: 'priya', display_name: 'Priya Nair', avatar_url: null };
 
 export const OPEN: HelpRequest = {
   id: 'request',
-  community_id: 'community',
+  community_id: 'riverside',
   requester_id: WALTER.id,
   requester: WALTER,
   volunteer_id: null,
