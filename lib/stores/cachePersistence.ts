@@ -54,7 +54,8 @@ let unsubscribe: (() => void) | undefined;
 export const openCache = async (token: string): Promise<void> => {
   // The prefix tells sessions apart, such as two browser tabs, without storing a usable token.
   const tokenPrefix = token.slice(0, TOKEN_PREFIX_LENGTH);
-  const stored = v.safeParse(StoredCacheSchema, await AsyncStorage.getItem(STORAGE_KEYS.cache));
+  const storedJson = await AsyncStorage.getItem(STORAGE_KEYS.cache).catch(() => null);
+  const stored = v.safeParse(StoredCacheSchema, storedJson);
   resetCache(
     stored.success && stored.output.tokenPrefix === tokenPrefix ? stored.output.entries : {},
   );

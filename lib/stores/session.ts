@@ -30,12 +30,15 @@ export const useSessionStore = create<SessionState>(() => ({
 
 export const useHasSession = (): boolean => useSessionStore((state) => state.token !== null);
 
-/** Loads the token, the cache and the drafts from the device at start-up. */
+/**
+ * Loads the token, the cache and the drafts from the device at start-up. A value that cannot be
+ * read counts as absent, because the splash screen stays until `isRestored` is set.
+ */
 export const restoreSession = async (): Promise<void> => {
   const [token, selectedCommunityId] = await Promise.all([
-    readToken(),
-    AsyncStorage.getItem(STORAGE_KEYS.selectedCommunity),
-    loadDrafts(),
+    readToken().catch(() => null),
+    AsyncStorage.getItem(STORAGE_KEYS.selectedCommunity).catch(() => null),
+    loadDrafts().catch(() => undefined),
   ]);
   if (token) await openCache(token);
   useSessionStore.setState({ isRestored: true, token, selectedCommunityId });
@@ -60,13 +63,16 @@ export const startSession = async ({ token, user }: SignInResult): Promise<void>
   useSessionStore.setState({ token, endReason: null });
 };
 
+/** Another browser tab may have stored a newer token, which must stay. */
+const deleteTokenIfEqual = async (token: string | null): Promise<void> => {
+  if ((await readToken()) === token) await deleteToken();
+};
+
 /** Removes the token and the cache. Drafts stay, and so does the community that they are for. */
 export const endSession = async (endReason: SessionEndReason = 'expired'): Promise<void> => {
   const { token } = useSessionStore.getState();
   // A sign-out overrides an expiry: a deleted account's stream can answer 401 first.
   if (token === null && endReason === 'expired') return;
   useSessionStore.setState({ token: null, lostCommunityName: null, endReason });
-  await deleteCache();
-  // Another browser tab may have stored a newer token.
-  if ((await readToken()) === token) await deleteToken();
+  await Promise.all([deleteCache(), deleteTokenIfEqual(token)]);
 };
