@@ -64,8 +64,15 @@ export const reloadQueuedPost = async (post: QueuedPost): Promise<QueuedPost | u
   return readDraft(getStorageKey(post), QueuedPostSchema);
 };
 
-export const saveQueuedPost = (post: QueuedPost): Promise<void> =>
-  writeDraft(getStorageKey(post), post);
+/** Delivery reads from storage, so after a failed write the copy in memory is reverted too. */
+export const saveQueuedPost = async (post: QueuedPost): Promise<void> => {
+  try {
+    await writeDraft(getStorageKey(post), post);
+  } catch (error) {
+    await reloadDraft(getStorageKey(post));
+    throw error;
+  }
+};
 
 /** Does nothing when `post` is no longer queued. */
 export const updateQueuedPost = async (post: QueuedPost, changes: Partial<QueuedPost>) => {

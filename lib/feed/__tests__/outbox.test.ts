@@ -90,3 +90,11 @@ test('returns a rejection to the composer instead of queueing the post', async (
   await calls[0].respond(createErrorBody('badge_not_earned'), 409);
   expect([await result, listQueuedPosts()]).toEqual(['badge_not_earned', []]);
 });
+
+test('does not list a post that could not be stored', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Quota exceeded'));
+
+  await expect(submitPost({ ...VERSION_1_POST, id: 'second' })).rejects.toThrow('Quota exceeded');
+
+  expect(listQueuedPosts()).toMatchObject([{ id: 'first' }]);
+});
