@@ -4,6 +4,7 @@ import { PAGE_DEFAULT_LIMIT, PAGE_MAX_LIMIT } from '@hourkin/domain/limits';
 import {
   isPage,
   removeCopies,
+  removeEntry,
   replaceCopies,
   storeEntry,
   storeError,
@@ -83,7 +84,10 @@ const fetchIntoCache = async (
     if (writeVersion !== query.writeVersion) return true;
 
     storeError(url, error);
-    if (hasStatus(error, 404)) removeCopies(route.resource, getResourceId(route, input));
+    if (hasStatus(error, 404)) {
+      removeEntry(url);
+      removeCopies(route.resource, getResourceId(route, input));
+    }
     return false;
   }
 };

@@ -84,5 +84,11 @@ export const storeEntry = (url: string, resource: string | undefined, data: unkn
     errors: { ...errors, [url]: undefined },
   }));
 
+export const removeEntry = (url: string): void =>
+  useCacheStore.setState(({ entries }) => {
+    const { [url]: _removedEntry, ...otherEntries } = entries;
+    return { entries: otherEntries };
+  });
+
 export const storeError = (url: string, error: unknown): void =>
   useCacheStore.setState(({ errors }) => ({ errors: { ...errors, [url]: error } }));

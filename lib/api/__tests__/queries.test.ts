@@ -71,6 +71,15 @@ test('a 404 removes the resource from cached lists', async () => {
   expect(getCachedItems()).toEqual([secondNote]);
 });
 
+test('a 404 removes a cached list', async () => {
+  await loadList([firstNote]);
+
+  void fetchQuery(listQuery);
+  await calls[1].respond(createErrorBody('not_found'), 404);
+
+  expect(getCachedItems()).toBeUndefined();
+});
+
 test('a failed refetch keeps the cached list', async () => {
   await loadList([firstNote]);
 
