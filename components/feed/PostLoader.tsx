@@ -2,7 +2,6 @@ import { postRoutes, type Post } from '@hourkin/domain/api/posts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ResourceLoader } from '@/components/navigation/ResourceLoader';
-import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useQuery } from '@/hooks/useQuery';
 
 interface PostLoaderProps {
@@ -10,15 +9,13 @@ interface PostLoaderProps {
   children: (post: Post, refetch: () => Promise<void>) => ReactNode;
 }
 
-/** Renders `children` once the post's community is selected, because drafts are keyed by it. */
 export const PostLoader = ({ postId, children }: PostLoaderProps) => {
   const { t } = useTranslation();
-  const community = useCurrentCommunity();
   const query = useQuery(postRoutes.getPost, { params: { id: postId } });
 
   return (
     <ResourceLoader query={query} title={t('feed.post.title')} fallbackHref="/feed">
-      {(post) => post.community_id === community.id && children(post, query.refetch)}
+      {(post) => children(post, query.refetch)}
     </ResourceLoader>
   );
 };

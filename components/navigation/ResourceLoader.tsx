@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
+import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useResourceCommunity } from '@/hooks/useResourceCommunity';
 import type { QueryState } from '@/lib/api/queryState';
 import { QueryFallback } from './QueryFallback';
@@ -16,8 +17,11 @@ export const ResourceLoader = <Resource extends { id: string; community_id: stri
   children,
   ...frame
 }: ResourceLoaderProps<Resource>) => {
+  const community = useCurrentCommunity();
   useResourceCommunity(query.data?.community_id);
-  if (query.data && !query.isNotFound) {
+
+  // `children` read the user's role and their drafts from the current community when they mount.
+  if (query.data?.community_id === community.id && !query.isNotFound) {
     return <Fragment key={query.data.id}>{children(query.data)}</Fragment>;
   }
   return (
