@@ -60,6 +60,8 @@ export interface SchemaForm<Values> extends FormController {
   setValue: <Name extends DeepKeys<Values>>(name: Name, value: DeepValue<Values, Name>) => void;
   /** Shows the errors of one step of a stepwise form, and returns whether that step is valid. */
   validateFields: (names: DeepKeys<Values>[]) => boolean;
+  /** Like `submit`, and resolves with whether the submission succeeded. */
+  submitAsync: () => Promise<boolean>;
   /** True when the values came from a stored draft, until `reset` is called. */
   hasRestoredDraft: boolean;
   /** Restores `defaultValues` and deletes the draft. */
@@ -122,22 +124,20 @@ export const useSchemaForm = <Schema extends v.GenericSchema, Defaults extends o
     form.reset(defaultValues);
   };
 
-  const handleSubmitResult = () => {
-    if (!form.state.isSubmitSuccessful) return;
-    if (shouldResetOnSuccess) reset();
-    else deleteDraft();
-  };
-
   const handleSubmitError = (error: unknown) => {
     const errors = error instanceof ApiError ? groupErrorsByField(error.fields) : {};
     setServerErrors(errors);
     revealErrors(errors, getErrorMessage(error));
   };
 
-  const submit = () => {
-    if (form.state.isSubmitting) return;
+  const submitAsync = async () => {
+    if (form.state.isSubmitting) return false;
     clearSubmitErrors();
-    form.handleSubmit().then(handleSubmitResult, handleSubmitError);
+    await form.handleSubmit().catch(handleSubmitError);
+    if (!form.state.isSubmitSuccessful) return false;
+    if (shouldResetOnSuccess) reset();
+    else deleteDraft();
+    return true;
   };
 
   const setValue: SchemaForm<Values>['setValue'] = (name, value) => {
@@ -174,7 +174,8 @@ export const useSchemaForm = <Schema extends v.GenericSchema, Defaults extends o
     getFieldProps,
     setValue,
     validateFields,
-    submit,
+    submit: () => void submitAsync(),
+    submitAsync,
     hasRestoredDraft,
     reset,
   };
