@@ -9,7 +9,7 @@ import { LogoEditor } from '@/components/media/LogoEditor';
 import { Screen } from '@/components/navigation/Screen';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useQuery } from '@/hooks/useQuery';
@@ -19,7 +19,7 @@ import { SearchableOptionRow } from './SearchableOptionRow';
 export const CommunityDetailsScreen = () => {
   const { t } = useTranslation();
   const { id, name, description, time_zone, currency } = useCurrentCommunity();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const goBack = useGoBack('/admin');
   const updateCommunity = useCommand(communityRoutes.updateCommunity);
   const optionsQuery = useQuery(adminRoutes.getRegionOptions, {});
@@ -30,8 +30,7 @@ export const CommunityDetailsScreen = () => {
     draftName: 'communityDetails',
     onSubmit: async (body) => {
       await updateCommunity({ params: { id }, body });
-      showToast({ message: t('admin.details.saved'), tone: 'success' });
-      goBack();
+      closeForm(t('admin.details.saved'), goBack);
     },
   });
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -44,7 +44,7 @@ const ReportDetails = ({ report }: { report: Report }) => {
 
 export const ReportScreen = ({ reportId }: ReportScreenProps) => {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const showErrorToast = useErrorToast();
   const goBack = useGoBack('/admin/attention');
   const params = { id: reportId };
@@ -55,8 +55,7 @@ export const ReportScreen = ({ reportId }: ReportScreenProps) => {
 
   const handleResolve = async () => {
     await resolveReport({ params });
-    showToast({ message: t('admin.report.resolved'), tone: 'success' });
-    goBack();
+    closeForm(t('admin.report.resolved'), goBack);
   };
 
   return (

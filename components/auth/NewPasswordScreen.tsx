@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Stack } from '@/components/ui/Stack';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { consumeReturnPath } from '@/lib/auth/returnPath';
@@ -24,7 +24,7 @@ interface NewPasswordScreenProps {
 export const NewPasswordScreen = ({ wasRevoked }: NewPasswordScreenProps) => {
   const { t } = useTranslation();
   const router = useRouter();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const { email } = useCurrentUser();
   const changePassword = useCommand(authRoutes.changePassword);
   const leaveScreen = () => router.replace(consumeReturnPath());
@@ -33,8 +33,7 @@ export const NewPasswordScreen = ({ wasRevoked }: NewPasswordScreenProps) => {
     defaultValues: { password: '' },
     onSubmit: async (body) => {
       await changePassword({ body });
-      showToast({ message: t('auth.newPassword.saved'), tone: 'success' });
-      leaveScreen();
+      closeForm(t('auth.newPassword.saved'), leaveScreen);
     },
   });
 

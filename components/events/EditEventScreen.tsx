@@ -8,9 +8,9 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { Screen } from '@/components/navigation/Screen';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useToast } from '@/contexts/ToastContext';
 import { useCommitteeList } from '@/hooks/committees/useCommitteeList';
 import { useEventViewer } from '@/hooks/events/useEventViewer';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -23,7 +23,7 @@ interface EditEventScreenProps {
 
 export const EditEventScreen = ({ event }: EditEventScreenProps) => {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const viewer = useEventViewer();
   const committees = useCommitteeList().data ?? [];
   const eventHref = `/events/${event.id}`;
@@ -37,8 +37,7 @@ export const EditEventScreen = ({ event }: EditEventScreenProps) => {
     draftName: `event.${event.id}`,
     onSubmit: async (body) => {
       await updateEvent({ params: { id: event.id }, body });
-      showToast({ message: t('events.form.saved'), tone: 'success' });
-      goBack();
+      closeForm(t('events.form.saved'), goBack);
     },
   });
 

@@ -10,9 +10,9 @@ import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Row } from '@/components/ui/Row';
-import { useToast } from '@/contexts/ToastContext';
 import { useEventFormSteps } from '@/hooks/events/useEventFormSteps';
 import { useNewEventForm, type NewEventDefaults } from '@/hooks/events/useNewEventForm';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { EventBasicFields, EventFundraisingFields, EventScheduleFields } from './EventFields';
 import { EventPreview } from './EventPreview';
@@ -22,13 +22,12 @@ import { StepProgress } from './StepProgress';
 export const NewEventScreen = (defaults: NewEventDefaults) => {
   const { t } = useTranslation();
   const router = useRouter();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const [publishedEvent, setPublishedEvent] = useState<CommunityEvent>();
 
   const handleCreated = (event: CommunityEvent) => {
     if (event.status === 'published') return setPublishedEvent(event);
-    showToast({ message: t('events.proposals.sent'), tone: 'success' });
-    router.replace(`/events/${event.id}`);
+    closeForm(t('events.proposals.sent'), () => router.replace(`/events/${event.id}`));
   };
 
   const { form, committees, committee, currency, canPublish } = useNewEventForm(

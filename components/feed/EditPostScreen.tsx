@@ -1,7 +1,7 @@
 import { postRoutes, type Post } from '@hourkin/domain/api/posts';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/contexts/ToastContext';
 import { usePostDraft } from '@/hooks/feed/usePostDraft';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useGoBack } from '@/hooks/useGoBack';
 import { createOfflineError } from '@/lib/api/errors';
@@ -15,7 +15,7 @@ interface EditPostScreenProps {
 
 export const EditPostScreen = ({ post }: EditPostScreenProps) => {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const goBack = useGoBack(`/posts/${post.id}`);
   const updatePost = useCommand(postRoutes.updatePost);
   const { composerKey, composerProps, deleteDraft } = usePostDraft(
@@ -28,8 +28,7 @@ export const EditPostScreen = ({ post }: EditPostScreenProps) => {
     await updatePost({ params: { id: post.id }, body: buildPostContent(draft) });
     deleteDraft();
     void deleteDraftFiles(draft.attachments);
-    showToast({ message: t('feed.done.edited'), tone: 'success' });
-    goBack();
+    closeForm(t('feed.done.edited'), goBack);
   };
 
   return (

@@ -7,7 +7,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGoBack } from '@/hooks/useGoBack';
@@ -21,7 +21,7 @@ interface EditOfferScreenProps {
 
 export const EditOfferScreen = ({ offer }: EditOfferScreenProps) => {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const viewer = getClassViewer(offer, useCurrentUser().id, useCurrentTime());
   const frame = { title: t('offers.actions.edit'), fallbackHref: `/offers/${offer.id}` };
   const goBack = useGoBack(frame.fallbackHref);
@@ -33,8 +33,7 @@ export const EditOfferScreen = ({ offer }: EditOfferScreenProps) => {
     draftName: `offer.edit.${offer.id}`,
     onSubmit: async (body) => {
       await updateOffer({ params: { id: offer.id }, body });
-      showToast({ message: t('offers.form.saved'), tone: 'success' });
-      goBack();
+      closeForm(t('offers.form.saved'), goBack);
     },
   });
 

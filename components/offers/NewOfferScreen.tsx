@@ -7,7 +7,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { Screen } from '@/components/navigation/Screen';
 import { Callout } from '@/components/ui/Callout';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { createEmptyOfferValues, createRepeatedOfferValues } from '@/lib/form/offerForm';
@@ -22,7 +22,7 @@ export const NewOfferScreen = ({ original }: NewOfferScreenProps) => {
   const { t } = useTranslation();
   const router = useRouter();
   const community = useCurrentCommunity();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const createOffer = useCommand(offerRoutes.createOffer);
   const [defaultValues] = useState(() =>
     original ? createRepeatedOfferValues(original, new Date()) : createEmptyOfferValues(new Date()),
@@ -34,8 +34,7 @@ export const NewOfferScreen = ({ original }: NewOfferScreenProps) => {
     draftName: original ? `offer.repeat.${original.id}` : 'offer.new',
     onSubmit: async (body) => {
       const offer = await createOffer({ params: { id: community.id }, body });
-      showToast({ message: t('offers.form.published'), tone: 'success' });
-      router.replace(`/offers/${offer.id}`);
+      closeForm(t('offers.form.published'), () => router.replace(`/offers/${offer.id}`));
     },
   });
 

@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/TextField';
 import { AvatarEditor } from '@/components/media/AvatarEditor';
 import { Screen } from '@/components/navigation/Screen';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -16,7 +16,7 @@ import { SkillsField } from './SkillsField';
 export const EditProfileScreen = () => {
   const { t } = useTranslation();
   const { display_name, bio, offered_skills } = useCurrentUser();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const goBack = useGoBack('/profile');
   const updateUser = useCommand(authRoutes.updateCurrentUser);
 
@@ -26,8 +26,7 @@ export const EditProfileScreen = () => {
     draftName: 'profile',
     onSubmit: async (body) => {
       await updateUser({ body });
-      showToast({ message: t('profile.edit.saved'), tone: 'success' });
-      goBack();
+      closeForm(t('profile.edit.saved'), goBack);
     },
   });
 

@@ -8,7 +8,7 @@ import { Screen } from '@/components/navigation/Screen';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -27,7 +27,7 @@ interface EditRequestScreenProps {
 export const EditRequestScreen = ({ request }: EditRequestScreenProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const requestHref = `/requests/${request.id}`;
   const goBack = useGoBack(requestHref);
   const updateRequest = useCommand(requestRoutes.updateRequest);
@@ -45,8 +45,7 @@ export const EditRequestScreen = ({ request }: EditRequestScreenProps) => {
     toInput: (values) => toRequestFormInput({ ...values, ...fixedValues }),
     onSubmit: async (body) => {
       await updateRequest({ params: { id: request.id }, body });
-      showToast({ message: t('requests.form.saved'), tone: 'success' });
-      goBack();
+      closeForm(t('requests.form.saved'), goBack);
     },
   });
 

@@ -7,7 +7,7 @@ import { SubmitButton } from '@/components/form/SubmitButton';
 import { Screen } from '@/components/navigation/Screen';
 import { Callout } from '@/components/ui/Callout';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useCloseForm } from '@/hooks/useCloseForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import {
@@ -31,7 +31,7 @@ export const NewRequestScreen = ({ addresseeId, original }: NewRequestScreenProp
   const { t } = useTranslation();
   const router = useRouter();
   const community = useCurrentCommunity();
-  const { showToast } = useToast();
+  const closeForm = useCloseForm();
   const createRequest = useCommand(requestRoutes.createRequest);
 
   const defaultValues: RequestFormValues = original
@@ -45,8 +45,7 @@ export const NewRequestScreen = ({ addresseeId, original }: NewRequestScreenProp
     draftName: `request.${original?.id ?? addresseeId ?? 'new'}`,
     onSubmit: async (body) => {
       const request = await createRequest({ params: { id: community.id }, body });
-      showToast({ message: t('requests.form.sent'), tone: 'success' });
-      router.replace(`/requests/${request.id}`);
+      closeForm(t('requests.form.sent'), () => router.replace(`/requests/${request.id}`));
     },
   });
 

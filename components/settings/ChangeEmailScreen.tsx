@@ -7,7 +7,7 @@ import { EmailField } from '@/components/auth/EmailField';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useReturnWithToast } from '@/hooks/settings/useReturnWithToast';
+import { useCloseSettingsForm } from '@/hooks/settings/useCloseSettingsForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { buildIdentityProof, getDefaultProofValues } from '@/lib/auth/identityProof';
@@ -17,7 +17,7 @@ import { SettingsFormScreen } from './SettingsFormScreen';
 export const ChangeEmailScreen = () => {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const returnWithToast = useReturnWithToast();
+  const closeForm = useCloseSettingsForm();
   const requestChange = useCommand(accountRoutes.requestEmailChange);
   const confirmChange = useCommand(accountRoutes.confirmEmailChange);
   const [pendingEmail, setPendingEmail] = useState<string | null>(null);
@@ -35,7 +35,7 @@ export const ChangeEmailScreen = () => {
   if (pendingEmail) {
     const submitCode = async (code: string) => {
       await confirmChange({ body: { email: pendingEmail, code } });
-      returnWithToast(t('settings.email.changed'));
+      closeForm(t('settings.email.changed'));
     };
     return (
       <SettingsFormScreen

@@ -5,7 +5,7 @@ import { SendCodeButton } from '@/components/auth/SendCodeButton';
 import { Callout } from '@/components/ui/Callout';
 import { Stack } from '@/components/ui/Stack';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useReturnWithToast } from '@/hooks/settings/useReturnWithToast';
+import { useCloseSettingsForm } from '@/hooks/settings/useCloseSettingsForm';
 import { redeemEmailCode } from '@/lib/auth/emailCodes';
 import { startSession } from '@/lib/stores/session';
 import { SettingsFormScreen } from './SettingsFormScreen';
@@ -13,12 +13,12 @@ import { SettingsFormScreen } from './SettingsFormScreen';
 export const ConfirmEmailScreen = () => {
   const { t } = useTranslation();
   const { email, email_confirmed } = useCurrentUser();
-  const returnWithToast = useReturnWithToast();
+  const closeForm = useCloseSettingsForm();
   const title = t('auth.link.confirm.title');
 
   const confirmEmail = async (code: string) => {
     await startSession(await redeemEmailCode(email, code));
-    returnWithToast(t('auth.confirmEmail.done'));
+    closeForm(t('auth.confirmEmail.done'));
   };
 
   if (email_confirmed) {

@@ -8,7 +8,7 @@ import { PasswordField } from '@/components/form/PasswordField';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useReturnWithToast } from '@/hooks/settings/useReturnWithToast';
+import { useCloseSettingsForm } from '@/hooks/settings/useCloseSettingsForm';
 import { useCommand } from '@/hooks/useCommand';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { SettingsFormScreen } from './SettingsFormScreen';
@@ -16,14 +16,14 @@ import { SettingsFormScreen } from './SettingsFormScreen';
 export const PasswordScreen = () => {
   const { t } = useTranslation();
   const { email, has_password } = useCurrentUser();
-  const returnWithToast = useReturnWithToast();
+  const closeForm = useCloseSettingsForm();
   const changePassword = useCommand(authRoutes.changePassword);
   const form = useSchemaForm({
     schema: authRoutes.changePassword.body,
     defaultValues: { current_password: '', password: '' },
     onSubmit: async (body) => {
       await changePassword({ body });
-      returnWithToast(t('auth.newPassword.saved'));
+      closeForm(t('auth.newPassword.saved'));
     },
   });
   const resetHref = { pathname: '/forgot-password', params: { email } };
