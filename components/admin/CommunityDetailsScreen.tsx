@@ -2,6 +2,7 @@ import { adminRoutes } from '@hourkin/domain/api/admin';
 import { communityRoutes } from '@hourkin/domain/api/communities';
 import { DESCRIPTION_MAX_LENGTH, NAME_MAX_LENGTH } from '@hourkin/domain/limits';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/form/DraftNotice';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
@@ -42,6 +43,7 @@ export const CommunityDetailsScreen = () => {
       gap="xl"
       footer={<SubmitButton form={form} label={t('admin.details.save')} />}
     >
+      <DraftNotice form={form} />
       <LogoEditor />
       <Form form={form}>
         <TextField

@@ -1,6 +1,7 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { BIO_MAX_LENGTH, NAME_MAX_LENGTH } from '@hourkin/domain/limits';
 import { useTranslation } from 'react-i18next';
+import { DraftNotice } from '@/components/form/DraftNotice';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
 import { TextField } from '@/components/form/TextField';
@@ -38,6 +39,7 @@ export const EditProfileScreen = () => {
       gap="xl"
       footer={<SubmitButton form={form} label={t('profile.edit.save')} />}
     >
+      <DraftNotice form={form} />
       <AvatarEditor />
       <Form form={form}>
         <TextField
