@@ -23,9 +23,14 @@ export const AttendanceSheet = ({ offer, ...sheetProps }: AttendanceSheetProps) 
   const { showToast } = useToast();
   const holdOffer = useCommand(offerRoutes.holdOffer);
 
+  const participantIds = offer.participants.map((seat) => seat.member_id);
+  // A participant who leaves the community loses their row, and so could not be unchecked.
+  const filterParticipantIds = (ids: string[]) => ids.filter((id) => participantIds.includes(id));
+
   const form = useSchemaForm({
     schema: offerRoutes.holdOffer.body,
     defaultValues: { attendee_ids: getAttendeeIds(offer) },
+    toInput: (values) => ({ attendee_ids: filterParticipantIds(values.attendee_ids) }),
     onSubmit: async (body) => {
       await holdOffer({ params: { id: offer.id }, body });
       sheetProps.onClose();
@@ -33,14 +38,13 @@ export const AttendanceSheet = ({ offer, ...sheetProps }: AttendanceSheetProps) 
     },
   });
 
-  const tickedIds = form.values.attendee_ids;
-  const participantIds = offer.participants.map((seat) => seat.member_id);
-  const isEveryoneTicked = tickedIds.length === participantIds.length;
-  const hours = formatHoursWithUnit(offer.minutes * tickedIds.length);
+  const checkedIds = filterParticipantIds(form.values.attendee_ids);
+  const isEveryoneChecked = checkedIds.length === participantIds.length;
+  const hours = formatHoursWithUnit(offer.minutes * checkedIds.length);
 
-  const setTicked = (memberId: string, isTicked: boolean) => {
-    const otherIds = tickedIds.filter((id) => id !== memberId);
-    form.setValue('attendee_ids', isTicked ? [...otherIds, memberId] : otherIds);
+  const setChecked = (memberId: string, isChecked: boolean) => {
+    const otherIds = checkedIds.filter((id) => id !== memberId);
+    form.setValue('attendee_ids', isChecked ? [...otherIds, memberId] : otherIds);
   };
 
   return (
@@ -50,7 +54,7 @@ export const AttendanceSheet = ({ offer, ...sheetProps }: AttendanceSheetProps) 
       footer={
         <>
           <Text variant="caption" color="muted" aria-live="polite">
-            {tickedIds.length > 0
+            {checkedIds.length > 0
               ? t('offers.attendance.effect', { hours })
               : t('offers.attendance.nobody')}
           </Text>
@@ -62,15 +66,15 @@ export const AttendanceSheet = ({ offer, ...sheetProps }: AttendanceSheetProps) 
         <Row justify="space-between" isWrapping>
           <Text variant="secondary" color="muted">
             {t('offers.attendance.count', {
-              ticked: tickedIds.length,
+              ticked: checkedIds.length,
               total: participantIds.length,
             })}
           </Text>
           <Button
             variant="ghost"
             isCompact
-            label={t(isEveryoneTicked ? 'offers.attendance.clear' : 'offers.attendance.tickAll')}
-            onPress={() => form.setValue('attendee_ids', isEveryoneTicked ? [] : participantIds)}
+            label={t(isEveryoneChecked ? 'offers.attendance.clear' : 'offers.attendance.tickAll')}
+            onPress={() => form.setValue('attendee_ids', isEveryoneChecked ? [] : participantIds)}
           />
         </Row>
         {offer.participants.map(({ member }) => (
@@ -78,8 +82,8 @@ export const AttendanceSheet = ({ offer, ...sheetProps }: AttendanceSheetProps) 
             key={member.id}
             label={member.display_name}
             leading={<Avatar member={member} size={34} />}
-            value={tickedIds.includes(member.id)}
-            onChange={(isTicked) => setTicked(member.id, isTicked)}
+            value={checkedIds.includes(member.id)}
+            onChange={(isChecked) => setChecked(member.id, isChecked)}
           />
         ))}
       </Stack>
