@@ -24,14 +24,14 @@ const buildRequestColumnsSql = (occurredAtSql: string): string => `
   r.actual_minutes AS logged_minutes,
   ($2 IN (r.requester_id, r.volunteer_id)) IS TRUE AS is_party`;
 
-/** Selects the members of `reviewerIdsSql` for whom an admin may enter the subject's review. */
+/** Selects the members of array `reviewerIdsSql` for whom an admin may enter the subject's review. */
 const buildLateReviewersSql = (
   subjectIdSql: string,
   dueSinceSql: string,
   reviewerIdsSql: string,
 ) => `
   SELECT ${buildMemberSummarySql('reviewer.user_id')} FROM memberships reviewer
-  WHERE reviewer.community_id = $1 AND reviewer.user_id IN (${reviewerIdsSql})
+  WHERE reviewer.community_id = $1 AND reviewer.user_id = ANY (${reviewerIdsSql})
     AND NOT EXISTS (
       SELECT FROM reviews WHERE subject_id = ${subjectIdSql} AND from_id = reviewer.user_id)
     AND (reviewer.status = 'removed'
@@ -40,11 +40,11 @@ const buildLateReviewersSql = (
 const LATE_PARTIES_SQL = buildLateReviewersSql(
   'r.id',
   'r.completed_at',
-  'r.requester_id, r.volunteer_id',
+  'ARRAY[r.requester_id, r.volunteer_id]',
 );
 
 const ATTENDEE_IDS_SQL = 'SELECT member_id FROM class_seats WHERE offer_id = o.id AND attended';
-const LATE_ATTENDEES_SQL = buildLateReviewersSql('o.id', 'o.held_at', ATTENDEE_IDS_SQL);
+const LATE_ATTENDEES_SQL = buildLateReviewersSql('o.id', 'o.held_at', `ARRAY(${ATTENDEE_IDS_SQL})`);
 
 const OPEN_REPORTS_SQL = `
   SELECT id, 'report' AS subject_type, created_at AS occurred_at, reason,

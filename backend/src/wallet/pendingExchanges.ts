@@ -14,12 +14,15 @@ const PENDING_REQUESTS_SQL = `
   WHERE r.community_id = $1 AND r.status = 'completed'
     AND (r.volunteer_id = $2 OR r.requester_id = $2)`;
 
-/** Seats are read in subqueries: a join could start from all the seats that the member ever had. */
-const UNSETTLED_CLASSES_SQL = `
+/** Starts from the few unsettled classes. A join could start from the member's whole history. */
+const PENDING_CLASSES_SQL = `
+  SELECT 'class', o.id, o.title, o.held_at, o.teacher_id = $2,
+    o.minutes * CASE WHEN o.teacher_id = $2 THEN attendee_count ELSE 1 END,
+    nullif(o.teacher_id, $2), CASE WHEN o.teacher_id = $2 THEN 'attendees' ELSE 'caller' END
   FROM class_offers o, LATERAL (
-    SELECT count(*) AS attendee_count, bool_or(member_id = $2) AS has_attended
+    SELECT count(*) AS attendee_count, bool_or($2 IN (member_id, o.teacher_id)) AS is_party
     FROM class_seats WHERE offer_id = o.id AND attended) attendance
-  WHERE o.community_id = $1 AND o.status = 'held' AND o.settled_at IS NULL`;
+  WHERE o.community_id = $1 AND o.status = 'held' AND o.settled_at IS NULL AND is_party`;
 
 /** A SQL expression for the pending exchanges of user `$2` in community `$1`, newest first. */
 export const PENDING_EXCHANGES_SQL = `(
@@ -30,12 +33,4 @@ export const PENDING_EXCHANGES_SQL = `(
     'counterparty', ${buildMemberSummarySql('counterparty_id')},
     'waiting_on', waiting_on
   ) ORDER BY pending_since DESC, subject_id), '[]')
-  FROM (
-    ${PENDING_REQUESTS_SQL}
-    UNION ALL
-    SELECT 'class', o.id, o.title, o.held_at, true, o.minutes * attendee_count, NULL, 'attendees'
-    ${UNSETTLED_CLASSES_SQL} AND o.teacher_id = $2 AND attendee_count > 0
-    UNION ALL
-    SELECT 'class', o.id, o.title, o.held_at, false, o.minutes, o.teacher_id, 'caller'
-    ${UNSETTLED_CLASSES_SQL} AND has_attended
-  ) pending)`;
+  FROM (${PENDING_REQUESTS_SQL} UNION ALL ${PENDING_CLASSES_SQL}) pending)`;

@@ -46,7 +46,7 @@ export const requestsMigration = defineSqlMigration(
   CREATE INDEX ON requests (volunteer_id, community_id, created_at, id);
 
   -- These serve the "waiting" filter, whatever the length of a member's history.
-  CREATE INDEX ON requests (requester_id) WHERE status IN ('open', 'completed');
+  CREATE INDEX ON requests (requester_id) WHERE status IN ('open', 'accepted', 'completed');
   CREATE INDEX ON requests (volunteer_id) WHERE status IN ('accepted', 'completed');
   CREATE INDEX ON requests (addressee_id) WHERE status = 'open';
   `,
