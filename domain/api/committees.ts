@@ -34,7 +34,7 @@ const committeeRead = {
   ...committeeResult,
   method: 'GET',
   access: 'member',
-  topics: ['committee', 'event'],
+  topics: ['committee', 'event', 'member'],
 } as const;
 
 export const committeeRoutes = {
@@ -83,7 +83,7 @@ export const committeeRoutes = {
     access: 'member',
     query: PageQuerySchema,
     output: createPageSchema(CommitteeMemberSchema),
-    topics: ['committee'],
+    topics: ['committee', 'member'],
   }),
   addCommitteeMember: defineRoute({
     ...committeeResult,

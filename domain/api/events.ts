@@ -71,7 +71,7 @@ const eventResult = {
 const eventRead = {
   ...eventResult,
   method: 'GET',
-  topics: ['event', 'committee', 'community'],
+  topics: ['event', 'committee', 'community', 'member'],
 } as const;
 /** An event post embeds its event. */
 const eventWrite = { ...eventResult, method: 'POST', topics: ['event', 'post'] } as const;
@@ -148,7 +148,7 @@ export const eventRoutes = {
     access: 'member',
     query: v.object({ ...PageQuerySchema.entries, answer: v.optional(RsvpAnswerSchema, 'yes') }),
     output: createPageSchema(RsvpSchema),
-    topics: ['event'],
+    topics: ['event', 'member'],
   }),
   listDonations: defineRoute({
     method: 'GET',
@@ -157,7 +157,7 @@ export const eventRoutes = {
     access: 'member',
     query: PageQuerySchema,
     output: createPageSchema(DonationSchema),
-    topics: ['event'],
+    topics: ['event', 'member'],
   }),
   recordDonation: defineRoute({
     ...eventWrite,

@@ -34,6 +34,9 @@ export const MemberProfileSchema = v.object({
 });
 export type MemberProfile = v.InferOutput<typeof MemberProfileSchema>;
 
+/** Only the parties of an exchange receive its `wallet` change. */
+const PROFILE_TOPICS = ['member', 'wallet', 'request', 'offer'] as const;
+
 // Profiles declare no `resource`: one user id has a different profile in each community.
 export const memberRoutes = {
   listMembers: defineRoute({
@@ -49,7 +52,7 @@ export const memberRoutes = {
       status: v.optional(MembershipStatusSchema, 'active'),
     }),
     output: createPageSchema(MemberProfileSchema),
-    topics: ['member', 'wallet'],
+    topics: PROFILE_TOPICS,
   }),
   getMember: defineRoute({
     method: 'GET',
@@ -57,7 +60,7 @@ export const memberRoutes = {
     summary: "Get a member's profile in this community",
     access: 'member',
     output: MemberProfileSchema,
-    topics: ['member', 'wallet'],
+    topics: PROFILE_TOPICS,
   }),
   listMemberReviews: defineRoute({
     method: 'GET',
@@ -66,6 +69,6 @@ export const memberRoutes = {
     access: 'member',
     query: PageQuerySchema,
     output: createPageSchema(ReviewSchema),
-    topics: ['member', 'wallet'],
+    topics: PROFILE_TOPICS,
   }),
 };

@@ -24,7 +24,7 @@ export const defineThreadRoutes = (collection: 'requests' | 'offers') => ({
     query: PageQuerySchema,
     output: createPageSchema(MessageSchema),
     resource: 'message',
-    topics: ['message'],
+    topics: ['message', 'member'],
   }),
   sendMessage: defineRoute({
     method: 'POST',

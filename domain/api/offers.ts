@@ -68,7 +68,7 @@ const offerResult = { access: 'member', output: OfferSchema, resource: 'offer' }
 const offerRead = {
   ...offerResult,
   method: 'GET',
-  topics: ['offer', 'message', 'wallet'],
+  topics: ['offer', 'message', 'wallet', 'member'],
 } as const;
 const offerWrite = { ...offerResult, method: 'POST', topics: ['offer'] } as const;
 

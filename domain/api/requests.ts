@@ -99,7 +99,7 @@ const requestResult = {
 const requestRead = {
   ...requestResult,
   method: 'GET',
-  topics: ['request', 'message', 'wallet'],
+  topics: ['request', 'message', 'wallet', 'member'],
 } as const;
 
 const requestTransition = { ...requestResult, method: 'POST', query: RevisionQuerySchema } as const;
