@@ -1,4 +1,4 @@
-import { SKILLS, type Skill } from '@hourkin/domain/skills';
+import { type Skill } from '@hourkin/domain/skills';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchInput } from '@/components/form/SearchInput';
@@ -6,6 +6,7 @@ import { ListScreen } from '@/components/navigation/ListScreen';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useMemberSearch } from '@/hooks/members/useMembers';
+import { listSkillOptions } from '@/lib/format/skills';
 import { MemberRow } from './MemberRow';
 
 export const DirectoryScreen = () => {
@@ -42,7 +43,7 @@ export const DirectoryScreen = () => {
             label={t('profile.members.skillFilter')}
             options={[
               { value: 'all', label: t('profile.members.allSkills') },
-              ...SKILLS.map((skill) => ({ value: skill, label: t(`skills.${skill}`) })),
+              ...listSkillOptions(t),
             ]}
             value={skillFilter}
             onChange={setSkillFilter}

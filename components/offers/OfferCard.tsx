@@ -13,9 +13,9 @@ import { Stack } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { formatDateBlock, formatDateTime, formatWeekdayTime } from '@/lib/format/dates';
+import { formatSkillLevel } from '@/lib/format/skills';
 import { getFormatLocale } from '@/lib/i18n';
 import { OfferTags } from './OfferTags';
-import { formatTeacherLevel } from './offerText';
 
 interface OfferCardProps {
   offer: Offer;
@@ -66,7 +66,7 @@ export const OfferCard = ({ offer, now }: OfferCardProps) => {
               {teacher.display_name}
             </Text>
             <Text variant="caption" color="muted">
-              {formatTeacherLevel(offer)}
+              {formatSkillLevel(offer.teacher_level, offer.skill)}
             </Text>
           </Stack>
         </Row>

@@ -1,7 +1,6 @@
 import type { Offer } from '@hourkin/domain/api/offers';
 import { MAX_SEATS, MIN_SEATS } from '@hourkin/domain/classRules';
 import { DESCRIPTION_MAX_LENGTH, PLACE_MAX_LENGTH, TITLE_MAX_LENGTH } from '@hourkin/domain/limits';
-import { SKILLS } from '@hourkin/domain/skills';
 import { useTranslation } from 'react-i18next';
 import { CountField } from '@/components/form/CountField';
 import { DateTimeField } from '@/components/form/DateTimeField';
@@ -11,6 +10,7 @@ import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import type { OfferFormValues } from '@/lib/form/offerForm';
+import { listSkillOptions } from '@/lib/format/skills';
 
 interface OfferFieldsProps {
   form: SchemaForm<OfferFormValues>;
@@ -34,7 +34,7 @@ export const OfferFields = ({ form, savedOffer }: OfferFieldsProps) => {
       <SelectField
         {...form.getFieldProps('skill')}
         label={t('offers.form.skill')}
-        options={SKILLS.map((skill) => ({ value: skill, label: t(`skills.${skill}`) }))}
+        options={listSkillOptions(t)}
       />
       <TextField
         {...form.getFieldProps('description')}

@@ -1,15 +1,14 @@
 import type { Offer } from '@hourkin/domain/api/offers';
 import type { ClassViewer } from '@hourkin/domain/classRules';
 import { useTranslation } from 'react-i18next';
+import { RatingCaption } from '@/components/members/RatingCaption';
 import { Avatar } from '@/components/ui/Avatar';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/IconBox';
 import { ListRow } from '@/components/ui/ListRow';
-import { Row } from '@/components/ui/Row';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Text } from '@/components/ui/Text';
-import { formatTeacherLevel } from './offerText';
+import { formatSkillLevel } from '@/lib/format/skills';
 
 interface TeacherCardProps {
   offer: Offer;
@@ -20,7 +19,7 @@ interface TeacherCardProps {
 export const TeacherCard = ({ offer, viewer }: TeacherCardProps) => {
   const { t } = useTranslation();
   const { teacher, teacher_rating: rating, unread_message_count: count } = offer;
-  const level = formatTeacherLevel(offer);
+  const level = formatSkillLevel(offer.teacher_level, offer.skill);
   const chevron = <Icon name="chevron-forward" size={18} color="muted" />;
 
   return (
@@ -31,14 +30,7 @@ export const TeacherCard = ({ offer, viewer }: TeacherCardProps) => {
           leading={<Avatar member={teacher} size={44} />}
           title={t('offers.detail.taughtBy', { name: teacher.display_name })}
           isTitleStrong
-          subtitle={
-            <Row gap="xs">
-              {rating ? <Icon name="star" size={14} color="accent" /> : null}
-              <Text variant="caption" color="muted">
-                {rating ? t('offers.detail.reputation', { rating, level }) : level}
-              </Text>
-            </Row>
-          }
+          subtitle={<RatingCaption rating={rating} description={level} />}
           trailing={chevron}
         />
       )}

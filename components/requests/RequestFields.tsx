@@ -1,5 +1,4 @@
 import { DESCRIPTION_MAX_LENGTH, PLACE_MAX_LENGTH, TITLE_MAX_LENGTH } from '@hourkin/domain/limits';
-import { SKILLS } from '@hourkin/domain/skills';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/form/ChoiceField';
 import { DateField } from '@/components/form/DateField';
@@ -9,6 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { TimeField } from '@/components/form/TimeField';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import type { RequestFormValues } from '@/lib/form/requestForm';
+import { listSkillOptions } from '@/lib/format/skills';
 
 interface RequestFieldsProps {
   form: SchemaForm<RequestFormValues>;
@@ -36,7 +36,7 @@ export const RequestTermsFields = ({ form }: RequestFieldsProps) => {
       <SelectField
         {...form.getFieldProps('category')}
         label={t('requests.form.category')}
-        options={SKILLS.map((skill) => ({ value: skill, label: t(`skills.${skill}`) }))}
+        options={listSkillOptions(t)}
       />
       <HoursField
         {...form.getFieldProps('est_minutes')}

@@ -1,5 +1,5 @@
 import type { HelpRequest } from '@hourkin/domain/api/requests';
-import { SKILLS, type Skill } from '@hourkin/domain/skills';
+import { type Skill } from '@hourkin/domain/skills';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useRequestList } from '@/hooks/requests/useRequestList';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { listSkillOptions } from '@/lib/format/skills';
 import { ExchangeGuideTile } from './ExchangeGuideTile';
 import { RequestCard } from './RequestCard';
 import { WaitingCallouts } from './WaitingCallouts';
@@ -121,7 +122,7 @@ export const RequestsScreen = ({ filter, onFilterChange }: RequestsScreenProps) 
                 label={t('requests.form.category')}
                 options={[
                   { value: 'all', label: t('requests.search.all') },
-                  ...SKILLS.map((skill) => ({ value: skill, label: t(`skills.${skill}`) })),
+                  ...listSkillOptions(t),
                 ]}
                 value={category}
                 onChange={setCategory}

@@ -5,7 +5,6 @@ export const offers = {
   full: 'Full',
   seatsLeft_one: '{{count, number}} seat left',
   seatsLeft_other: '{{count, number}} seats left',
-  teacherLevel: '{{level}} in {{skill}}',
   timeAndPlace: '{{time}} · {{place}}',
   filters: { label: 'Which classes', upcoming: 'Upcoming', joined: 'Joined', teaching: 'Teaching' },
   empty: {
@@ -57,8 +56,6 @@ export const offers = {
     menu: 'More options',
     cost: 'Costs {{hours}}',
     taughtBy: 'Taught by {{name}}',
-    reputation:
-      '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{level}}',
   },
   join: {
     cost: 'Costs {{hours}}, only if you come. No saved hours needed.',

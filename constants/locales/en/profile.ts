@@ -69,6 +69,7 @@ export const profile = {
   },
   skills: {
     title: 'Skill levels',
+    levelInSkill: '{{level}} in {{skill}}',
     toNext: '{{hours}} given · {{remaining}} more to {{level}}',
     given: '{{hours}} given',
     progressLabel: 'Progress in {{skill}}',
@@ -147,6 +148,8 @@ export const profile = {
     options: 'More options',
     offers: 'Happy to help with',
     rating: 'Rating',
+    ratingCaption:
+      '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{description}}',
     ratingValue: '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} of 5',
     noRating: 'None yet',
     report: 'Report to the admins',

@@ -13,9 +13,6 @@ export const requestDetail = {
     volunteer: 'Volunteer',
     addressee: 'The member you asked',
     memberLeft: 'No longer a member',
-    skillLevel: '{{level}} in {{skill}}',
-    reputation:
-      '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{description}}',
     messageWithUnread_one: 'Message {{name}}, {{count}} unread',
     messageWithUnread_other: 'Message {{name}}, {{count}} unread',
   },

@@ -9,7 +9,6 @@ export const offers: Translation<typeof english> = {
   seatsLeft_one: 'Queda {{count, number}} plaza',
   seatsLeft_many: 'Quedan {{count, number}} de plazas',
   seatsLeft_other: 'Quedan {{count, number}} plazas',
-  teacherLevel: '{{level}} en {{skill}}',
   timeAndPlace: '{{time}} · {{place}}',
   filters: { label: 'Qué clases', upcoming: 'Próximas', joined: 'Aprendo', teaching: 'Enseño' },
   empty: {
@@ -64,8 +63,6 @@ export const offers: Translation<typeof english> = {
     menu: 'Más opciones',
     cost: 'Cuesta {{hours}}',
     taughtBy: 'Con {{name}}',
-    reputation:
-      '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{level}}',
   },
   join: {
     cost: 'Cuesta {{hours}}, solo si asistes. No necesitas saldo.',

@@ -70,6 +70,7 @@ export const profile: Translation<typeof english> = {
   },
   skills: {
     title: 'Habilidades',
+    levelInSkill: '{{level}} en {{skill}}',
     toNext: 'Total: {{hours}} · {{remaining}} más para {{level}}',
     given: 'Total: {{hours}}',
     progressLabel: 'Progreso en {{skill}}',
@@ -152,6 +153,8 @@ export const profile: Translation<typeof english> = {
     options: 'Más opciones',
     offers: 'Puede ayudar con',
     rating: 'Valoración',
+    ratingCaption:
+      '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{description}}',
     ratingValue: '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} de 5',
     noRating: 'Aún no',
     report: 'Reportar a la administración',

@@ -16,9 +16,6 @@ export const requestDetail: Translation<typeof english> = {
     volunteer: 'Da la ayuda',
     addressee: 'A quien se lo pediste',
     memberLeft: 'Ya no es miembro',
-    skillLevel: '{{level}} en {{skill}}',
-    reputation:
-      '{{rating, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} · {{description}}',
     messageWithUnread_one: 'Escribir a {{name}}, {{count}} sin leer',
     messageWithUnread_many: 'Escribir a {{name}}, {{count}} sin leer',
     messageWithUnread_other: 'Escribir a {{name}}, {{count}} sin leer',
