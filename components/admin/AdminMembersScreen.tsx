@@ -1,4 +1,3 @@
-import { memberRoutes } from '@hourkin/domain/api/members';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchInput } from '@/components/form/SearchInput';
@@ -6,8 +5,7 @@ import { ListScreen } from '@/components/navigation/ListScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useMemberSearch } from '@/hooks/members/useMembers';
 import { AdminMemberRow } from './AdminMemberRow';
 
 const FILTER_QUERIES = {
@@ -19,15 +17,11 @@ type MemberFilter = keyof typeof FILTER_QUERIES;
 
 export const AdminMembersScreen = () => {
   const { t } = useTranslation();
-  const { id, name, member_count } = useCurrentCommunity();
+  const { name, member_count } = useCurrentCommunity();
   const [filter, setFilter] = useState<MemberFilter>('active');
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const query = usePagedQuery(memberRoutes.listMembers, {
-    params: { id },
-    query: { ...FILTER_QUERIES[filter], search },
-  });
-  const emptyKey = search ? 'noMatch' : 'noneRemoved';
+  const query = useMemberSearch(searchText, FILTER_QUERIES[filter]);
+  const emptyKey = filter === 'removed' && searchText.trim() === '' ? 'noneRemoved' : 'noMatch';
 
   return (
     <ListScreen

@@ -14,7 +14,9 @@ export const DirectoryScreen = () => {
   const community = useCurrentCommunity();
   const [searchText, setSearchText] = useState('');
   const [skillFilter, setSkillFilter] = useState<Skill | 'all'>('all');
-  const query = useMemberSearch(searchText, skillFilter === 'all' ? undefined : skillFilter);
+  const query = useMemberSearch(searchText, {
+    skill: skillFilter === 'all' ? undefined : skillFilter,
+  });
 
   const clearFilters = () => {
     setSearchText('');

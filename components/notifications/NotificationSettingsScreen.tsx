@@ -1,4 +1,3 @@
-import { communityRoutes } from '@hourkin/domain/api/communities';
 import { notificationRoutes } from '@hourkin/domain/api/notifications';
 import { NOTIFICATION_KINDS, type NotificationKind } from '@hourkin/domain/notifications';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,8 @@ import { Screen } from '@/components/navigation/Screen';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
+import { useCommunities } from '@/hooks/communities/useCommunities';
 import { useErrorToast } from '@/hooks/useErrorToast';
-import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useQuery } from '@/hooks/useQuery';
 import { sendCommand } from '@/lib/api/commands';
 import { KIND_APPEARANCES, NOTIFICATION_GROUPS } from './notificationKinds';
@@ -37,7 +36,7 @@ const KindSwitch = ({ kind, isOn }: KindSwitchProps) => {
 export const NotificationSettingsScreen = () => {
   const { t } = useTranslation();
   const query = useQuery(notificationRoutes.getNotificationSettings, {});
-  const { data: communities } = usePagedQuery(communityRoutes.listCommunities, {});
+  const { data: communities } = useCommunities();
   const isAdmin = communities?.some((community) => community.role === 'admin');
   const groups = NOTIFICATION_GROUPS.filter((group) => group !== 'admin' || isAdmin);
 

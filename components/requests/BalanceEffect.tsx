@@ -1,8 +1,6 @@
-import { walletRoutes } from '@hourkin/domain/api/wallet';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/ui/Text';
-import { useCurrentCommunity } from '@/contexts/AccountContext';
-import { useQuery } from '@/hooks/useQuery';
+import { useWallet } from '@/hooks/profile/useWallet';
 import { formatHoursWithUnit, formatSignedHoursWithUnit } from '@/lib/format/hours';
 
 interface BalanceEffectProps {
@@ -13,8 +11,7 @@ interface BalanceEffectProps {
 /** Tells the requester what confirming `confirmedMinutes` does to both balances. */
 export const BalanceEffect = ({ volunteerName: name, confirmedMinutes }: BalanceEffectProps) => {
   const { t } = useTranslation();
-  const community = useCurrentCommunity();
-  const { data: wallet } = useQuery(walletRoutes.getWallet, { params: { id: community.id } });
+  const { data: wallet } = useWallet();
 
   const getMessage = (): string => {
     if (confirmedMinutes === 0) return t('requests.review.effectOfZero', { name });

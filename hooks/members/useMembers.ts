@@ -1,6 +1,5 @@
 import { MemberProfileSchema, memberRoutes, type MemberProfile } from '@hourkin/domain/api/members';
 import { buildRouteUrl } from '@hourkin/domain/api/route';
-import type { Skill } from '@hourkin/domain/skills';
 import * as v from 'valibot';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -9,11 +8,16 @@ import { useQuery } from '@/hooks/useQuery';
 import type { QueryState } from '@/lib/api/queryState';
 import { isPage, useCacheStore } from '@/lib/stores/cache';
 
-/** The active members who match `searchText`, which is debounced, and `skill`. */
-export const useMemberSearch = (searchText: string, skill?: Skill) => {
+type MemberFilter = Pick<
+  v.InferInput<typeof memberRoutes.listMembers.query>,
+  'skill' | 'role' | 'status'
+>;
+
+/** The members who match `searchText`, which is debounced. `status` defaults to `active`. */
+export const useMemberSearch = (searchText: string, filter: MemberFilter = {}) => {
   const { id } = useCurrentCommunity();
   const search = useDebouncedValue(searchText.trim());
-  return usePagedQuery(memberRoutes.listMembers, { params: { id }, query: { search, skill } });
+  return usePagedQuery(memberRoutes.listMembers, { params: { id }, query: { ...filter, search } });
 };
 
 /** Until the profile has loaded, returns its copy from a cached list of this community's members. */
