@@ -1,11 +1,10 @@
 import { adminRoutes } from '@hourkin/domain/api/admin';
 import { communityRoutes } from '@hourkin/domain/api/communities';
-import { DESCRIPTION_MAX_LENGTH, NAME_MAX_LENGTH } from '@hourkin/domain/limits';
 import { useTranslation } from 'react-i18next';
+import { CommunityFields } from '@/components/communities/CommunityFields';
 import { DraftNotice } from '@/components/form/DraftNotice';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { TextField } from '@/components/form/TextField';
 import { LogoEditor } from '@/components/media/LogoEditor';
 import { Screen } from '@/components/navigation/Screen';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -46,19 +45,9 @@ export const CommunityDetailsScreen = () => {
       <DraftNotice form={form} />
       <LogoEditor />
       <Form form={form}>
-        <TextField
-          {...form.getFieldProps('name')}
-          label={t('communities.create.name')}
-          maxLength={NAME_MAX_LENGTH}
-          autoCapitalize="words"
-          autoComplete="off"
-        />
-        <TextField
-          {...form.getFieldProps('description')}
-          label={t('communities.create.description')}
-          maxLength={DESCRIPTION_MAX_LENGTH}
-          isOptional
-          multiline
+        <CommunityFields
+          name={form.getFieldProps('name')}
+          description={form.getFieldProps('description')}
         />
       </Form>
       <RowGroup hint={t('admin.details.regionHint')}>

@@ -1,17 +1,16 @@
 import { communityRoutes } from '@hourkin/domain/api/communities';
-import { DESCRIPTION_MAX_LENGTH, NAME_MAX_LENGTH } from '@hourkin/domain/limits';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WelcomeScreen } from '@/components/auth/WelcomeScreen';
 import { Form } from '@/components/form/Form';
 import { SubmitButton } from '@/components/form/SubmitButton';
-import { TextField } from '@/components/form/TextField';
 import { LogoPicker } from '@/components/media/LogoPicker';
 import { Text } from '@/components/ui/Text';
 import { useCreateCommunity } from '@/hooks/communities/useCreateCommunity';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { getDeviceRegion } from '@/lib/device/region';
 import type { LocalFile } from '@/lib/media/localFile';
+import { CommunityFields } from './CommunityFields';
 
 export const CreateCommunityScreen = () => {
   const { t } = useTranslation();
@@ -34,20 +33,9 @@ export const CreateCommunityScreen = () => {
       footer={<SubmitButton form={form} label={t('communities.create.title')} />}
     >
       <Form form={form}>
-        <TextField
-          label={t('communities.create.name')}
-          maxLength={NAME_MAX_LENGTH}
-          autoCapitalize="words"
-          autoComplete="off"
-          {...form.getFieldProps('name')}
-        />
-        <TextField
-          label={t('communities.create.description')}
-          placeholder={t('communities.create.descriptionPlaceholder')}
-          maxLength={DESCRIPTION_MAX_LENGTH}
-          multiline
-          isOptional
-          {...form.getFieldProps('description')}
+        <CommunityFields
+          name={form.getFieldProps('name')}
+          description={form.getFieldProps('description')}
         />
       </Form>
       <LogoPicker communityName={form.values.name} value={logo} onChange={setLogo} />
