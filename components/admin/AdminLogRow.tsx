@@ -2,7 +2,7 @@ import type { AdminAction } from '@hourkin/domain/adminActions';
 import type { AdminLogEntry } from '@hourkin/domain/api/admin';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatRelativeDateTime } from '@/lib/format/dates';
 
@@ -57,7 +57,7 @@ export const AdminLogRow = ({ entry }: AdminLogRowProps) => {
         member: member?.display_name ?? '',
       })}
       subtitle={title ? t('admin.log.titleAndTime', { title, time }) : time}
-      trailing={href ? <Icon name="chevron-forward" size={18} color="muted" /> : null}
+      trailing={href ? <Chevron /> : null}
     />
   );
 };

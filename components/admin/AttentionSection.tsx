@@ -1,7 +1,7 @@
 import type { AttentionKind } from '@hourkin/domain/attention';
 import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '@/components/navigation/QueryFallback';
-import { Button } from '@/components/ui/Button';
+import { ShowMoreButton } from '@/components/navigation/ShowMoreButton';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Row } from '@/components/ui/Row';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
@@ -36,9 +36,7 @@ export const AttentionSection = ({ kind, count, ...cardProps }: AttentionSection
       ) : (
         <QueryFallback query={query} skeleton={<SkeletonCards count={1} />} />
       )}
-      {query.hasNextPage && (
-        <Button variant="ghost" label={t('navigation.showMore')} onPress={query.fetchNextPage} />
-      )}
+      {query.hasNextPage && <ShowMoreButton query={query} />}
     </Stack>
   );
 };

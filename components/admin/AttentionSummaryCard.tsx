@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { InkCard } from '@/components/brand/InkCard';
+import { Chevron } from '@/components/ui/Chevron';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -45,7 +46,7 @@ const AttentionSummary = ({ query }: AttentionSummaryProps) => {
             : t('admin.attention.summaryEmpty')}
         </Text>
       </Stack>
-      <Icon name="chevron-forward" size={18} color="muted" />
+      <Chevron />
     </Row>
   );
 };

@@ -1,6 +1,6 @@
 import type { MemberSummary } from '@hourkin/domain/api/common';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 
 interface PersonRowProps {
@@ -16,6 +16,6 @@ export const PersonRow = ({ member, subtitle }: PersonRowProps) => (
     title={member.display_name}
     isTitleStrong
     subtitle={subtitle}
-    trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+    trailing={<Chevron />}
   />
 );

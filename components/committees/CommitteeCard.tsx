@@ -2,7 +2,7 @@ import type { Committee } from '@hourkin/domain/api/committees';
 import { useTranslation } from 'react-i18next';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { IconBox } from '@/components/ui/IconBox';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -29,7 +29,7 @@ export const CommitteeCard = ({ committee }: CommitteeCardProps) => {
               : t('committees.noChair')}
           </Text>
         </Stack>
-        <Icon name="chevron-forward" size={18} color="muted" />
+        <Chevron />
       </Row>
       <Row justify="space-between" isWrapping>
         <Row>

@@ -2,7 +2,7 @@ import type { Community } from '@hourkin/domain/api/communities';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/navigation/QueryView';
-import { Button } from '@/components/ui/Button';
+import { ShowMoreButton } from '@/components/navigation/ShowMoreButton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SkeletonCards } from '@/components/ui/SkeletonCards';
 import { useCommunities } from '@/hooks/communities/useCommunities';
@@ -24,13 +24,7 @@ export const CommunityList = ({ label, renderRow }: CommunityListProps) => {
             {communities.map((community) => (
               <Fragment key={community.id}>{renderRow(community)}</Fragment>
             ))}
-            {query.hasNextPage && (
-              <Button
-                label={t('navigation.showMore')}
-                variant="ghost"
-                onPress={query.fetchNextPage}
-              />
-            )}
+            {query.hasNextPage && <ShowMoreButton query={query} />}
           </RowGroup>
         )
       }

@@ -3,7 +3,7 @@ import { ConfirmEmailCallout } from '@/components/auth/ConfirmEmailCallout';
 import { WelcomeScreen } from '@/components/auth/WelcomeScreen';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { Stack } from '@/components/ui/Stack';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useCommunities } from '@/hooks/communities/useCommunities';
@@ -48,7 +48,7 @@ export const CommunityPickerScreen = () => {
         renderRow={(community) => (
           <CommunityRow
             community={community}
-            trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+            trailing={<Chevron />}
             onPress={() => openCommunity(community)}
           />
         )}

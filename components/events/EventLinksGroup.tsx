@@ -2,7 +2,7 @@ import type { CommunityEvent } from '@hourkin/domain/api/events';
 import { acceptsRsvps, isPublicStatus } from '@hourkin/domain/events';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { IconBox } from '@/components/ui/IconBox';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -18,7 +18,6 @@ const LEADING_SIZE = 38;
 export const EventLinksGroup = ({ event }: EventLinksGroupProps) => {
   const { t } = useTranslation();
   const { author, committee, status } = event;
-  const chevron = <Icon name="chevron-forward" size={18} color="muted" />;
 
   return (
     <RowGroup>
@@ -27,7 +26,7 @@ export const EventLinksGroup = ({ event }: EventLinksGroupProps) => {
         leading={<Avatar member={author} size={LEADING_SIZE} />}
         title={author.display_name}
         subtitle={t(isPublicStatus(status) ? 'events.detail.organizer' : 'events.detail.proposer')}
-        trailing={chevron}
+        trailing={<Chevron />}
       />
       {committee && (
         <ListRow
@@ -35,7 +34,7 @@ export const EventLinksGroup = ({ event }: EventLinksGroupProps) => {
           leading={<IconBox icon="people-outline" size={LEADING_SIZE} />}
           title={committee.name}
           subtitle={t('events.detail.committeeHint')}
-          trailing={chevron}
+          trailing={<Chevron />}
         />
       )}
       {acceptsRsvps(event) && (
@@ -44,7 +43,7 @@ export const EventLinksGroup = ({ event }: EventLinksGroupProps) => {
           leading={<IconBox icon="megaphone-outline" tone="accent" size={LEADING_SIZE} />}
           title={t('events.detail.post')}
           subtitle={t('events.detail.postHint')}
-          trailing={chevron}
+          trailing={<Chevron />}
         />
       )}
     </RowGroup>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ShowMoreButton } from '@/components/navigation/ShowMoreButton';
 import { Button } from '@/components/ui/Button';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -29,14 +30,7 @@ export const PagedSection = <Item,>({ query, emptyMessage, children }: PagedSect
         </Text>
       )}
       {!items && <Button variant="ghost" isCompact label={t('ui.retry')} onPress={query.refetch} />}
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          isCompact
-          label={t('navigation.showMore')}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      {query.hasNextPage && <ShowMoreButton query={query} isCompact />}
     </>
   );
 };

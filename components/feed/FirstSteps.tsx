@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { InkCard } from '@/components/brand/InkCard';
+import { Chevron } from '@/components/ui/Chevron';
 import { DividedList } from '@/components/ui/DividedList';
-import { Icon } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/IconBox';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stack } from '@/components/ui/Stack';
@@ -38,7 +38,7 @@ export const FirstSteps = () => {
               title={t(`feed.welcome.${name}.title`)}
               isTitleStrong
               subtitle={t(`feed.welcome.${name}.detail`)}
-              trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+              trailing={<Chevron />}
             />
           ))}
         </DividedList>

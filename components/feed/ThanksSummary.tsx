@@ -1,10 +1,10 @@
 import { postRoutes, type Post } from '@hourkin/domain/api/posts';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ShowMoreButton } from '@/components/navigation/ShowMoreButton';
 import { Sheet } from '@/components/sheet/Sheet';
 import { Avatar } from '@/components/ui/Avatar';
 import { AvatarStack } from '@/components/ui/AvatarStack';
-import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/DividedList';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -52,9 +52,7 @@ export const ThanksSummary = ({ post }: ThanksSummaryProps) => {
             />
           ))}
         </DividedList>
-        {query.hasNextPage && (
-          <Button variant="ghost" label={t('navigation.showMore')} onPress={query.fetchNextPage} />
-        )}
+        {query.hasNextPage && <ShowMoreButton query={query} />}
       </Sheet>
     </View>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SearchInput } from '@/components/form/SearchInput';
 import { QueryView } from '@/components/navigation/QueryView';
+import { ShowMoreButton } from '@/components/navigation/ShowMoreButton';
 import { Sheet, type SheetProps } from '@/components/sheet/Sheet';
-import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/DividedList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Stack } from '@/components/ui/Stack';
@@ -42,9 +42,7 @@ const MemberChoices = ({ onSelect, excludedIds = [] }: MemberChoicesProps) => {
           </DividedList>
         )}
       </QueryView>
-      {query.hasNextPage && (
-        <Button variant="ghost" label={t('navigation.showMore')} onPress={query.fetchNextPage} />
-      )}
+      {query.hasNextPage && <ShowMoreButton query={query} />}
       {choices?.length === 0 && !query.hasNextPage && (
         <EmptyState
           icon="people-outline"

@@ -3,8 +3,8 @@ import type { ClassViewer } from '@hourkin/domain/classRules';
 import { useTranslation } from 'react-i18next';
 import { RatingCaption } from '@/components/members/RatingCaption';
 import { Avatar } from '@/components/ui/Avatar';
+import { Chevron } from '@/components/ui/Chevron';
 import { CountBadge } from '@/components/ui/CountBadge';
-import { Icon } from '@/components/ui/Icon';
 import { IconBox } from '@/components/ui/IconBox';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -20,7 +20,6 @@ export const TeacherCard = ({ offer, viewer }: TeacherCardProps) => {
   const { t } = useTranslation();
   const { teacher, teacher_rating: rating, unread_message_count: count } = offer;
   const level = formatSkillLevel(offer.teacher_level, offer.skill);
-  const chevron = <Icon name="chevron-forward" size={18} color="muted" />;
 
   return (
     <RowGroup>
@@ -31,7 +30,7 @@ export const TeacherCard = ({ offer, viewer }: TeacherCardProps) => {
           title={t('offers.detail.taughtBy', { name: teacher.display_name })}
           isTitleStrong
           subtitle={<RatingCaption rating={rating} description={level} />}
-          trailing={chevron}
+          trailing={<Chevron />}
         />
       )}
       {viewer.role !== 'member' && (
@@ -41,7 +40,7 @@ export const TeacherCard = ({ offer, viewer }: TeacherCardProps) => {
           title={t('offers.thread.title')}
           isTitleStrong
           subtitle={count > 0 ? t('offers.thread.unread', { count }) : t('offers.thread.audience')}
-          trailing={count > 0 ? <CountBadge count={count} /> : chevron}
+          trailing={count > 0 ? <CountBadge count={count} /> : <Chevron />}
         />
       )}
     </RowGroup>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
-import { Icon } from '@/components/ui/Icon';
+import { Chevron } from '@/components/ui/Chevron';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
@@ -22,7 +22,7 @@ export const ProfileMenu = () => {
           title={user.display_name}
           isTitleStrong
           subtitle={editLink.label}
-          trailing={<Icon name="chevron-forward" size={18} color="muted" />}
+          trailing={<Chevron />}
         />
       </RowGroup>
       <RowGroup>

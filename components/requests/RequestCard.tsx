@@ -3,6 +3,7 @@ import { formatShortHours } from '@hourkin/domain/hours';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
+import { Chevron } from '@/components/ui/Chevron';
 import { HoursFigure } from '@/components/ui/HoursFigure';
 import { Icon } from '@/components/ui/Icon';
 import { IconLabel } from '@/components/ui/IconLabel';
@@ -53,7 +54,7 @@ export const RequestCard = ({ request }: RequestCardProps) => {
           </Text>
           <RequestStatusTag request={request} />
         </Row>
-        <Icon name="chevron-forward" size={18} color="muted" />
+        <Chevron />
       </Row>
       {request.unread_message_count > 0 && (
         <Row gap="xs">

@@ -2,6 +2,7 @@ import { accountRoutes, type Session } from '@hourkin/domain/api/account';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/navigation/QueryView';
+import { ShowMoreButton } from '@/components/navigation/ShowMoreButton';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -40,13 +41,7 @@ export const DevicesScreen = () => {
                 onSignOut={() => confirmSignOut(session)}
               />
             ))}
-            {query.hasNextPage && (
-              <Button
-                label={t('navigation.showMore')}
-                variant="ghost"
-                onPress={query.fetchNextPage}
-              />
-            )}
+            {query.hasNextPage && <ShowMoreButton query={query} />}
           </RowGroup>
         )}
       </QueryView>

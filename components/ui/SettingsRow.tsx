@@ -4,8 +4,9 @@ import { radii, spacing } from '@/constants/theme';
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { usePendingPress } from '@/hooks/usePendingPress';
+import { Chevron } from './Chevron';
 import { CountBadge } from './CountBadge';
-import { Icon, type IconName } from './Icon';
+import { type IconName } from './Icon';
 import { IconBox } from './IconBox';
 import { PressArea } from './PressArea';
 import { Row } from './Row';
@@ -80,7 +81,7 @@ export const SettingsRow = ({
   return (
     <PressArea href={href} onPress={onPress && handlePress} style={styles.row}>
       {content}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
+      {hasChevron && <Chevron />}
     </PressArea>
   );
 };
