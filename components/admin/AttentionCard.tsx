@@ -11,7 +11,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { useCommand } from '@/hooks/useCommand';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { ATTENTION_ICONS } from './attentionIcons';
-import { getResolutionLink, getSubjectHref } from './attentionLinks';
+import { getResolutionLink, getAttentionHref } from './attentionLinks';
 import { formatAttentionDetail, formatAttentionTitle } from './attentionText';
 
 export interface AttentionCardProps {
@@ -62,7 +62,7 @@ export const AttentionCard = ({ item, status, onEnterReview }: AttentionCardProp
   );
 
   return (
-    <Card href={getSubjectHref(item)} footer={actions}>
+    <Card href={getAttentionHref(item)} footer={actions}>
       <Row gap="md" align="flex-start">
         <IconBox icon={ATTENTION_ICONS[item.kind]} tone="accent" />
         <Stack gap="xs" flex={1}>

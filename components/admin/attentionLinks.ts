@@ -2,18 +2,13 @@ import type { AttentionItem } from '@hourkin/domain/api/admin';
 import type { Href } from 'expo-router';
 import { getFirstName } from '@/lib/format/names';
 import { i18n } from '@/lib/i18n';
-
-const SUBJECT_PATHS = {
-  request: '/requests',
-  class: '/offers',
-  event: '/events',
-  report: '/admin/reports',
-  member: '/admin/members',
-} as const;
+import { getSubjectHref } from '@/lib/links';
 
 /** Undefined for an addressed request, which only its two parties can open. */
-export const getSubjectHref = ({ subject_type, id, title }: AttentionItem): Href | undefined =>
-  subject_type === 'request' && title === null ? undefined : `${SUBJECT_PATHS[subject_type]}/${id}`;
+export const getAttentionHref = ({ subject_type, id, title }: AttentionItem): Href | undefined => {
+  if (subject_type === 'request' && title === null) return undefined;
+  return subject_type === 'member' ? `/admin/members/${id}` : getSubjectHref(subject_type, id);
+};
 
 /** The link to what resolves `item`. Null for a missing review, which is entered in a sheet. */
 export const getResolutionLink = (item: AttentionItem): { label: string; href?: Href } | null => {
@@ -24,7 +19,7 @@ export const getResolutionLink = (item: AttentionItem): { label: string; href?: 
     case 'report':
     case 'request_unfilled':
     case 'event_proposed':
-      return { label: i18n.t(`admin.attention.actions.${kind}`), href: getSubjectHref(item) };
+      return { label: i18n.t(`admin.attention.actions.${kind}`), href: getAttentionHref(item) };
     case 'newcomer_inactive':
       return {
         label: i18n.t('admin.attention.actions.ask', { name: getFirstName(member.display_name) }),

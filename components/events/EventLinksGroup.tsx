@@ -6,7 +6,7 @@ import { Chevron } from '@/components/ui/Chevron';
 import { IconBox } from '@/components/ui/IconBox';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { getEventPostHref } from './eventLinks';
+import { getEventPostHref } from '@/lib/links';
 
 interface EventLinksGroupProps {
   event: CommunityEvent;

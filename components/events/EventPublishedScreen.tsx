@@ -5,7 +5,7 @@ import { InkCard } from '@/components/brand/InkCard';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { getEventPostHref } from './eventLinks';
+import { getEventPostHref } from '@/lib/links';
 import { EventSummary } from './EventSummary';
 
 interface EventPublishedScreenProps {

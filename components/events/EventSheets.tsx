@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import type { SheetProps } from '@/components/sheet/Sheet';
 import { useCommand } from '@/hooks/useCommand';
+import { getEventPostHref } from '@/lib/links';
 import { DeclineProposalSheet } from './DeclineProposalSheet';
-import { getEventPostHref } from './eventLinks';
 
 export type EventSheetName = 'cancel' | 'withdraw' | 'decline' | 'announce';
 

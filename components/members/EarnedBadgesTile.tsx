@@ -2,7 +2,6 @@ import type { MemberProfile } from '@hourkin/domain/api/members';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BadgeDial } from '@/components/brand/BadgeDial';
-import { getBadgePostHref } from '@/components/profile/links';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -10,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { spacing } from '@/constants/theme';
 import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
+import { getBadgePostHref } from '@/lib/links';
 
 interface EarnedBadgesTileProps {
   member: MemberProfile;

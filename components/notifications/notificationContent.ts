@@ -1,17 +1,7 @@
 import type { InboxNotification } from '@hourkin/domain/api/notifications';
-import type { NotificationSubjectType } from '@hourkin/domain/notifications';
 import type { Href } from 'expo-router';
 import { i18n } from '@/lib/i18n';
-
-const SUBJECT_PATHS: Record<NotificationSubjectType, string> = {
-  request: '/requests',
-  class: '/offers',
-  event: '/events',
-  committee: '/committees',
-  post: '/posts',
-  member: '/members',
-  report: '/admin/reports',
-};
+import { getSubjectHref } from '@/lib/links';
 
 export const getNotificationHref = ({
   kind,
@@ -19,7 +9,7 @@ export const getNotificationHref = ({
   subject_id,
 }: InboxNotification): Href => {
   if (kind === 'badge_earned') return '/profile/badges';
-  const subjectPath = `${SUBJECT_PATHS[subject_type]}/${subject_id}`;
+  const subjectPath = getSubjectHref(subject_type, subject_id);
   return kind === 'message' ? `${subjectPath}/messages` : subjectPath;
 };
 

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { formatShortDate } from '@/lib/format/dates';
 import { formatHoursNumber, formatShortHoursWithUnit } from '@/lib/format/hours';
+import { getBadgePostHref } from '@/lib/links';
 import { getBadgeFraction, isHourBadge } from './badgeProgress';
-import { getBadgePostHref } from './links';
 
 interface BadgeCardProps {
   badge: BadgeProgress;

@@ -9,7 +9,7 @@ import { radii, sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { formatHoursWithUnit, formatSignedHoursNumber } from '@/lib/format/hours';
 import { getFirstName } from '@/lib/format/names';
-import { getExchangeHref } from './links';
+import { getSubjectHref } from '@/lib/links';
 
 interface BalanceHeroProps {
   wallet: Wallet;
@@ -24,7 +24,11 @@ const PendingLink = ({ wallet: { pending } }: BalanceHeroProps) => {
 
   return (
     <Touchable
-      href={otherCount > 0 ? '/profile/ledger' : getExchangeHref(exchange)}
+      href={
+        otherCount > 0
+          ? '/profile/ledger'
+          : getSubjectHref(exchange.subject_type, exchange.subject_id)
+      }
       style={styles.pending}
     >
       <Text variant="secondaryStrong" color="accentText" align="center">

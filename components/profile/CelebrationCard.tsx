@@ -23,7 +23,7 @@ import {
   formatSignedHoursNumber,
   formatSignedHoursWithUnit,
 } from '@/lib/format/hours';
-import { getBadgePostHref, getRequestPostHref } from './links';
+import { getBadgePostHref, getRequestPostHref } from '@/lib/links';
 
 interface CelebrationCardProps {
   change: BalanceChange;

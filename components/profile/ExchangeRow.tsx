@@ -9,7 +9,7 @@ import type { ColorName } from '@/constants/colors';
 import { formatShortDate } from '@/lib/format/dates';
 import { formatSignedHoursNumber } from '@/lib/format/hours';
 import { getFirstName } from '@/lib/format/names';
-import { getExchangeHref } from './links';
+import { getSubjectHref } from '@/lib/links';
 
 interface ExchangeRowProps {
   exchange: LedgerEntry | PendingExchange;
@@ -19,7 +19,7 @@ interface ExchangeRowProps {
 
 const ExchangeRow = ({ exchange, subtitle, amountColor }: ExchangeRowProps) => (
   <ListRow
-    href={getExchangeHref(exchange)}
+    href={getSubjectHref(exchange.subject_type, exchange.subject_id)}
     leading={
       exchange.counterparty ? (
         <Avatar member={exchange.counterparty} />

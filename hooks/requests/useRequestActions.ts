@@ -8,6 +8,7 @@ import { useCurrentUser } from '@/contexts/AccountContext';
 import { useToast } from '@/contexts/ToastContext';
 import { getErrorMessage, hasStatus } from '@/lib/api/errors';
 import { getCounterpartName } from '@/lib/format/requests';
+import { getRequestPostHref } from '@/lib/links';
 import type { RequestSheetControls } from './useRequestSheets';
 import { useRequestTransition } from './useRequestTransition';
 
@@ -88,7 +89,7 @@ export const useRequestActions = (
       buildAction('complete', isAllowed('complete'), () => openSheet('complete')) ||
       buildAction(isRequester ? 'confirmHours' : 'review', isDue, () => openSheet('review')) ||
       buildAction('thank', isRequester && Boolean(request.credited_minutes), () =>
-        router.push(`/posts/new?request=${request.id}`),
+        router.push(getRequestPostHref(request.id)),
       ) ||
       (request.declined_at !== null && publish),
     /** Takes the main action's position while nothing waits on the user. */

@@ -1,1 +1,0 @@
-export const getEventPostHref = (eventId: string): string => `/posts/new?event=${eventId}`;
