@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { SectionFallback } from '@/components/profile/SectionFallback';
+import { TileFallback } from '@/components/navigation/TileFallback';
 import { DividedList } from '@/components/ui/DividedList';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
@@ -12,7 +12,7 @@ export const RecentActivityTile = () => {
   const { t } = useTranslation();
   const query = useAdminLog();
   const label = t('admin.log.recent');
-  if (!query.data) return <SectionFallback label={label} query={query} />;
+  if (!query.data) return <TileFallback label={label} query={query} />;
 
   return (
     <Tile label={label}>

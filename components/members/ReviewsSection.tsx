@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SectionFallback } from '@/components/profile/SectionFallback';
+import { TileFallback } from '@/components/navigation/TileFallback';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
@@ -22,7 +22,7 @@ export const ReviewsSection = ({ userId }: ReviewsSectionProps) => {
   const { t } = useTranslation();
   const query = useMemberReviews(userId);
   const label = t('profile.reviews.title');
-  if (!query.data) return <SectionFallback label={label} query={query} />;
+  if (!query.data) return <TileFallback label={label} query={query} />;
 
   if (query.data.length === 0) {
     return (

@@ -15,6 +15,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SKILL_ICONS } from '@/constants/icons';
 import { useCurrentUser } from '@/contexts/AccountContext';
+import { useOfferActions, type OfferSheetName } from '@/hooks/offers/useOfferActions';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { QueryState } from '@/lib/api/queryState';
@@ -27,7 +28,6 @@ import { OfferExitSheet } from './OfferExitSheet';
 import { OfferStatus } from './OfferStatus';
 import { SeatsTile } from './SeatsTile';
 import { TeacherCard } from './TeacherCard';
-import { useOfferActions, type OfferSheetName } from './useOfferActions';
 
 interface OfferDetailScreenProps {
   offer: Offer;

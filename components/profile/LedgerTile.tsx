@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { TileFallback } from '@/components/navigation/TileFallback';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/DividedList';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useLedgerEntries } from '@/hooks/profile/useWallet';
 import { LedgerRow } from './ExchangeRow';
-import { SectionFallback } from './SectionFallback';
 
 const PREVIEW_ROW_COUNT = 3;
 
@@ -13,7 +13,7 @@ export const LedgerTile = () => {
   const { t } = useTranslation();
   const query = useLedgerEntries();
   const label = t('profile.ledger.title');
-  if (!query.data) return <SectionFallback label={label} query={query} />;
+  if (!query.data) return <TileFallback label={label} query={query} />;
 
   if (query.data.length === 0) {
     return (

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '@/components/sheet/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCurrentUser } from '@/contexts/AccountContext';
+import { useProfileLinks } from '@/hooks/profile/useProfileLinks';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
-import { useProfileLinks } from './useProfileLinks';
 
 /** Offers ProfileMenu's links from the header, since on a phone they are below a long page. */
 export const ProfileHeaderMenu = () => {

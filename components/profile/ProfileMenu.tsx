@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useProfileLinks } from './useProfileLinks';
+import { useProfileLinks } from '@/hooks/profile/useProfileLinks';
 
 export const ProfileMenu = () => {
   const { t } = useTranslation();

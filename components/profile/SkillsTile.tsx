@@ -1,6 +1,7 @@
 import type { MemberProfile } from '@hourkin/domain/api/members';
 import { getNextSkillLevel, type SkillLevel } from '@hourkin/domain/skills';
 import { useTranslation } from 'react-i18next';
+import { TileFallback } from '@/components/navigation/TileFallback';
 import { IconBox } from '@/components/ui/IconBox';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
@@ -13,7 +14,6 @@ import { SKILL_ICONS } from '@/constants/icons';
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { useMemberProfile } from '@/hooks/members/useMembers';
 import { formatHoursWithUnit } from '@/lib/format/hours';
-import { SectionFallback } from './SectionFallback';
 
 interface SkillRowProps {
   earned: MemberProfile['skills'][number];
@@ -67,7 +67,7 @@ export const SkillsTile = ({ userId }: { userId: string }) => {
   const isOwn = useCurrentUser().id === userId;
   const query = useMemberProfile(userId);
   const label = t('profile.skills.title');
-  if (!query.data) return <SectionFallback label={label} query={query} />;
+  if (!query.data) return <TileFallback label={label} query={query} />;
   const { skills } = query.data;
   if (skills.length === 0 && !isOwn) return null;
 

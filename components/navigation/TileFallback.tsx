@@ -5,13 +5,13 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import type { QueryState } from '@/lib/api/queryState';
 
-interface SectionFallbackProps {
+interface TileFallbackProps {
   label: string;
   query: QueryState<unknown>;
 }
 
 /** The loading or error state of one tile on a screen that otherwise has its data. */
-export const SectionFallback = ({ label, query }: SectionFallbackProps) => {
+export const TileFallback = ({ label, query }: TileFallbackProps) => {
   const { t } = useTranslation();
   return (
     <Tile label={label}>

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/constants/icons';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 import { useAttentionCounts } from '@/hooks/admin/useAttention';
 

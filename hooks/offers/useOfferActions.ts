@@ -2,11 +2,15 @@ import type { Offer } from '@hourkin/domain/api/offers';
 import type { ClassViewer } from '@hourkin/domain/classRules';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { MenuItem } from '@/components/sheet/MenuSheet';
+import type { IconName } from '@/constants/icons';
 
 export type OfferSheetName = 'menu' | 'attendance' | 'review' | 'leave' | 'cancel';
 
-interface OfferAction extends MenuItem {
+interface OfferAction {
+  icon: IconName;
+  label: string;
+  isDestructive?: boolean;
+  onPress: () => void;
   /** The class waits for this action. */
   isDue?: boolean;
 }
