@@ -6,5 +6,6 @@ export const STORAGE_KEYS = {
   balanceSnapshots: 'hourkin.balances.v1',
   calendar: 'hourkin.calendar',
   language: 'hourkin.language',
+  preferences: 'hourkin.preferences',
   draftPrefix: 'hourkin.draft.v1.',
 } as const;

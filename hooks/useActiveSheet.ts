@@ -5,7 +5,6 @@ export const useActiveSheet = <Name extends string>() => {
   const [activeSheet, setActiveSheet] = useState<Name | null>(null);
 
   return {
-    activeSheet,
     openSheet: (name: Name) => setActiveSheet(name),
     closeSheet: () => setActiveSheet(null),
     getSheetProps: (name: Name) => ({

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { useDraft } from '@/hooks/useDraft';
 
 /** A draft holds unfinished input, so the form's own schema cannot parse it. */
-const formDraftSchema = v.record(v.string(), v.unknown());
+const FormDraftSchema = v.record(v.string(), v.unknown());
 
 const isCompatibleValue = (draftValue: unknown, defaultValue: unknown): boolean => {
   if (defaultValue === null) return true;
@@ -28,7 +28,7 @@ export const useFormDraft = <Values extends object>(
   name: string | undefined,
   defaultValues: Values,
 ) => {
-  const storage = useDraft(name ?? '', formDraftSchema);
+  const storage = useDraft(name ?? '', FormDraftSchema);
   const [restoredDraft, setRestoredDraft] = useState(storage.draft);
 
   const deleteDraft = () => {

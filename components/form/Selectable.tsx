@@ -4,23 +4,21 @@ import { Touchable } from '@/components/ui/Touchable';
 import { triggerHaptic } from '@/lib/device/haptics';
 
 export interface SelectableProps {
-  role: 'radio' | 'checkbox' | 'switch';
+  role: 'radio' | 'checkbox';
   label: string;
   /** Shared by the radios of one group. */
   groupName?: string;
   isChecked: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** Gives `children` the behaviour of a radio button, a checkbox or a switch. */
+/** Gives `children` the behaviour of a radio button or a checkbox. */
 export const Selectable = ({
   role,
   label,
   isChecked,
-  isDisabled,
   onPress,
   style,
   children,
@@ -29,7 +27,6 @@ export const Selectable = ({
     role={role}
     aria-label={label}
     aria-checked={isChecked}
-    disabled={isDisabled}
     style={style}
     onPress={() => {
       triggerHaptic('selection');

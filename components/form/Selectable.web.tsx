@@ -9,7 +9,6 @@ export const Selectable = ({
   label,
   groupName,
   isChecked,
-  isDisabled,
   onPress,
   style,
   children,
@@ -21,12 +20,10 @@ export const Selectable = ({
     <View style={[style, isFocusVisible && [styles.focusRing, { outlineColor: colors.brand }]]}>
       {children}
       <input
-        type={role === 'radio' ? 'radio' : 'checkbox'}
-        role={role}
+        type={role}
         name={groupName}
         aria-label={label}
         checked={isChecked}
-        disabled={isDisabled}
         onChange={onPress}
         onFocus={(event) => setIsFocusVisible(event.target.matches(':focus-visible'))}
         onBlur={() => setIsFocusVisible(false)}
@@ -37,7 +34,7 @@ export const Selectable = ({
           height: '100%',
           margin: 0,
           opacity: 0,
-          cursor: isDisabled ? 'default' : 'pointer',
+          cursor: 'pointer',
         }}
       />
     </View>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { SwitchIndicator } from '@/components/ui/SwitchIndicator';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { Selectable, type SelectableProps } from './Selectable';
@@ -19,21 +18,19 @@ const ICONS_BY_ROLE = {
 
 export const SelectableRow = ({ hint, leading, ...selectableProps }: SelectableRowProps) => {
   const { t } = useTranslation();
-  const { role, label, isChecked, isDisabled } = selectableProps;
+  const { role, label, isChecked } = selectableProps;
 
   return (
     <Selectable
       {...selectableProps}
       label={hint ? t('form.label_with_hint', { label, hint }) : label}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={styles.row}
     >
-      {role !== 'switch' && (
-        <Icon
-          name={ICONS_BY_ROLE[role][isChecked ? 'checked' : 'unchecked']}
-          size={26}
-          color={isChecked ? 'brand' : 'edge'}
-        />
-      )}
+      <Icon
+        name={ICONS_BY_ROLE[role][isChecked ? 'checked' : 'unchecked']}
+        size={26}
+        color={isChecked ? 'brand' : 'edge'}
+      />
       {leading}
       <View style={styles.text}>
         <Text>{label}</Text>
@@ -43,7 +40,6 @@ export const SelectableRow = ({ hint, leading, ...selectableProps }: SelectableR
           </Text>
         )}
       </View>
-      {role === 'switch' && <SwitchIndicator isOn={isChecked} />}
     </Selectable>
   );
 };
@@ -58,5 +54,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
   },
   text: { flex: 1 },
-  disabled: { opacity: 0.5 },
 });

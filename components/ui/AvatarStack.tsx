@@ -5,20 +5,21 @@ import { Avatar, type AvatarMember } from './Avatar';
 
 interface AvatarStackProps {
   members: readonly AvatarMember[];
-  size?: number;
-  maxCount?: number;
 }
 
-export const AvatarStack = ({ members, size = 24, maxCount = 3 }: AvatarStackProps) => {
+const AVATAR_SIZE = 24;
+const MAX_AVATAR_COUNT = 3;
+
+export const AvatarStack = ({ members }: AvatarStackProps) => {
   const { colors } = useTheme();
   return (
     <View style={styles.stack}>
-      {members.slice(0, maxCount).map((member, index) => (
+      {members.slice(0, MAX_AVATAR_COUNT).map((member, index) => (
         <View
           key={member.id}
           style={[styles.outline, { backgroundColor: colors.card }, index > 0 && styles.overlap]}
         >
-          <Avatar member={member} size={size} />
+          <Avatar member={member} size={AVATAR_SIZE} />
         </View>
       ))}
     </View>

@@ -6,21 +6,18 @@ import type { DraftAttachment } from '@/lib/media/draftAttachments';
 
 interface AttachmentOptions {
   /** From a draft, or `post.attachments.map(createDraftAttachment)`. Read at mount only. */
-  initialAttachments?: DraftAttachment[];
+  initialAttachments: DraftAttachment[];
   /** Receives the value to save in the draft. Upload progress does not call it. */
-  onChange?: (attachments: DraftAttachment[]) => void;
+  onChange: (attachments: DraftAttachment[]) => void;
 }
 
-/**
- * State for `AttachmentEditor`. To publish, send the result of `finishUploads` and then call
- * `deleteDraftFiles`; to queue, store `attachments`. Unmounting aborts uploads and keeps the files.
- */
-export const useAttachments = ({ initialAttachments = [], onChange }: AttachmentOptions) => {
+/** State for `AttachmentEditor`. Unmounting aborts the uploads and keeps the files. */
+export const useAttachments = ({ initialAttachments, onChange }: AttachmentOptions) => {
   const user = useCurrentUser();
   const [{ store, startUploads, abortUploads, actions }] = useState(() =>
     createAttachmentStore(user.id, initialAttachments),
   );
-  const handleChange = useEffectEvent((attachments: DraftAttachment[]) => onChange?.(attachments));
+  const handleChange = useEffectEvent((attachments: DraftAttachment[]) => onChange(attachments));
 
   useEffect(() => {
     const unsubscribe = store.subscribe((state, previousState) => {

@@ -96,10 +96,6 @@ export const formatTimeAgo = (value: DateValue): string => {
   return formatRelativeDate(date);
 };
 
-/** `1 Mar – 31 Mar`. */
-export const formatDateRange = (start: DateValue, end: DateValue): string =>
-  i18n.t('form.format.range', { start: formatShortDate(start), end: formatShortDate(end) });
-
 /** `Sat 13 Mar, 10:00 – 12:00`. The end has its own date when it is on another day. */
 export const formatDateTimeRange = (start: DateValue, end: DateValue): string =>
   i18n.t('form.format.range', {

@@ -1,4 +1,3 @@
-import type { AttachmentInput } from '@hourkin/domain/api/media';
 import {
   ATTACHMENT_LIMITS,
   countFiles,
@@ -11,7 +10,6 @@ import { pickFiles, type PickedFile } from '@/lib/device/pickFiles';
 import { pickImages } from '@/lib/device/pickImages';
 import { i18n } from '@/lib/i18n';
 import {
-  buildAttachmentInputs,
   deleteDraftFiles,
   findStorageKey,
   uploadDraftAttachment,
@@ -141,11 +139,10 @@ export const createAttachmentStore = (userId: string, attachments: DraftAttachme
   const setDescription = ({ id }: DraftAttachment, description: string): void =>
     updateAttachment(id, (current) => ({ ...current, description }));
 
-  /** Finishes or retries every upload, and returns the post's `attachments` field. */
-  const finishUploads = async (): Promise<AttachmentInput[]> => {
+  /** Finishes or retries every upload. */
+  const finishUploads = async (): Promise<void> => {
     await preparationQueue;
     await Promise.all(getAttachments().map(ensureUploaded));
-    return buildAttachmentInputs(getAttachments());
   };
 
   return {

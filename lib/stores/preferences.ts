@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { STORAGE_KEYS } from '@/constants/storageKeys';
 import { TEXT_SIZES, type TextSize } from '@/constants/theme';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+type ThemePreference = (typeof THEME_PREFERENCES)[number];
 
-const storedPreferencesSchema = v.object({
+const StoredPreferencesSchema = v.object({
   theme: v.picklist(THEME_PREFERENCES),
   textSize: v.fallback(v.picklist(TEXT_SIZES), 'standard'),
 });
@@ -29,10 +30,10 @@ export const usePreferencesStore = create<PreferencesState>()(
       setTextSize: (textSize) => set({ textSize }),
     }),
     {
-      name: 'hourkin.preferences',
+      name: STORAGE_KEYS.preferences,
       storage: createJSONStorage(() => AsyncStorage),
       merge: (storedState, currentState) => {
-        const result = v.safeParse(storedPreferencesSchema, storedState);
+        const result = v.safeParse(StoredPreferencesSchema, storedState);
         return result.success ? { ...currentState, ...result.output } : currentState;
       },
     },
