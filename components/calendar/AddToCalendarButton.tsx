@@ -28,7 +28,7 @@ export const AddToCalendarButton = ({
   ...buttonProps
 }: AddToCalendarButtonProps) => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { action, fallbackReason, syncEntry } = useCalendarSync(entry, icsRoute);
   if (!action) return null;
 
@@ -39,7 +39,7 @@ export const AddToCalendarButton = ({
         variant="secondary"
         icon={ACTION_ICONS[action]}
         label={t(`calendar.actions.${action}`)}
-        onPress={() => syncEntry().catch(showError)}
+        onPress={() => syncEntry().catch(showErrorToast)}
       />
       {fallbackReason && (
         <View aria-live="polite" style={styles.note}>

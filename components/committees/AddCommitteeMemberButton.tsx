@@ -19,7 +19,7 @@ export const AddCommitteeMemberButton = ({
 }: AddCommitteeMemberButtonProps) => {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const addCommitteeMember = useCommand(committeeRoutes.addCommitteeMember);
 
@@ -36,7 +36,7 @@ export const AddCommitteeMemberButton = ({
         onClose={() => setIsPickerOpen(false)}
         title={t('committees.members.add')}
         excludedIds={currentMemberIds}
-        onSelect={(member) => addMember(member).catch(showError)}
+        onSelect={(member) => addMember(member).catch(showErrorToast)}
       />
     </>
   );

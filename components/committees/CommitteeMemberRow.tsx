@@ -19,7 +19,7 @@ interface CommitteeMemberRowProps {
 
 const CommitteeMemberMenu = ({ committee, member }: CommitteeMemberRowProps) => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { openSheet, getSheetProps } = useActiveSheet<'menu' | 'remove'>();
   const updateCommittee = useCommand(committeeRoutes.updateCommittee);
   const removeMember = useCommand(committeeRoutes.removeCommitteeMember);
@@ -28,7 +28,9 @@ const CommitteeMemberMenu = ({ committee, member }: CommitteeMemberRowProps) => 
   const isChair = member.id === committee.chair_id;
 
   const toggleChair = () =>
-    updateCommittee({ params, body: { chair_id: isChair ? null : member.id } }).catch(showError);
+    updateCommittee({ params, body: { chair_id: isChair ? null : member.id } }).catch(
+      showErrorToast,
+    );
 
   return (
     <View>

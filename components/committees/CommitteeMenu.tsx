@@ -24,7 +24,7 @@ export const CommitteeMenu = ({ committee }: CommitteeMenuProps) => {
   const user = useCurrentUser();
   const isAdmin = useCurrentCommunity().role === 'admin';
   const goBack = useGoBack('/committees');
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { openSheet, getSheetProps } = useActiveSheet<CommitteeSheetName>();
   const updateCommittee = useCommand(committeeRoutes.updateCommittee);
   const deleteCommittee = useCommand(committeeRoutes.deleteCommittee);
@@ -77,7 +77,9 @@ export const CommitteeMenu = ({ committee }: CommitteeMenuProps) => {
         {...getSheetProps('chair')}
         title={t('committees.chooseChair')}
         excludedIds={committee.chair_id ? [committee.chair_id] : []}
-        onSelect={({ id }) => updateCommittee({ params, body: { chair_id: id } }).catch(showError)}
+        onSelect={({ id }) =>
+          updateCommittee({ params, body: { chair_id: id } }).catch(showErrorToast)
+        }
       />
       <ConfirmSheet
         {...getSheetProps('leave')}

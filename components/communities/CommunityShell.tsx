@@ -7,8 +7,8 @@ import { TabHeaderProvider } from '@/components/navigation/TabHeaderProvider';
 import { InboxButton } from '@/components/notifications/InboxButton';
 import { CreditCelebration } from '@/components/profile/CreditCelebration';
 import { Button } from '@/components/ui/Button';
+import { useOutboxDelivery } from '@/hooks/feed/useOutboxDelivery';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import { useOutboxDelivery } from '@/hooks/useOutboxDelivery';
 import { CommunitySwitcher } from './CommunitySwitcher';
 
 interface CommunityShellProps {

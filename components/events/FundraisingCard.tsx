@@ -20,7 +20,7 @@ const getHost = (url: string): string => url.split(/[/?#]/)[2] ?? url;
 
 export const FundraisingCard = ({ event }: FundraisingCardProps) => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { goal_amount: goal, raised_amount: raised, donation_url: donationUrl } = event;
   const percent = goal === null ? null : getRaisedPercent(raised, goal);
 
@@ -45,7 +45,7 @@ export const FundraisingCard = ({ event }: FundraisingCardProps) => {
             isCompact
             icon="heart-outline"
             label={t('events.fundraising.give')}
-            onPress={() => Linking.openURL(donationUrl).catch(showError)}
+            onPress={() => Linking.openURL(donationUrl).catch(showErrorToast)}
           />
           <Text variant="caption" color="muted" align="center">
             {t('events.fundraising.giveHint', { host: getHost(donationUrl) })}

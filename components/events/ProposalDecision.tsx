@@ -14,7 +14,7 @@ interface ProposalDecisionProps {
 
 export const ProposalDecision = ({ proposalId, onPublished, onDecline }: ProposalDecisionProps) => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const publishProposal = useCommand(eventRoutes.publishProposal);
 
   return (
@@ -27,7 +27,9 @@ export const ProposalDecision = ({ proposalId, onPublished, onDecline }: Proposa
       />
       <Button
         label={t('events.form.submit.publish')}
-        onPress={() => publishProposal({ params: { id: proposalId } }).then(onPublished, showError)}
+        onPress={() =>
+          publishProposal({ params: { id: proposalId } }).then(onPublished, showErrorToast)
+        }
         style={styles.publishButton}
       />
     </Row>

@@ -28,7 +28,7 @@ export const PostSheets = ({ post, sheets, onRemoved }: PostSheetsProps) => {
   const user = useCurrentUser();
   const isAdmin = useCurrentCommunity().role === 'admin';
   const { showToast } = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { openSheet, getSheetProps } = sheets;
   const isAuthor = post.author_id === user.id;
 
@@ -40,7 +40,7 @@ export const PostSheets = ({ post, sheets, onRemoved }: PostSheetsProps) => {
   const buildCommandItem = (command: PostCommand, icon: IconName): MenuItem => ({
     icon,
     label: t(`feed.menu.${command}`),
-    onPress: () => runCommand(command).catch(showError),
+    onPress: () => runCommand(command).catch(showErrorToast),
   });
 
   const buildSheetItem = (name: Exclude<PostSheetName, 'menu'>, icon: IconName): MenuItem => ({

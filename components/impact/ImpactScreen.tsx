@@ -49,12 +49,12 @@ export const ImpactScreen = () => {
   const { range } = rangeState;
   const input = range && { params: { id }, query: range };
   const query = useQuery(impactRoutes.getImpactReport, input);
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
 
   const downloadReport = async () => {
     if (!input) return;
     const fileName = t('impact.pdf.fileName', input.query);
-    await saveRouteFile(impactRoutes.downloadImpactReport, input, fileName).catch(showError);
+    await saveRouteFile(impactRoutes.downloadImpactReport, input, fileName).catch(showErrorToast);
   };
 
   const appendix = (

@@ -19,7 +19,7 @@ const DOWNLOADS = [
 export const SpreadsheetDownloads = ({ range }: SpreadsheetDownloadsProps) => {
   const { t } = useTranslation();
   const { id } = useCurrentCommunity();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const input = { params: { id }, query: range };
 
   return (
@@ -32,7 +32,7 @@ export const SpreadsheetDownloads = ({ range }: SpreadsheetDownloadsProps) => {
           description={t(`impact.downloads.${name}Hint`)}
           onPress={() =>
             saveRouteFile(route, input, t(`impact.downloads.${name}FileName`, range)).catch(
-              showError,
+              showErrorToast,
             )
           }
         />

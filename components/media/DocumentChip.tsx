@@ -13,9 +13,9 @@ interface DocumentChipProps {
 
 export const DocumentChip = ({ attachment }: DocumentChipProps) => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { file_name, bytes, url } = attachment;
-  const { isPending, handlePress } = usePendingPress(() => openDocument(url).catch(showError));
+  const { isPending, handlePress } = usePendingPress(() => openDocument(url).catch(showErrorToast));
 
   return (
     <Chip

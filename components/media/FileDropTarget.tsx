@@ -23,7 +23,7 @@ export const FileDropTarget = ({ onFiles }: FileDropTargetProps) => {
   useEffect(() => {
     if (!isFocused) return;
 
-    const takeFiles = (event: Event, transfer: DataTransfer | null) => {
+    const handleTransfer = (event: Event, transfer: DataTransfer | null) => {
       setIsDragging(false);
       const files = Array.from(transfer?.files ?? []);
       if (files.length === 0) return;
@@ -35,7 +35,7 @@ export const FileDropTarget = ({ onFiles }: FileDropTargetProps) => {
       // Office applications put a picture of the copied text beside the text itself.
       const types = event.clipboardData?.types ?? [];
       const isRichText = types.includes('text/plain') && types.includes('text/html');
-      if (!isRichText) takeFiles(event, event.clipboardData);
+      if (!isRichText) handleTransfer(event, event.clipboardData);
     };
 
     const handleDragOver = (event: DragEvent) => {
@@ -53,7 +53,11 @@ export const FileDropTarget = ({ onFiles }: FileDropTargetProps) => {
     document.addEventListener('paste', handlePaste, options);
     document.addEventListener('dragover', handleDragOver, options);
     document.addEventListener('dragleave', handleDragLeave, options);
-    document.addEventListener('drop', (event) => takeFiles(event, event.dataTransfer), options);
+    document.addEventListener(
+      'drop',
+      (event) => handleTransfer(event, event.dataTransfer),
+      options,
+    );
     return () => controller.abort();
   }, [isFocused, onFiles]);
 

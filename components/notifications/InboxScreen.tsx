@@ -44,13 +44,13 @@ const DayGroupItem = ({ notification, previous, next }: DayGroupItemProps) => {
 
 export const InboxScreen = () => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const query = usePagedQuery(notificationRoutes.listNotifications, {});
   const unreadCount = useUnreadCount();
   const notifications = query.data ?? [];
 
   const markAllRead = () =>
-    sendCommand(notificationRoutes.markAllNotificationsRead, {}).catch(showError);
+    sendCommand(notificationRoutes.markAllNotificationsRead, {}).catch(showErrorToast);
 
   return (
     <ListScreen

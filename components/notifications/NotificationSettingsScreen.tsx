@@ -20,7 +20,7 @@ interface KindSwitchProps {
 
 const KindSwitch = ({ kind, isOn }: KindSwitchProps) => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const saveSetting = (enabled: boolean) =>
     sendCommand(notificationRoutes.updateNotificationSetting, { body: { kind, enabled } });
 
@@ -28,7 +28,7 @@ const KindSwitch = ({ kind, isOn }: KindSwitchProps) => {
     <SettingsRow
       icon={KIND_APPEARANCES[kind].icon}
       label={t(`notifications.settings.kinds.${kind}`)}
-      toggle={{ isOn, onChange: (enabled) => saveSetting(enabled).catch(showError) }}
+      toggle={{ isOn, onChange: (enabled) => saveSetting(enabled).catch(showErrorToast) }}
     />
   );
 };

@@ -14,7 +14,7 @@ const openSystemSettings = Platform.OS === 'web' ? undefined : () => void Linkin
 /** Explains the notification permission, and asks for it on a tap. Hidden once it is granted. */
 export const PermissionCallout = ({ isHiddenWhenDenied = false }: PermissionCalloutProps) => {
   const { t } = useTranslation();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const { permission, requestPermission } = useNotificationPermission();
   const isDenied = permission === 'denied';
   if (!permission || permission === 'granted' || (isDenied && isHiddenWhenDenied)) return null;
@@ -25,7 +25,7 @@ export const PermissionCallout = ({ isHiddenWhenDenied = false }: PermissionCall
       icon={isDenied ? 'notifications-off-outline' : 'notifications-outline'}
       title={t(`notifications.permission.${permission}.title`)}
       message={t(`notifications.permission.${permission}.message`)}
-      onPress={isDenied ? openSystemSettings : () => void requestPermission().catch(showError)}
+      onPress={isDenied ? openSystemSettings : () => void requestPermission().catch(showErrorToast)}
     />
   );
 };

@@ -15,11 +15,11 @@ interface JoinButtonProps {
 export const JoinButton = ({ offer }: JoinButtonProps) => {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const joinOffer = useCommand(offerRoutes.joinOffer);
   if (offer.status === 'full') return <Button label={t('offers.full')} isDisabled />;
 
-  const takeSeat = async () => {
+  const handleJoin = async () => {
     await joinOffer({ params: { id: offer.id }, query: { max_minutes: offer.minutes } });
     showToast({ message: t('offers.join.done'), tone: 'success' });
   };
@@ -29,7 +29,7 @@ export const JoinButton = ({ offer }: JoinButtonProps) => {
       <Text variant="caption" color="muted" align="center">
         {t('offers.join.cost', { hours: formatShortHoursWithUnit(offer.minutes) })}
       </Text>
-      <Button label={t('offers.actions.join')} onPress={() => takeSeat().catch(showError)} />
+      <Button label={t('offers.actions.join')} onPress={() => handleJoin().catch(showErrorToast)} />
     </Stack>
   );
 };

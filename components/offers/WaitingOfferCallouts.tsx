@@ -8,7 +8,7 @@ interface WaitingOfferCalloutsProps {
   now: Date;
 }
 
-/** Calls out the classes that wait for the user to tick who came, or to review. */
+/** Calls out the classes that wait for the user to record attendance, or to review. */
 export const WaitingOfferCallouts = ({ now }: WaitingOfferCalloutsProps) => {
   const { t } = useTranslation();
   const user = useCurrentUser();

@@ -17,7 +17,7 @@ import { HoursGivenCard } from './HoursGivenCard';
 export const StatementScreen = () => {
   const { t } = useTranslation();
   const { id } = useCurrentCommunity();
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const rangeState = useDateRange();
   const input = rangeState.range && { params: { id }, query: rangeState.range };
   const summaryQuery = useQuery(walletRoutes.getStatementSummary, input);
@@ -25,7 +25,7 @@ export const StatementScreen = () => {
   const downloadStatement = async () => {
     if (!input) return;
     const fileName = t('profile.statement.fileName', input.query);
-    await saveRouteFile(walletRoutes.downloadStatement, input, fileName).catch(showError);
+    await saveRouteFile(walletRoutes.downloadStatement, input, fileName).catch(showErrorToast);
   };
 
   return (

@@ -6,7 +6,7 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 /** Shows a tap at once, and reverts it if the call fails. Calls are sent in the order of the taps. */
 export const useThanks = (post: Post) => {
   const setThanks = useCommand(postRoutes.setThanks);
-  const showError = useErrorToast();
+  const showErrorToast = useErrorToast();
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
   const lastCallRef = useRef<Promise<unknown>>(null);
   const hasThanked = pendingValue ?? post.has_thanked;
@@ -16,7 +16,7 @@ export const useThanks = (post: Post) => {
     setPendingValue(body.has_thanked);
     const call = Promise.resolve(lastCallRef.current)
       .then(() => setThanks({ params: { id: post.id }, body }))
-      .catch(showError);
+      .catch(showErrorToast);
     lastCallRef.current = call;
     await call;
     if (lastCallRef.current === call) setPendingValue(null);

@@ -15,7 +15,7 @@ interface OfferAction {
   isDue?: boolean;
 }
 
-/** What the teacher or a participant can do now, the most pressing first. */
+/** What the teacher or a participant can do now, in order of priority. */
 export const useOfferActions = (
   offer: Offer,
   { role, isAllowed }: ClassViewer,

@@ -34,7 +34,7 @@ const ACTION_ICONS = {
   report: 'flag-outline',
 } satisfies Record<string, IconName>;
 
-/** The controls that the transition table allows the user. An action that it refuses is `false`. */
+/** The controls that the transition table allows the user. An action that it disallows is `false`. */
 export const useRequestActions = (
   request: HelpRequest,
   openSheet: RequestSheetControls['openSheet'],
@@ -60,15 +60,16 @@ export const useRequestActions = (
     };
 
   // A conflict means that someone else acted first, which is not the user's mistake.
-  const showRefusal = (error: unknown) =>
+  const showTransitionError = (error: unknown) =>
     showToast({ message: getErrorMessage(error), tone: hasStatus(error, 409) ? 'info' : 'error' });
 
   const acceptRequest = () =>
     sendTransition(requestRoutes.acceptRequest, request).then(
       () => showToast({ message: t('requests.actions.accepted', { name }), tone: 'success' }),
-      showRefusal,
+      showTransitionError,
     );
-  const startRequest = () => sendTransition(requestRoutes.startRequest, request).catch(showRefusal);
+  const startRequest = () =>
+    sendTransition(requestRoutes.startRequest, request).catch(showTransitionError);
   const openEditor = () => router.push(`/requests/${request.id}/edit`);
 
   const edit = buildAction('edit', isAllowed('edit'), openEditor);

@@ -2,7 +2,7 @@ import type { HelpRequest, RequestTransitionRoute } from '@hourkin/domain/api/re
 import { useCurrentUser } from '@/contexts/AccountContext';
 import { sendUserCommand } from '@/lib/api/commands';
 
-/** Returns a function that sends a transition. The server refuses it if `request` is stale. */
+/** Returns a function that sends a transition. The server rejects it if `request` is stale. */
 export const useRequestTransition = () => {
   const user = useCurrentUser();
   return (route: RequestTransitionRoute, request: HelpRequest): Promise<HelpRequest> =>

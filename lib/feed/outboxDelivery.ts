@@ -25,7 +25,7 @@ import { buildPostContent } from './postDraft';
 
 interface DeliveryState {
   sendingPostId: string | null;
-  /** Incremented each time the composer hands a post over. */
+  /** Incremented each time the composer submits a post. */
   submissionCount: number;
 }
 

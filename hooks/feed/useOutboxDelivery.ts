@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useCurrentUser } from '@/contexts/AccountContext';
-import { useQueuedPosts } from '@/hooks/feed/useQueuedPosts';
 import { deliverOutbox } from '@/lib/feed/outboxDelivery';
 import { subscribeToReconnect } from '@/lib/live/subscriptions';
+import { useQueuedPosts } from './useQueuedPosts';
 
 /** Covers failures that leave the stream connected, such as an interrupted upload or a 503. */
 const RETRY_INTERVAL_MS = 30_000;
