@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useHasSideColumn } from '@/hooks/useHasSideColumn';
+import { useSessionStore } from '@/lib/stores/session';
 import { HowItWorks } from './HowItWorks';
 import { LanguageButton } from './LanguageButton';
 import { WelcomePanel } from './WelcomePanel';
@@ -35,6 +36,7 @@ export const WelcomeScreen = ({
   ...frame
 }: WelcomeScreenProps) => {
   const hasSidePanel = useHasSideColumn();
+  const isSignedOut = useSessionStore((state) => state.token === null);
   const eyebrow =
     banner && !hasSidePanel ? (
       <View style={styles.banner}>{banner}</View>
@@ -61,10 +63,12 @@ export const WelcomeScreen = ({
           </Text>
         ) : null}
         {children}
-        <Row gap="none" justify="center" isWrapping>
-          <TextSizeButton />
-          <LanguageButton />
-        </Row>
+        {isSignedOut && (
+          <Row gap="none" justify="center" isWrapping>
+            <TextSizeButton />
+            <LanguageButton />
+          </Row>
+        )}
         {hasExplanation && !hasSidePanel && (
           <Card>
             <HowItWorks />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { FrostedBackground } from '@/components/ui/FrostedBackground';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
@@ -31,6 +32,11 @@ export const ScreenHeader = ({ frame, layout, isCollapsed }: ScreenHeaderProps) 
   const hasBackButton = !isTab && !frame.isBackHidden;
   const handleBack = frame.onBack ?? goBack;
   useHardwareBack(hasBackButton, handleBack);
+  const backProps = {
+    icon: 'chevron-back',
+    label: t('navigation.back'),
+    onPress: handleBack,
+  } as const;
 
   return (
     <View style={[styles.header, { paddingTop: layout.topInset }]}>
@@ -40,13 +46,21 @@ export const ScreenHeader = ({ frame, layout, isCollapsed }: ScreenHeaderProps) 
       <Row gap="xs" style={[layout.columnStyle, { height: layout.headerHeight }]}>
         {hasBackButton && (
           <View style={styles.back}>
-            <IconButton icon="chevron-back" label={t('navigation.back')} onPress={handleBack} />
+            {layout.isDesktop ? (
+              <Button {...backProps} variant="ghost" isCompact />
+            ) : (
+              <IconButton {...backProps} />
+            )}
           </View>
         )}
         <Row gap="md" flex={1}>
           {isCollapsed && (
             <Animated.View aria-hidden style={[!isTab && styles.shrinkable, { opacity }]}>
-              <Text variant="headline" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              <Text
+                variant="headline"
+                numberOfLines={1}
+                maxFontSizeMultiplier={layout.isDesktop ? 2 : 1.3}
+              >
                 {frame.title}
               </Text>
             </Animated.View>
