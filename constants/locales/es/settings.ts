@@ -9,7 +9,7 @@ export const settings: Translation<typeof english> = {
     label: 'Tamaño del texto',
     standard: 'Normal',
     large: 'Grande',
-    larger: 'Muy grande',
+    larger: 'Mayor',
     largest: 'Máximo',
   },
   language: { label: 'Idioma', system: 'Automático' },
