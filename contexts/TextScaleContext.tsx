@@ -1,7 +1,7 @@
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type StyleProp, type TextStyle } from 'react-native';
 import { breakpoints } from '@/constants/theme';
-import { useSystemFontScale } from '@/hooks/useSystemFontScale';
+import { useSystemFontScale } from '@/lib/device/fontScale';
 import { usePreferencesStore } from '@/lib/stores/preferences';
 import { combineTextScales, scaleFontMetrics } from '@/lib/textScale';
 
