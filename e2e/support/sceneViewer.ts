@@ -1,5 +1,4 @@
 import type { Browser, BrowserContextOptions, ViewportSize } from '@playwright/test';
-import { ui } from '../../constants/locales/en/ui';
 import { createAppContext, PHONE_VIEWPORT, TOKEN_STORAGE_KEY } from './browser';
 import { trackPageActivity } from './pageActivity';
 import { prepareScene, type Scene } from './scenes';
@@ -16,6 +15,8 @@ export type SceneViewer = Awaited<ReturnType<typeof createSceneViewer>>;
 const DEFAULT_FONT_SIZE = 16;
 /** A document of the app's origin that does not run the app. */
 const INERT_PATH = '/api/v1/health';
+/** Matches ErrorScreen and ErrorState, in any language. */
+const ERROR_STATE_SELECTOR = 'h1 + [role="alert"], [role="alert"]:has(h2)';
 
 /** Shows scenes one after another in one page, so that the browser compiles the app only once. */
 export const createSceneViewer = async (
@@ -68,10 +69,8 @@ export const createSceneViewer = async (
     await page.locator('h1:visible').waitFor();
     await waitUntilIdle();
     // An error boundary catches the error, so it raises no `pageerror` event.
-    for (const name of [ui.crash.title, ui.error.title]) {
-      if (await page.locator('h1, h2').getByText(name).count())
-        throw new Error(`${page.url()} shows "${name}"`);
-    }
+    const [errorText] = await page.locator(ERROR_STATE_SELECTOR).allTextContents();
+    if (errorText) throw new Error(`${page.url()} shows an error state: ${errorText}`);
   };
 
   return {
