@@ -7,8 +7,7 @@ import type { Page } from '@playwright/test';
 import { runSql } from '../dev/database';
 import { completeExchange, createAcceptedRequest, createCompletedRequest } from '../dev/exchanges';
 import { expect, test } from './support/fixtures';
-
-const clickLink = (page: Page, name: string | RegExp) => page.getByRole('link', { name }).click();
+import { clickLink } from './support/locators';
 
 /** Presses a button that opens a confirmation, and then the button of the same name inside it. */
 const confirmAction = async (page: Page, name: string) => {

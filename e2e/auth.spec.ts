@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { signInUser } from '../dev/apiClient';
-import {
-  clickButton,
-  clickLink,
-  expectScreen,
-  fillField,
-  submitSignIn,
-  submitSignUp,
-} from './support/accountForms';
+import { submitSignIn, submitSignUp } from './support/accountForms';
 import { expect, test } from './support/fixtures';
+import { clickButton, clickLink, expectScreen, fillField } from './support/locators';
 
 const NEW_PASSWORD = 'a different password';
 

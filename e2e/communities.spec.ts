@@ -1,14 +1,10 @@
 import { communityRoutes } from '@hourkin/domain/api/communities';
 import { membershipRoutes } from '@hourkin/domain/api/memberships';
 import { createImage } from '../dev/files';
-import {
-  clickButton,
-  clickLink,
-  expectScreen,
-  fillField,
-  submitSignUp,
-} from './support/accountForms';
+import { submitSignUp } from './support/accountForms';
+import { chooseFiles } from './support/files';
 import { expect, test } from './support/fixtures';
+import { clickButton, clickLink, expectScreen, fillField } from './support/locators';
 
 const JOIN_CODE_PATTERN = /^[A-HJKMNP-Z2-9]{6}$/;
 
@@ -108,11 +104,7 @@ test('a logo that is picked in the form is saved with the community', async ({
   const user = await signUp();
   const page = await openAs(user, '/communities/new');
   await fillField(page, 'Name', 'Orchard Street');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    clickButton(page, 'Add a logo'),
-  ]);
-  await fileChooser.setFiles(await createImage());
+  await chooseFiles(page, 'Add a logo', [await createImage()]);
   await expect(page.getByRole('button', { name: 'Remove' })).toBeVisible();
   await clickButton(page, 'Create community');
 

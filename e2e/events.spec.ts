@@ -1,15 +1,9 @@
-import { readFile } from 'node:fs/promises';
 import { eventRoutes } from '@hourkin/domain/api/events';
-import type { Locator, Page } from '@playwright/test';
 import ICAL from 'ical.js';
 import { buildEventBody, buildEventPeriod, createChairedCommittee } from '../dev/events';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
-
-const clickButton = (scope: Page | Locator, name: string) =>
-  scope.getByRole('button', { name, exact: true }).click();
-
-/** Screens below the current one stay in the DOM, hidden. */
-const getVisibleText = (page: Page, text: string) => page.getByText(text).filter({ visible: true });
+import { clickButton, getVisibleText } from './support/locators';
 
 test("a committee's fundraiser goes from creation to an RSVP and a recorded amount", async ({
   testCommunity: { admin, priya, walter },
@@ -81,11 +75,9 @@ test('"Add to calendar" downloads the .ics file, and offers an update after a ch
   const event = await admin.call(eventRoutes.createEvent, { params, body });
   const page = await openAs(walter, `/events/${event.id}`);
 
-  const downloadPromise = page.waitForEvent('download');
-  await clickButton(page, 'Add to calendar');
-  const download = await downloadPromise;
+  const { content } = await downloadFile(page, 'Add to calendar');
 
-  const calendar = ICAL.Component.fromString(await readFile(await download.path(), 'utf8'));
+  const calendar = ICAL.Component.fromString(content.toString());
   const summary = calendar.getFirstSubcomponent('vevent')?.getFirstPropertyValue('summary');
   expect(summary).toBe(body.title);
 

@@ -1,11 +1,10 @@
 import { createOpenRequest } from '../dev/exchanges';
-import { clickButton, expectScreen, fillField } from './support/accountForms';
 import { expect, test } from './support/fixtures';
+import { clickButton, expectScreen, fillField, getVisibleText } from './support/locators';
 
 const SPANISH_DEVICE = { locale: 'es-ES' };
 
 const openTab = (page, name) => page.getByRole('navigation').getByText(name).click();
-const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 test('a Spanish device shows Spanish screens and server errors', async ({ signUp, openAs }) => {
   const page = await openAs(await signUp(), '/communities/join', SPANISH_DEVICE);

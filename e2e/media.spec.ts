@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { createHeicHeader, createImage, createPdf, type GeneratedFile } from '../dev/files';
-import { chooseFiles, createPostWithFiles } from './media/support';
 import { getPostInput, submitPost } from './support/composer';
+import { chooseFiles, createPostWithFiles } from './support/files';
 import { DESKTOP_VIEWPORT, expect, test as base } from './support/fixtures';
 
 const test = base.extend<{ viewer: Locator; composer: Page }>({

@@ -1,13 +1,12 @@
 import { offerRoutes } from '@hourkin/domain/api/offers';
 import { walletRoutes } from '@hourkin/domain/api/wallet';
-import type { Page } from '@playwright/test';
 import { addMember } from '../dev/apiClient';
 import { createClass, getInstantFromNow } from '../dev/classes';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('acceptance check 7: a third member sees "Full" and cannot join', async ({
   server,
@@ -181,8 +180,7 @@ test('a participant downloads the class for their calendar', async ({ testCommun
   });
   const page = await openAs(walter, `/offers/${id}`);
 
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Add to calendar').click();
+  const { fileName } = await downloadFile(page, 'Add to calendar');
 
-  expect((await download).suggestedFilename()).toBe('Guitar for beginners.ics');
+  expect(fileName).toBe('Guitar for beginners.ics');
 });

@@ -1,12 +1,11 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
 import { postRoutes } from '@hourkin/domain/api/posts';
 import type { Page } from '@playwright/test';
 import { createImage, createPdf } from '../dev/files';
 import { probePort } from '../dev/network';
-import { chooseFiles } from './media/support';
 import { getPostInput, submitPost } from './support/composer';
+import { chooseFiles, downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
 
 const MEGABYTE = 1024 * 1024;
@@ -54,11 +53,9 @@ test('acceptance check 8: a post with 2 images and a 4 MB PDF reaches another me
 
   const post = reader.getByRole('article', { name: 'Post by Walter Hughes' });
   await expect(post.getByRole('button', { name: /^Photo \d of 2/ })).toHaveCount(2);
-  const downloadEvent = reader.waitForEvent('download');
-  await post.getByRole('button', { name: pdf.name }).click();
-  const download = await downloadEvent;
-  expect(download.suggestedFilename()).toBe(pdf.name);
-  expect(pdf.buffer.equals(await readFile(await download.path()))).toBe(true);
+  const { fileName, content } = await downloadFile(reader, pdf.name);
+  expect(fileName).toBe(pdf.name);
+  expect(pdf.buffer.equals(content)).toBe(true);
 });
 
 test('acceptance check 9: a 15 MB document is rejected and the draft is kept', async ({

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { json } from 'node:stream/consumers';
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { signInUser } from '../dev/apiClient';
-import { clickButton, clickLink, expectScreen, fillField } from './support/accountForms';
+import { downloadFile } from './support/files';
 import { expect, test } from './support/fixtures';
+import { clickButton, clickLink, expectScreen, fillField } from './support/locators';
 
 test('signing out offline removes the token, the cache and the drafts', async ({
   signUp,
@@ -68,11 +68,8 @@ test('another device can be signed out', async ({ server, signUp, openAs }) => {
 test('"Download my data" saves a JSON file', async ({ signUp, openAs }) => {
   const user = await signUp();
   const page = await openAs(user, '/settings');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    page.getByRole('button', { name: 'Download my data' }).click(),
-  ]);
-  expect(await json(await download.createReadStream())).toMatchObject({
+  const { content } = await downloadFile(page, 'Download my data');
+  expect(JSON.parse(content.toString())).toMatchObject({
     user: { email: user.email },
   });
 });

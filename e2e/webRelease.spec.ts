@@ -5,12 +5,12 @@ import { requestRoutes } from '@hourkin/domain/api/requests';
 import { createTestCommunity } from '../dev/apiClient';
 import { createAppContext } from './support/browser';
 import { expect, test } from './support/fixtures';
+import { expectScreen } from './support/locators';
 import { startReleaseServer } from './support/releaseServer';
 
 const TAB_NAMES = ['Feed', 'Requests', 'Offers', 'Events', 'Profile'];
 const WITH_SERVICE_WORKER = { serviceWorkers: 'allow' };
 
-const getTitle = (page, name) => page.getByRole('heading', { name, level: 1, exact: true });
 const openTab = (page, name) => page.getByRole('navigation').getByText(name).click();
 
 const waitForServiceWorker = (page) =>
@@ -80,7 +80,7 @@ test('a tab that stays open across a release moves to the new one', async ({ bro
     await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
     await openTab(page, 'Offers');
 
-    await expect(getTitle(page, 'Offers')).toBeVisible();
+    await expectScreen(page, 'Offers');
     await expect(page.locator('script[src*="entry-"]')).toHaveAttribute('src', /\.next\.js$/);
     await context.close();
   } finally {

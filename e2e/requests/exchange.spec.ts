@@ -1,13 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
 import { createCompletedRequest, createOpenRequest } from '../../dev/exchanges';
 import { DESKTOP_VIEWPORT, expect } from '../support/fixtures';
-import { fillNewRequest, getButton, getText, getTextbox, sendReview, test, TITLE } from './support';
+import { getButton, getExactText, getTextbox } from '../support/locators';
+import { fillNewRequest, sendReview, test, TITLE } from './support';
 
 const MAX_TAB_COUNT = 40;
 
 const expectBalance = async (page: Page, balance: string): Promise<void> => {
   await page.goto('/profile');
-  await expect(getText(page, /’s balance$/).locator('..')).toContainText(`balance${balance}`);
+  await expect(getExactText(page, /’s balance$/).locator('..')).toContainText(`balance${balance}`);
 };
 
 const tabTo = async (target: Locator): Promise<void> => {
@@ -40,8 +41,8 @@ test('acceptance check 3: a member with no hours posts a 2-hour request', async 
   await getButton(page, 'Ask for help').click();
 
   await expect(page.getByRole('heading', { name: TITLE })).toBeVisible();
-  await expect(getText(page, 'About 2 h')).toBeVisible();
-  await expect(getText(page, 'Open')).toBeVisible();
+  await expect(getExactText(page, 'About 2 h')).toBeVisible();
+  await expect(getExactText(page, 'Open')).toBeVisible();
 });
 
 test('acceptance check 4: the requester sees no Accept button', async ({ exchange, openAs }) => {
@@ -50,7 +51,7 @@ test('acceptance check 4: the requester sees no Accept button', async ({ exchang
 
   await page.getByRole('link', { name: TITLE }).click();
 
-  await expect(getText(page, 'Waiting for a volunteer')).toBeVisible();
+  await expect(getExactText(page, 'Waiting for a volunteer')).toBeVisible();
   await expect(getButton(page, 'Accept')).toHaveCount(0);
 });
 
@@ -61,24 +62,24 @@ test('acceptance check 5: 2.5 h logged and 2 h confirmed close at +2.00 and −2
   const { id } = await createOpenRequest(exchange);
   const requesterPage = await openAs(exchange.requester, `/requests/${id}`);
   const volunteerPage = await openAs(exchange.volunteer, `/requests/${id}`);
-  await expect(getText(requesterPage, 'Waiting for a volunteer')).toBeVisible();
+  await expect(getExactText(requesterPage, 'Waiting for a volunteer')).toBeVisible();
 
   await test.step("each screen follows the other person's actions with no reload", async () => {
     await getButton(volunteerPage, 'Accept').click();
-    await expect(getText(requesterPage, 'Priya’s turn to help')).toBeVisible();
+    await expect(getExactText(requesterPage, 'Priya’s turn to help')).toBeVisible();
 
     await getButton(volunteerPage, 'Mark complete').click();
     await getTextbox(volunteerPage, 'Actual hours').fill('2.5');
     await getButton(volunteerPage, 'Log hours').click();
     await sendReview(volunteerPage);
-    await expect(getText(volunteerPage, 'Waiting for Walter’s review')).toBeVisible();
+    await expect(getExactText(volunteerPage, 'Waiting for Walter’s review')).toBeVisible();
 
     await getButton(requesterPage, 'Review and confirm hours').click();
     await getTextbox(requesterPage, 'Hours to credit').fill('2');
-    await expect(getText(requesterPage, /your balance becomes −2\.00/)).toBeVisible();
+    await expect(getExactText(requesterPage, /your balance becomes −2\.00/)).toBeVisible();
     await sendReview(requesterPage);
-    await expect(getText(requesterPage, 'Closed')).toBeVisible();
-    await expect(getText(volunteerPage, 'Closed')).toBeVisible();
+    await expect(getExactText(requesterPage, 'Closed')).toBeVisible();
+    await expect(getExactText(volunteerPage, 'Closed')).toBeVisible();
   });
 
   await expectBalance(volunteerPage, '+2.00');
@@ -95,8 +96,8 @@ test('acceptance check 6: one review leaves the request completed and the balanc
   await getButton(volunteerPage, 'Write your review').click();
   await sendReview(volunteerPage);
 
-  await expect(getText(volunteerPage, 'Waiting for Walter’s review')).toBeVisible();
-  await expect(getText(volunteerPage, 'Completed')).toBeVisible();
+  await expect(getExactText(volunteerPage, 'Waiting for Walter’s review')).toBeVisible();
+  await expect(getExactText(volunteerPage, 'Completed')).toBeVisible();
   await expectBalance(volunteerPage, '0.00');
   const requesterPage = await openAs(exchange.requester, '/requests');
   await expect(requesterPage.getByRole('link', { name: 'One review is due.' })).toBeVisible();
@@ -129,7 +130,7 @@ test('a whole exchange works by keyboard alone, with 1,5 typed as hours', async 
   await pressByKeyboard(getButton(requesterPage, 'Review and confirm hours'));
   await reviewByKeyboard(requesterPage);
 
-  await expect(getText(volunteerPage, '1.50 h credited to you')).toBeVisible();
+  await expect(getExactText(volunteerPage, '1.50 h credited to you')).toBeVisible();
   await expect(getButton(requesterPage, 'Thank Priya in the feed')).toBeFocused();
 });
 

@@ -5,17 +5,10 @@ import {
   createCompletedRequest,
   createOpenRequest,
 } from '../../dev/exchanges';
+import { downloadFile } from '../support/files';
 import { expect } from '../support/fixtures';
-import {
-  chooseMenuItem,
-  fetchRequest,
-  fillNewRequest,
-  getButton,
-  getText,
-  getTextbox,
-  test,
-  TITLE,
-} from './support';
+import { getButton, getExactText, getTextbox } from '../support/locators';
+import { chooseMenuItem, fetchRequest, fillNewRequest, test, TITLE } from './support';
 
 test('the loser of a race to accept is thanked and sees who is helping', async ({
   testCommunity: { admin },
@@ -33,10 +26,10 @@ test('the loser of a race to accept is thanked and sees who is helping', async (
 
   await getButton(page, 'Accept').click();
 
-  await expect(getText(page, /just before you\. Thank you for offering/)).toBeVisible();
-  await expect(getText(page, 'Priya accepted')).toBeVisible();
+  await expect(getExactText(page, /just before you\. Thank you for offering/)).toBeVisible();
+  await expect(getExactText(page, 'Priya accepted')).toBeVisible();
   await getButton(page, 'See open requests').click();
-  await expect(getText(page, 'Nobody needs a hand just now')).toBeVisible();
+  await expect(getExactText(page, 'Nobody needs a hand just now')).toBeVisible();
 });
 
 test('search and the category filter narrow the open requests', async ({ exchange, openAs }) => {
@@ -66,11 +59,11 @@ test('the requester reschedules, unassigns, cancels and asks again', async ({
   await page.getByRole('radio', { name: 'On a day' }).check();
   await page.getByLabel('Date', { exact: true }).fill('2131-03-14');
   await getButton(page, 'Save changes').click();
-  await expect(getText(page, /14 Mar 2131/)).toBeVisible();
+  await expect(getExactText(page, /14 Mar 2131/)).toBeVisible();
 
   await chooseMenuItem(page, 'Unassign Priya');
   await getButton(page, 'Unassign Priya').click();
-  await expect(getText(page, 'Waiting for a volunteer')).toBeVisible();
+  await expect(getExactText(page, 'Waiting for a volunteer')).toBeVisible();
 
   await chooseMenuItem(page, 'Cancel request');
   await getButton(page, 'Cancel request').click();
@@ -87,16 +80,15 @@ test('the volunteer adds the date to a calendar, starts and withdraws', async ({
   const { id } = await createAcceptedRequest({ ...exchange, fields: { due_at: '2131-03-14' } });
   const page = await openAs(exchange.volunteer, `/requests/${id}`, { reducedMotion: 'reduce' });
 
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Add to calendar').click();
-  expect((await download).suggestedFilename()).toBe(`${TITLE}.ics`);
+  const { fileName } = await downloadFile(page, 'Add to calendar');
+  expect(fileName).toBe(`${TITLE}.ics`);
 
   await getButton(page, "I've started").click();
-  await expect(getText(page, 'You started')).toBeVisible();
+  await expect(getExactText(page, 'You started')).toBeVisible();
 
   await chooseMenuItem(page, "I can't make it");
   await getButton(page, "I can't make it").click();
-  await expect(getText(page, 'Needs a volunteer')).toBeVisible();
+  await expect(getExactText(page, 'Needs a volunteer')).toBeVisible();
 });
 
 test('a request can be addressed to one member', async ({ exchange, openAs }) => {
@@ -107,7 +99,7 @@ test('a request can be addressed to one member', async ({ exchange, openAs }) =>
   await page.getByRole('dialog').getByText('Priya Nair').click();
   await getButton(page, 'Ask for help').click();
 
-  await expect(getText(page, 'Waiting for Priya to answer')).toBeVisible();
+  await expect(getExactText(page, 'Waiting for Priya to answer')).toBeVisible();
 });
 
 test('the thread shows a reply with no reload', async ({ exchange, openAs }) => {

@@ -6,17 +6,9 @@ import {
   createOpenRequest,
 } from '../../dev/exchanges';
 import { expect } from '../support/fixtures';
+import { getButton, getExactText, getTextbox } from '../support/locators';
 import { trackPageActivity } from '../support/pageActivity';
-import {
-  fetchRequest,
-  fillNewRequest,
-  getButton,
-  getText,
-  getTextbox,
-  sendReview,
-  test,
-  TITLE,
-} from './support';
+import { fetchRequest, fillNewRequest, sendReview, test, TITLE } from './support';
 
 const OFFLINE_MESSAGE = "You're offline";
 
@@ -41,7 +33,7 @@ test('acceptance check 11: offline, Requests shows its cache and Accept says "Yo
   await page.goto('/requests');
   await expect(page.getByRole('link', { name: TITLE })).toBeVisible();
   await page.getByRole('navigation').getByText('Profile').click();
-  await expect(getText(page, 'Priya’s balance')).toBeVisible();
+  await expect(getExactText(page, 'Priya’s balance')).toBeVisible();
   await waitUntilIdle();
 
   await page.context().setOffline(true);
@@ -49,7 +41,7 @@ test('acceptance check 11: offline, Requests shows its cache and Accept says "Yo
   await page.getByRole('link', { name: TITLE }).click();
   await getButton(page, 'Accept').click();
 
-  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
+  await expect(getExactText(page, OFFLINE_MESSAGE)).toBeVisible();
   expect(await fetchRequest(exchange.requester, id)).toMatchObject({ status: 'open' });
 });
 
@@ -66,7 +58,7 @@ test('an unvisited list and detail open from the cache after a restart', async (
   await page.getByRole('tab', { name: 'Accepted' }).click();
   await page.getByRole('link', { name: TITLE }).click();
 
-  await expect(getText(page, '12 Mill Lane')).toBeVisible();
+  await expect(getExactText(page, '12 Mill Lane')).toBeVisible();
 });
 
 test('Mark complete offline changes nothing and keeps the typed hours', async ({
@@ -81,7 +73,7 @@ test('Mark complete offline changes nothing and keeps the typed hours', async ({
   await page.context().setOffline(true);
   await getButton(page, 'Log hours').click();
 
-  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
+  await expect(getExactText(page, OFFLINE_MESSAGE)).toBeVisible();
   await expect(getTextbox(page, 'Actual hours')).toHaveValue('1.50');
   expect(await fetchRequest(exchange.requester, id)).toMatchObject({ status: 'accepted' });
 });
@@ -98,7 +90,7 @@ test('a review sent offline changes nothing and keeps the comment', async ({
   await page.context().setOffline(true);
   await sendReview(page);
 
-  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
+  await expect(getExactText(page, OFFLINE_MESSAGE)).toBeVisible();
   await expect(getTextbox(page, 'Comment')).toHaveValue('Cheerful and careful');
   expect(await fetchRequest(exchange.requester, id)).toMatchObject({ reviews: [] });
 });
@@ -111,7 +103,7 @@ test('a lost reply, a restart and a retry give one request', async ({
   await fillNewRequest(page, '1,5');
   await dropNextReply(page, /\/api\/.*\/requests$/);
   await getButton(page, 'Ask for help').click();
-  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
+  await expect(getExactText(page, OFFLINE_MESSAGE)).toBeVisible();
 
   await page.reload();
   await getButton(page, 'Ask for help').click();
@@ -131,8 +123,8 @@ test('a closing review whose reply was lost succeeds on retry', async ({ exchang
   await dropNextReply(page, /\/review\?/);
   await getButton(page, 'Review and confirm hours').click();
   await sendReview(page);
-  await expect(getText(page, OFFLINE_MESSAGE)).toBeVisible();
-  await expect(getText(page, 'Closed')).toBeVisible();
+  await expect(getExactText(page, OFFLINE_MESSAGE)).toBeVisible();
+  await expect(getExactText(page, 'Closed')).toBeVisible();
 
   await getButton(page, 'Send review').click();
 

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { UserClient } from '../../dev/apiClient';
 import type { ExchangeOptions } from '../../dev/exchanges';
 import { test as base, expect } from '../support/fixtures';
+import { getButton, getTextbox } from '../support/locators';
 
 export const TITLE = 'Clear the back garden';
 
@@ -11,15 +12,6 @@ export const test = base.extend<{ exchange: ExchangeOptions }>({
   exchange: ({ testCommunity: { community, walter, priya } }, provide) =>
     provide({ communityId: community.id, requester: walter, volunteer: priya, title: TITLE }),
 });
-
-export const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
-
-export const getTextbox = (page: Page, name: string) => page.getByRole('textbox', { name });
-
-/** Screens lower in the stack stay mounted, so hidden matches are excluded. */
-export const getText = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
 
 export const fetchRequest = (client: UserClient, id: string) =>
   client.call(requestRoutes.getRequest, { params: { id } });

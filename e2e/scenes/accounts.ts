@@ -1,12 +1,10 @@
 import { communityRoutes } from '@hourkin/domain/api/communities';
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { createTestCommunity } from '../../dev/apiClient';
-import type { Scene } from '../support/scenes';
+import { createClickStep, type Scene } from '../support/scenes';
 
 const LONG_NAME = 'The Upper Riverside and Old Quay Neighbours’ Time Bank Trust';
 const USER_AGENTS = ['okhttp/4.12.0', 'Mozilla/5.0 (Windows NT 10.0) Firefox/133.0'];
-
-const clickButton = (name) => (page) => page.getByRole('button', { name }).click();
 
 export const scenes: Scene[] = [
   { name: 'sign-in', account: 'signed-out', path: '/sign-in' },
@@ -15,7 +13,7 @@ export const scenes: Scene[] = [
     name: 'code-entry',
     account: 'signed-out',
     path: '/magic-link?email=walter%40example.org',
-    steps: clickButton('Type it in'),
+    steps: createClickStep('Type it in'),
   },
   { name: 'new-password', account: 'priya', path: '/new-password?reason=revoked' },
   { name: 'guest-invitation', account: 'signed-out', path: '/join/W7MQ4X' },
@@ -36,7 +34,7 @@ export const scenes: Scene[] = [
       await user.call(communityRoutes.createCommunity, { body: { name: LONG_NAME } });
       return '/feed';
     },
-    steps: clickButton('switch community'),
+    steps: createClickStep('switch community'),
   },
   { name: 'settings', account: 'priya', path: '/settings' },
   { name: 'change-email', account: 'priya', path: '/settings/email' },
@@ -54,7 +52,7 @@ export const scenes: Scene[] = [
     name: 'delete-confirmation',
     account: 'priya',
     path: '/settings/delete-account',
-    steps: clickButton('Delete my account'),
+    steps: createClickStep('Delete my account'),
   },
   { name: 'privacy', account: 'signed-out', path: '/privacy' },
 ];

@@ -1,8 +1,8 @@
 import { adminRoutes } from '@hourkin/domain/api/admin';
 import { memberRoutes } from '@hourkin/domain/api/members';
-import type { Page } from '@playwright/test';
 import type { UserClient } from '../../dev/apiClient';
-import type { Scene } from '../support/scenes';
+import { clickButton } from '../support/locators';
+import { createClickStep, type Scene } from '../support/scenes';
 
 interface Lookup {
   user: UserClient;
@@ -30,9 +30,6 @@ const findReportPath = async ({ user, params }: Lookup): Promise<string> => {
 const findTeacherPath = async (lookup: Lookup) =>
   `/admin/members/${await findMemberId(lookup, 'Tom')}`;
 
-const clickButton = (name: string) => (page: Page) =>
-  page.getByRole('button', { name }).first().click();
-
 export const scenes: Scene[] = [
   { name: 'panel', account: 'denise', path: '/admin' },
   { name: 'attention', account: 'denise', path: '/admin/attention' },
@@ -41,7 +38,7 @@ export const scenes: Scene[] = [
     name: 'missing-review-sheet',
     account: 'denise',
     path: '/admin/attention',
-    steps: clickButton('Enter the review'),
+    steps: createClickStep('Enter the review'),
   },
   { name: 'members', account: 'denise', path: '/admin/members' },
   { name: 'member', account: 'denise', path: findTeacherPath },
@@ -49,7 +46,7 @@ export const scenes: Scene[] = [
     name: 'remove-sheet',
     account: 'denise',
     path: findTeacherPath,
-    steps: clickButton('Remove from community'),
+    steps: createClickStep('Remove from community'),
   },
   {
     name: 'exchanges',
@@ -61,7 +58,7 @@ export const scenes: Scene[] = [
     name: 'correction-sheet',
     account: 'denise',
     path: findCorrectedExchangePath,
-    steps: clickButton('Correct the hours'),
+    steps: createClickStep('Correct the hours'),
   },
   { name: 'report', account: 'denise', path: findReportPath },
   { name: 'details', account: 'denise', path: '/admin/details' },
@@ -71,11 +68,11 @@ export const scenes: Scene[] = [
     account: 'priya',
     path: async (lookup) => `/members/${await findMemberId(lookup, 'Grace')}`,
     steps: async (page) => {
-      await clickButton('More options')(page);
-      await clickButton('Report to the admins')(page);
+      await clickButton(page, 'More options');
+      await clickButton(page, 'Report to the admins');
       await page.getByRole('button', { name: 'Send report' }).waitFor();
     },
   },
   { name: 'blocked', account: 'ana', path: '/settings/blocked' },
-  { name: 'leave-sheet', account: 'priya', path: '/settings', steps: clickButton('Leave') },
+  { name: 'leave-sheet', account: 'priya', path: '/settings', steps: createClickStep('Leave') },
 ];

@@ -1,5 +1,6 @@
 import { eventRoutes } from '@hourkin/domain/api/events';
 import type { Page } from '@playwright/test';
+import { clickButton } from '../support/locators';
 import type { Scene } from '../support/scenes';
 
 const findEventPath =
@@ -14,9 +15,6 @@ const findEventPath =
 const FUNDRAISER_TITLE = 'Supper for the hall roof';
 const fundraiserPath = findEventPath(FUNDRAISER_TITLE, 'upcoming');
 const proposalPath = findEventPath('Lantern walk along the quay', 'proposals');
-
-const clickButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const fillFundraiserBasics = async (page: Page) => {
   await page.getByRole('radio', { name: 'Fundraiser' }).check();

@@ -1,8 +1,8 @@
 import { postRoutes } from '@hourkin/domain/api/posts';
 import type { Page } from '@playwright/test';
 import { createIllustration, createPdf } from '../../dev/files';
-import { chooseFiles } from '../media/support';
 import { getPostInput, submitPost } from '../support/composer';
+import { chooseFiles } from '../support/files';
 import type { Scene } from '../support/scenes';
 
 const findPostPath =

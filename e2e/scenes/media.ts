@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createDocument, createIllustration, createPdf } from '../../dev/files';
-import { chooseFiles, createPostWithFiles } from '../media/support';
+import { chooseFiles, createPostWithFiles } from '../support/files';
 import type { Scene } from '../support/scenes';
 
 const MEGABYTE = 1024 * 1024;

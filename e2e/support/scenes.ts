@@ -27,6 +27,10 @@ export interface Scene {
   steps?: (page: Page) => Promise<unknown>;
 }
 
+/** A scene's `steps` that click the first button whose name contains `name`. */
+export const createClickStep = (name: string) => (page: Page) =>
+  page.getByRole('button', { name }).first().click();
+
 const SCENES_DIRECTORY = new URL('../scenes/', import.meta.url);
 
 const loadSceneFile = async (fileName: string): Promise<Scene[]> => {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { postRoutes } from '@hourkin/domain/api/posts';
 import type { Page } from '@playwright/test';
 import type { UserClient } from '../../dev/apiClient';
@@ -7,6 +8,14 @@ export const chooseFiles = async (page: Page, buttonName: string, files: Generat
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName }).click();
   await (await chooser).setFiles(files);
+};
+
+export const downloadFile = async (page: Page, buttonName: string) => {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: buttonName }).click(),
+  ]);
+  return { fileName: download.suggestedFilename(), content: await readFile(await download.path()) };
 };
 
 interface PostOptions {
