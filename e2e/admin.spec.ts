@@ -1,4 +1,5 @@
 import { communityRoutes } from '@hourkin/domain/api/communities';
+import { membershipRoutes } from '@hourkin/domain/api/memberships';
 import { moderationRoutes } from '@hourkin/domain/api/moderation';
 import { postRoutes } from '@hourkin/domain/api/posts';
 import { requestRoutes } from '@hourkin/domain/api/requests';
@@ -31,7 +32,18 @@ test('a promoted member gets the Admin panel without a reload', async ({
   await confirmAction(page, 'Make an admin');
 
   await expect(memberPage.getByRole('link', { name: 'Needs attention' })).toBeVisible();
-  await page.goto('/admin/members');
+});
+
+test('the Admins filter lists only admins', async ({
+  testCommunity: { admin, priya, params },
+  openAs,
+}) => {
+  await admin.call(membershipRoutes.updateMember, {
+    params: { ...params, user_id: priya.id },
+    body: { role: 'admin' },
+  });
+  const page = await openAs(admin, '/admin/members');
+
   await page.getByRole('tab', { name: 'Admins' }).click();
   await expect(page.getByRole('link', { name: 'Walter Hughes' })).toBeHidden();
   await expect(page.getByRole('link', { name: 'Priya Nair' })).toBeVisible();

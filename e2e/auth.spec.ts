@@ -15,7 +15,7 @@ const submitCode = async (page, code) => {
   await page.keyboard.press('Enter');
 };
 
-test('a wrong password is a field error, and the right one opens the picker', async ({
+test('a wrong password is a field error, and the correct one opens the picker', async ({
   signUp,
   openSignedOut,
 }) => {

@@ -141,7 +141,7 @@ test("the month view puts an event on the reader's local day", async ({
   await expect(eventLink).toBeHidden();
 });
 
-test('a committee filters the events, which outlive it', async ({
+test('a committee filters the events, which remain after its deletion', async ({
   testCommunity: { admin, priya, params },
   openAs,
 }) => {

@@ -52,7 +52,7 @@ test('publishes an event post and takes an RSVP in place', async ({
   await expect(post).toContainText('1 going');
 });
 
-test('holds a live post behind the pill without moving the list', async ({
+test('defers a live post to the "New posts" button without moving the list', async ({
   server,
   testCommunity: { walter, priya, params },
   openAs,

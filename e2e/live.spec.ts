@@ -8,7 +8,7 @@ const setVisibility = (page: Page, state: 'hidden' | 'visible') =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
 
-test('a post made while the device slept shows on waking, through one new stream', async ({
+test('a post created while the page was hidden shows once it is visible, through one new stream', async ({
   testCommunity,
   createPage,
 }) => {

@@ -126,7 +126,7 @@ test('the browser shrinks a photo of more than 10 MB', async ({ composer }) => {
   await expect(composer.locator('img[src^="blob:"]')).toHaveJSProperty('naturalWidth', 2560);
 });
 
-test('a browser that cannot convert HEIC says so', async ({ composer }) => {
+test('a browser that cannot convert HEIC shows an error', async ({ composer }) => {
   await chooseFiles(composer, 'Add photos', [createHeicHeader('photo.jpg')]);
   await expect(composer.getByText('“photo.jpg” is a HEIC photo')).toBeVisible();
 });

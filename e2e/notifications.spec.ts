@@ -6,28 +6,28 @@ import { createClass } from '../dev/classes';
 import { createOpenRequest } from '../dev/exchanges';
 import { expect, test } from './support/fixtures';
 
-const getBell = (page: Page) => page.getByRole('link', { name: /^Inbox/ });
+const getInboxLink = (page: Page) => page.getByRole('link', { name: /^Inbox/ });
 
-test('a notice arrives live, counts on the bell and opens its subject', async ({
+test('a notification arrives live, increments the unread count and opens its subject', async ({
   testCommunity,
   openAs,
 }) => {
   const { community, walter, priya } = testCommunity;
   const page = await openAs(priya, '/offers');
-  await expect(getBell(page)).toHaveAccessibleName('Inbox');
+  await expect(getInboxLink(page)).toHaveAccessibleName('Inbox');
 
   const request = await createOpenRequest({ communityId: community.id, requester: walter });
-  await expect(getBell(page)).toHaveAccessibleName('Inbox, 1 unread');
-  await getBell(page).click();
+  await expect(getInboxLink(page)).toHaveAccessibleName('Inbox, 1 unread');
+  await getInboxLink(page).click();
   await page.getByRole('link', { name: 'Walter Hughes is asking for help' }).click();
   await expect(page.getByRole('heading', { name: request.title })).toBeVisible();
 
   await page.goBack();
   await page.goBack();
-  await expect(getBell(page)).toHaveAccessibleName('Inbox');
+  await expect(getInboxLink(page)).toHaveAccessibleName('Inbox');
 });
 
-test('a notice from another community switches to that community', async ({
+test('a notification from another community switches to that community', async ({
   testCommunity,
   openAs,
 }) => {
@@ -50,8 +50,8 @@ test('a notice from another community switches to that community', async ({
     params: { id },
     body: { body: 'Bring a capo.' },
   });
-  await expect(getBell(page)).toHaveAccessibleName('Inbox, 1 unread');
-  await getBell(page).click();
+  await expect(getInboxLink(page)).toHaveAccessibleName('Inbox, 1 unread');
+  await getInboxLink(page).click();
   await page.getByRole('link', { name: 'Walter Hughes sent a message' }).click();
   await expect(page.getByText('Bring a capo.')).toBeVisible();
 
@@ -71,7 +71,7 @@ test('"Mark all as read" clears every unread mark', async ({ testCommunity, open
   await expect(unreadMarks).toHaveCount(0);
 });
 
-test('a kind that is switched off sends no notice', async ({ testCommunity, openAs }) => {
+test('a kind that is muted creates no notification', async ({ testCommunity, openAs }) => {
   const { community, walter, priya } = testCommunity;
   const page = await openAs(priya, '/settings/notifications');
   const joinSwitch = page.getByRole('switch', { name: 'Someone joins' });

@@ -82,7 +82,7 @@ test('a class goes from offer to credited hours', async ({ testCommunity, openAs
     });
   });
 
-  await test.step('Priya ticks only Walter', async () => {
+  await test.step('Priya records only Walter as an attendee', async () => {
     await getButton(teacherPage, 'Tick who came').click();
     await teacherPage.getByRole('checkbox', { name: 'Walter Hughes' }).click();
     await getButton(teacherPage, 'Save attendance').click();
@@ -118,7 +118,7 @@ test('leaving reopens a full class', async ({ testCommunity, openAs }) => {
   await expect(page.getByText('1 seat left')).toBeVisible();
 });
 
-test('the form refuses fewer seats than participants, then saves as full', async ({
+test('the form rejects fewer seats than participants, then saves as full', async ({
   testCommunity,
   openAs,
 }) => {

@@ -74,7 +74,7 @@ test('"Download my data" saves a JSON file', async ({ signUp, openAs }) => {
   });
 });
 
-test('an account is deleted after the right password only', async ({
+test('an account is deleted only with the correct password', async ({
   server,
   testCommunity,
   openAs,

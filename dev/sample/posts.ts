@@ -33,11 +33,11 @@ const findReferences = async ({ members, params }: SampleCommunity, post: Sample
   };
 };
 
-/** Moves a post and its notices `$2` hours back, with a reply every 12 minutes after it. */
+/** Moves a post and its notifications `$2` hours back, with a reply every 12 minutes after it. */
 const BACKDATE_SQL = `
   WITH post AS (
     UPDATE posts SET created_at = now() - $2 * interval '1 hour' WHERE id = $1 RETURNING created_at
-  ), notices AS (
+  ), updated_notifications AS (
     UPDATE notifications SET created_at = post.created_at,
       read_at = CASE WHEN $2 > 48 THEN post.created_at END
     FROM post WHERE subject_id = $1

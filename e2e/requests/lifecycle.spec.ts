@@ -10,7 +10,7 @@ import { expect } from '../support/fixtures';
 import { getButton, getExactText, getTextbox } from '../support/locators';
 import { chooseMenuItem, fetchRequest, fillNewRequest, test, TITLE } from './support';
 
-test('the loser of a race to accept is thanked and sees who is helping', async ({
+test('a conflicting Accept shows the conflict message and the assigned volunteer', async ({
   testCommunity: { admin },
   exchange,
   createPage,

@@ -13,7 +13,7 @@ import { fetchRequest, fillNewRequest, sendReview, test, TITLE } from './support
 const OFFLINE_MESSAGE = "You're offline";
 
 /** The server commits the next POST to `urlPattern`, and the page gets no response. */
-const dropNextReply = async (page: Page, urlPattern: RegExp): Promise<void> => {
+const dropNextResponse = async (page: Page, urlPattern: RegExp): Promise<void> => {
   let hasDropped = false;
   await page.route(urlPattern, async (route) => {
     if (hasDropped || route.request().method() !== 'POST') return route.fallback();
@@ -95,13 +95,13 @@ test('a review sent offline changes nothing and keeps the comment', async ({
   expect(await fetchRequest(exchange.requester, id)).toMatchObject({ reviews: [] });
 });
 
-test('a lost reply, a restart and a retry give one request', async ({
+test('a lost response, a restart and a retry give one request', async ({
   testCommunity: { walter, params },
   openAs,
 }) => {
   const page = await openAs(walter, '/requests/new');
   await fillNewRequest(page, '1,5');
-  await dropNextReply(page, /\/api\/.*\/requests$/);
+  await dropNextResponse(page, /\/api\/.*\/requests$/);
   await getButton(page, 'Ask for help').click();
   await expect(getExactText(page, OFFLINE_MESSAGE)).toBeVisible();
 
@@ -113,14 +113,14 @@ test('a lost reply, a restart and a retry give one request', async ({
   expect(items).toMatchObject([{ title: TITLE, est_minutes: 90 }]);
 });
 
-test('a closing review whose reply was lost succeeds on retry', async ({ exchange, openAs }) => {
+test('a closing review whose response was lost succeeds on retry', async ({ exchange, openAs }) => {
   const { id } = await createCompletedRequest(exchange);
   await exchange.volunteer.call(requestRoutes.reviewRequest, {
     params: { id },
     body: { stars: 5 },
   });
   const page = await openAs(exchange.requester, `/requests/${id}`);
-  await dropNextReply(page, /\/review\?/);
+  await dropNextResponse(page, /\/review\?/);
   await getButton(page, 'Review and confirm hours').click();
   await sendReview(page);
   await expect(getExactText(page, OFFLINE_MESSAGE)).toBeVisible();

@@ -79,7 +79,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 describe('before the upload', () => {
-  test('refuses an oversize document by name and with the limit, and keeps the draft', async () => {
+  test('rejects an oversize document by name and with the limit, and keeps the draft', async () => {
     await addDocuments(createPdf(), createPdf('Annual report.pdf', 15 * MEGABYTE));
 
     expect(screen.getByRole('alert')).toHaveTextContent(
@@ -89,21 +89,21 @@ describe('before the upload', () => {
     expect(draft).toMatchObject([{ file_name: 'Minutes.pdf' }]);
   });
 
-  test('accepts exactly 10 MB and refuses one byte more', async () => {
+  test('accepts exactly 10 MB and rejects one byte more', async () => {
     await addDocuments(createPdf('a.pdf', 10 * MEGABYTE), createPdf('b.pdf', 10 * MEGABYTE + 1));
 
     expect(uploads).toMatchObject([{ fileName: 'a.pdf' }]);
     expect(screen.getByRole('alert')).toHaveTextContent(/“b.pdf” is too large \(10.1 MB\)/);
   });
 
-  test('refuses a file whose bytes are not of the type that its name claims', async () => {
+  test('rejects a file whose bytes are not of the type that its name claims', async () => {
     await addDocuments(createPickerAsset('Invoice.pdf', FILE_HEADERS.executable));
 
     expect(screen.getByRole('alert')).toHaveTextContent(/“Invoice.pdf” cannot be added/);
     expect(uploads).toEqual([]);
   });
 
-  test('refuses a fourth document by name and with the limit', async () => {
+  test('rejects a fourth document by name and with the limit', async () => {
     await addDocuments(...['a.pdf', 'b.pdf', 'c.pdf', 'd.pdf'].map((name) => createPdf(name)));
 
     expect(screen.getByRole('alert')).toHaveTextContent(
@@ -119,7 +119,7 @@ describe('before the upload', () => {
     expect(draft).toMatchObject([{ file_name: 'photo.jpg', mime: 'image/jpeg', bytes: 4096 }]);
   });
 
-  test('says so when the device cannot convert HEIC', async () => {
+  test('shows an error when the device cannot convert HEIC', async () => {
     mockPhotoDecoder().renderAsync.mockRejectedValue(new Error('Could not load the image'));
     await addPhotos(createPickerAsset('photo.jpg', FILE_HEADERS.heic));
 
@@ -127,7 +127,7 @@ describe('before the upload', () => {
     expect(uploads).toEqual([]);
   });
 
-  test('shrinks a 12 MB photo instead of refusing it', async () => {
+  test('shrinks a 12 MB photo instead of rejecting it', async () => {
     const { resize } = mockPhotoDecoder();
     await addPhotos(createPickerAsset('Garden.jpg', FILE_HEADERS.jpeg, 12 * MEGABYTE));
 

@@ -69,7 +69,7 @@ it.each([
   ['with the local gateway', {}],
   ['with permission denied', { permission: DENIED }],
   ['with no gateway', { gateway: null }],
-])('counts a notification on the bell %s', async (_name, options) => {
+])('counts a notification on the Inbox button %s', async (_name, options) => {
   await renderHeader(options);
   await receiveNotification();
   expect(screen.getByLabelText('Inbox, 1 unread')).toBeOnTheScreen();

@@ -49,14 +49,14 @@ afterEach(async () => {
 });
 
 describe('the connection', () => {
-  it('is closed while the phone sleeps', async () => {
+  it('is closed while the app is in the background', async () => {
     await acceptLatestStream();
     setAppState('background');
     await advanceTime(600_000);
     expect(countOpenStreams()).toBe(0);
   });
 
-  it('is opened once when the phone wakes, and the missed post shows', async () => {
+  it('is opened once on return to the foreground, and the missed post shows', async () => {
     await acceptLatestStream();
     setAppState('background');
     posts = [{ id: 'missed' }];
