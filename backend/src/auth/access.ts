@@ -89,21 +89,28 @@ const lockUserRow = defineQuery<{ id: string }>(
   'SELECT id FROM users WHERE id = $1 AND deleted_at IS NULL FOR KEY SHARE',
 );
 
-const lockMembershipRow = defineQuery<{ role: Role }>(`
-  SELECT role FROM memberships
-  WHERE community_id = $1 AND user_id = $2 AND status = 'active'
-  FOR KEY SHARE`);
+const SELECT_ACTIVE_ROLE_SQL = `
+  SELECT role FROM memberships WHERE community_id = $1 AND user_id = $2 AND status = 'active'`;
+
+const MEMBERSHIP_LOCK_QUERIES = {
+  shared: defineQuery<{ role: Role }>(`${SELECT_ACTIVE_ROLE_SQL} FOR KEY SHARE`),
+  exclusive: defineQuery<{ role: Role }>(`${SELECT_ACTIVE_ROLE_SQL} FOR UPDATE`),
+};
 
 /**
  * Repeats the access check inside a write's transaction and holds its result until the commit.
  * Account deletion, removal and demotion take FOR UPDATE on these rows first, so each of them
  * runs entirely before or entirely after the write.
  */
-export const lockCallerAccess = async (context: UserContext | MemberContext): Promise<void> => {
+export const lockCallerAccess = async (
+  context: UserContext | MemberContext,
+  membershipLockMode: keyof typeof MEMBERSHIP_LOCK_QUERIES = 'shared',
+): Promise<void> => {
   const [user] = await lockUserRow(context.db, [context.userId]);
   if (!user) throw new ApiError(401, 'unauthenticated');
   if (!('communityId' in context)) return;
 
+  const lockMembershipRow = MEMBERSHIP_LOCK_QUERIES[membershipLockMode];
   const [membership] = await lockMembershipRow(context.db, [context.communityId, context.userId]);
   const { role } = requireFound(membership);
   if (context.role === 'admin') requireAdmin({ ...context, role });

@@ -71,6 +71,11 @@ interface Command<R extends Route> {
     context: RouteContext<R>,
     input: ParsedRouteInput<R>,
   ) => Promise<string> | Promise<void>;
+  /**
+   * True when `execute` takes FOR UPDATE on the caller's own membership. The transaction then starts
+   * with that lock, because concurrent calls that upgrade a shared lock deadlock each other.
+   */
+  locksOwnMembership?: (context: RouteContext<R>, input: ParsedRouteInput<R>) => boolean;
   /** Reads the response. Required when the route declares an output. */
   load?: (context: RouteContext<R>, resourceId: string) => Promise<RouteOutput<R>>;
 }
@@ -81,7 +86,7 @@ interface Command<R extends Route> {
  */
 export const handleCommand = <R extends Route & { access: 'user' | 'member' | 'admin' }>(
   route: R,
-  { execute, load }: NoInfer<Command<R>>,
+  { execute, locksOwnMembership, load }: NoInfer<Command<R>>,
 ): RouteHandler => {
   if (route.output && !load) throw new Error(`${route.method} ${route.path} requires "load"`);
 
@@ -90,7 +95,10 @@ export const handleCommand = <R extends Route & { access: 'user' | 'member' | 'a
     const call = { key: request.get('Idempotency-Key'), path: `${route.method} ${request.path}` };
 
     const output = await runInTransaction(requestContext, async (context) => {
-      await lockCallerAccess(context);
+      await lockCallerAccess(
+        context,
+        locksOwnMembership?.(context, input) ? 'exclusive' : 'shared',
+      );
       const resourceId = await executeIdempotently(context, call, async () => {
         const createdId = await execute(context, input);
         return createdId ?? params.id ?? context.userId;

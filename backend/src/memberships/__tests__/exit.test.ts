@@ -11,6 +11,7 @@ import { openChangeStream } from '../../__tests__/support/changeStream';
 import { startTestServer } from '../../__tests__/support/testServer';
 import {
   callAction,
+  collectStatuses,
   completeExchange,
   createAcceptedRequest,
   createAdminFixture,
@@ -239,4 +240,12 @@ it('closes a community when its only member leaves', async () => {
   await priya.call(membershipRoutes.leaveCommunity, { params: { id } });
 
   await expect(joinCommunity(admin, join_code)).rejects.toMatchObject({ code: 'code_not_found' });
+});
+
+it('answers five concurrent leave calls with one success and four 404s', async () => {
+  const member = await addMember();
+
+  const statuses = await collectStatuses(Array.from({ length: 5 }, () => leaveCommunity(member)));
+
+  expect(statuses).toEqual([200, 404, 404, 404, 404]);
 });
