@@ -37,7 +37,10 @@ export const joinCommunity = async (context: UserContext, code: string): Promise
     .orIgnore()
     .execute();
 
-  const membership = await db.findOneByOrFail(MembershipEntity, membershipKey);
+  const membership = await db.findOneOrFail(MembershipEntity, {
+    where: membershipKey,
+    lock: { mode: 'for_no_key_update' },
+  });
   if (membership.status === 'removed') {
     if (!membership.has_left) throw new ApiError(403, 'member_removed', { field: 'code' });
     await db.update(MembershipEntity, membershipKey, {

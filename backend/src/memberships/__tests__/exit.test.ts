@@ -33,6 +33,12 @@ const leaveCommunity = (member) => member.call(membershipRoutes.leaveCommunity, 
 const joinCommunity = (member, code = community.join_code) =>
   member.call(communityRoutes.joinCommunity, { body: { code } });
 
+const BLOCKED_QUERIES_SQL = `
+  SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'transactionid'`;
+
+const waitForBlockedQuery = () =>
+  expect.poll(() => server.runSql(BLOCKED_QUERIES_SQL), { timeout: 10_000 }).not.toEqual([]);
+
 /** A new member with one of every kind of commitment. Priya is the other party to each. */
 const createBusyMember = async () => {
   const member = await addMember();
@@ -248,4 +254,19 @@ it('answers five concurrent leave calls with one success and four 404s', async (
   const statuses = await collectStatuses(Array.from({ length: 5 }, () => leaveCommunity(member)));
 
   expect(statuses).toEqual([200, 404, 404, 404, 404]);
+});
+
+it('refuses a rejoin that overlaps a removal', async () => {
+  const member = await addMember();
+  await leaveCommunity(member);
+
+  const { pendingStatuses } = await server.services.db.transaction(async (db) => {
+    await db.query('SELECT FROM memberships WHERE user_id = $1 FOR UPDATE', [member.id]);
+    const pendingStatuses = collectStatuses([joinCommunity(member)]);
+    await waitForBlockedQuery();
+    await db.query('UPDATE memberships SET has_left = false WHERE user_id = $1', [member.id]);
+    return { pendingStatuses };
+  });
+
+  expect(await pendingStatuses).toEqual([403]);
 });
