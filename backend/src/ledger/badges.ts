@@ -3,6 +3,7 @@ import type { CommunityScope } from '../context';
 import { defineQuery } from '../db/query';
 import { publishChange } from '../live/messages';
 import { notifyMembers } from '../notifications/delivery';
+import { NotificationEntity } from '../notifications/entities';
 import { BadgeEntity } from './entities';
 import { getBadgeMetrics } from './totals';
 
@@ -17,7 +18,9 @@ const syncMemberBadges = async (scope: CommunityScope, userId: string): Promise<
   const storedCodes = (await scope.db.findBy(BadgeEntity, memberKey)).map((badge) => badge.code);
 
   for (const code of storedCodes) {
-    if (!earnedCodes.includes(code)) await scope.db.delete(BadgeEntity, { ...memberKey, code });
+    if (earnedCodes.includes(code)) continue;
+    await scope.db.delete(BadgeEntity, { ...memberKey, code });
+    await scope.db.delete(NotificationEntity, { ...memberKey, badge_code: code });
   }
   for (const code of earnedCodes) {
     if (storedCodes.includes(code)) continue;

@@ -3,6 +3,7 @@ import type { CommunityScope, MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { hasBlocked } from '../moderation/blockChecks';
+import { retractNotifications } from '../notifications/delivery';
 import type { RequestRow } from './entities';
 import { notifyParties } from './notices';
 import { applyTransition, getPartyIds, lockForAction, type RequestTarget } from './transitions';
@@ -22,7 +23,9 @@ const reopenRequest = async (
     declined_at: action === 'withdraw' && request.addressee_id ? new Date() : null,
     thread_id: randomUUID(),
   });
-  await publishChange(scope, 'message', request.id, getPartyIds(request));
+  const partyIds = getPartyIds(request);
+  await retractNotifications(scope, partyIds, { kind: 'message', subjectId: request.id });
+  await publishChange(scope, 'message', request.id, partyIds);
 };
 
 export const applyWithdrawal: RequestEffect = async (scope, request, actorId) => {

@@ -186,3 +186,12 @@ it("pages a member's exchanges newest first, without the title of an addressed o
   expect(firstPage.items).toMatchObject([{ title: null, giver: { id: priya.id } }]);
   expect(secondPage).toMatchObject({ items: [{ title: 'Paint the fence' }], next_cursor: null });
 });
+
+it('retracts the notice of a badge that it revokes', async () => {
+  const volunteer = await addMember();
+  const request = await completeExchange({ ...exchange, volunteer });
+
+  await correctCredit(request, { minutes: 0 });
+
+  expect(await listNoticeKinds(server, volunteer, volunteer)).toEqual([]);
+});

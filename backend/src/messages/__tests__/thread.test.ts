@@ -127,3 +127,12 @@ it("neither lists nor counts a blocked member's earlier messages", async () => {
   expect(await listBodies(fixture.walter, request)).toEqual([]);
   expect(await getUnreadCount(fixture.walter, request)).toBe(0);
 });
+
+it('retracts the message notice when the thread is replaced', async () => {
+  const request = await createAcceptedRequest(exchange);
+  await sendMessage(walter, request, 'Come at ten');
+
+  await callAction(walter, 'unassign', request);
+
+  expect(await listNoticeKinds(server, priya, request)).not.toContain('message');
+});
