@@ -1,11 +1,10 @@
 import type { IdentityProof } from '@hourkin/domain/api/account';
 import type { EntityManager } from 'typeorm';
 import { UserEntity } from '../auth/entities';
-import { findCallerToken, revokeAllSessions } from '../auth/sessions';
+import { requireUnrevokedSession, revokeAllSessions } from '../auth/sessions';
 import { MembershipEntity } from '../communities/entities';
 import type { UserContext } from '../context';
 import { runInTransaction } from '../db/transaction';
-import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { deleteUserUploads } from '../media/deletion';
 import { leaveAllCommunities } from '../memberships/exit';
@@ -31,8 +30,7 @@ export const deleteAccount = async (
       where: { id: userId },
       lock: { mode: 'pessimistic_write' },
     });
-    // The lock waited for any concurrent deletion or revocation of this session.
-    if (!(await findCallerToken(context, userId))) throw new ApiError(401, 'unauthenticated');
+    await requireUnrevokedSession(context);
 
     await leaveAllCommunities(db, userId);
     await deleteUserUploads(context, userId);

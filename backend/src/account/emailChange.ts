@@ -4,7 +4,7 @@ import type { RouteBody } from '@hourkin/domain/api/route';
 import { lockCallerAccess } from '../auth/access';
 import { consumeMailRateLimit, issueEmailCode, redeemEmailCode } from '../auth/emailCodes';
 import { UserEntity } from '../auth/entities';
-import { findCallerToken } from '../auth/sessions';
+import { requireUnrevokedSession } from '../auth/sessions';
 import { sendCodeMail } from '../auth/signInMail';
 import { getUser } from '../auth/users';
 import type { UserContext } from '../context';
@@ -46,8 +46,7 @@ const updateEmail = async (context: UserContext, email: string): Promise<User> =
   const { db, userId } = context;
   await lockCallerAccess(context);
   await db.update(UserEntity, { id: userId }, { email, email_confirmed_at: new Date() });
-  // The update waited for any concurrent revocation of this session.
-  if (!(await findCallerToken(context, userId))) throw new ApiError(401, 'unauthenticated');
+  await requireUnrevokedSession(context);
   return getUser(context, userId);
 };
 

@@ -12,7 +12,7 @@ import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
-import { publishAttentionChange } from './admins';
+import { publishAttentionChange } from './attentionChanges';
 import { ATTENTION_SOURCES } from './attentionSources';
 
 /** The values of the fields that a kind's source does not select. */

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { adminRoutes } from '@hourkin/domain/api/admin';
 import type { RouteBody } from '@hourkin/domain/api/route';
 import { MISSING_REVIEW_DELAY_DAYS } from '@hourkin/domain/attention';
@@ -9,11 +8,10 @@ import { isActiveMember } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { lockOffer, notifyAboutOffer } from '../offers/lockedOffer';
-import { settleOffer } from '../offers/settlement';
+import { insertClassReview, settleOffer } from '../offers/settlement';
 import { submitRequestReview } from '../requests/reviewing';
 import { getPartyIds, lockRequest } from '../requests/transitions';
-import { ReviewEntity } from '../reviews/entities';
-import { publishAttentionChange } from './admins';
+import { publishAttentionChange } from './attentionChanges';
 
 type MissingReview = RouteBody<typeof adminRoutes.enterMissingReview>;
 
@@ -61,18 +59,7 @@ const enterClassReview = async (context: MemberContext, review: MissingReview): 
     dueSince: offer.status === 'held' && !offer.settled_at ? offer.held_at : null,
   });
 
-  await context.db.insert(ReviewEntity, {
-    id: randomUUID(),
-    community_id: context.communityId,
-    subject_type: 'class',
-    subject_id: offer.id,
-    from_id: review.reviewer_id,
-    to_id: offer.teacher_id,
-    stars: review.stars,
-    comment: review.comment,
-    entered_by: context.userId,
-    is_published: true,
-  });
+  await insertClassReview(context, offer, review.reviewer_id, review);
   await notifyAboutOffer(context, offer, {
     kind: 'review_entered',
     actorId: context.userId,

@@ -42,7 +42,6 @@ const ACCESS_QUERIES: Record<string, AccessQuery> = {
   replies: defineResourceAccessQuery('replies'),
   reports: defineResourceAccessQuery('reports'),
   requests: defineResourceAccessQuery('requests'),
-  reviews: defineResourceAccessQuery('reviews'),
 };
 
 const loadAccess = async (

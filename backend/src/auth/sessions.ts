@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 import { MoreThan, type EntityManager } from 'typeorm';
 import type { RequestContext, UserContext } from '../context';
+import { ApiError } from '../errors';
 import { closeStreams } from '../live/messages';
 import { SessionEntity } from './entities';
 
@@ -40,6 +41,11 @@ export const findCallerToken = async (
     last_used_at: MoreThan(subDays(new Date(), SESSION_IDLE_TIMEOUT_DAYS)),
   });
   return isValid ? bearerToken : null;
+};
+
+/** Call it after locking the user's row, which waits for a concurrent deletion or revocation. */
+export const requireUnrevokedSession = async (context: UserContext): Promise<void> => {
+  if (!(await findCallerToken(context, context.userId))) throw new ApiError(401, 'unauthenticated');
 };
 
 export const markCodeVerified = async (db: EntityManager, token: string): Promise<void> => {

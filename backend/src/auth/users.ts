@@ -5,7 +5,7 @@ import { ApiError, requireFound } from '../errors';
 import { signAvatarUrl } from '../media/fileUrls';
 import { SessionEntity, UserEntity } from './entities';
 import { hashPassword, verifyPassword } from './passwords';
-import { findCallerToken, hasRecentlyVerifiedCode, revokeAllSessions } from './sessions';
+import { hasRecentlyVerifiedCode, requireUnrevokedSession, revokeAllSessions } from './sessions';
 
 export const getUser = async ({ db, settings }: ServiceContext, userId: string): Promise<User> => {
   const user = await db.findOneByOrFail(UserEntity, { id: userId });
@@ -56,8 +56,7 @@ export const changePassword = async (
   }
   await db.update(UserEntity, { id: userId }, { password_hash: await hashPassword(password) });
 
-  // The update waited for any concurrent revocation, which must not be undone by this write.
-  if (!(await findCallerToken(context, userId))) throw new ApiError(401, 'unauthenticated');
+  await requireUnrevokedSession(context);
   await revokeAllSessions(db, userId, sessionId);
   await db.update(SessionEntity, { id: sessionId }, { code_verified_at: null });
 };

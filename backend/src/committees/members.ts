@@ -1,25 +1,11 @@
 import { requireAdmin } from '../auth/access';
 import { recordAdminAction } from '../communities/adminLog';
-import { MembershipEntity } from '../communities/entities';
+import { lockActiveMembership } from '../communities/queries';
 import type { CommunityScope, MemberContext } from '../context';
-import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { notifyMembers } from '../notifications/delivery';
 import { CommitteeEntity, CommitteeMemberEntity } from './entities';
 import { lockCommittee } from './queries';
-
-/** Throws a 400 for `field` unless `userId` is active. The lock delays their removal. */
-export const lockActiveMembership = async (
-  { db, communityId }: CommunityScope,
-  userId: string,
-  field: string,
-): Promise<void> => {
-  const membership = await db.findOne(MembershipEntity, {
-    where: { community_id: communityId, user_id: userId, status: 'active' },
-    lock: { mode: 'pessimistic_read' },
-  });
-  if (!membership) throw new ApiError(400, 'member_not_found', { field });
-};
 
 /** Requires the committee's lock. Returns false when `userId` is already a member. */
 export const insertCommitteeMember = async (

@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { committeeRoutes } from '@hourkin/domain/api/committees';
 import type { RouteBody } from '@hourkin/domain/api/route';
 import { recordAdminAction } from '../communities/adminLog';
+import { lockActiveMembership } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { isUniqueViolation } from '../db/errorCodes';
 import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { CommitteeEntity } from './entities';
-import { insertCommitteeMember, lockActiveMembership } from './members';
+import { insertCommitteeMember } from './members';
 import { lockCommittee } from './queries';
 
 const rethrowDuplicateName = (error: unknown): never => {

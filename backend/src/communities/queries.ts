@@ -3,7 +3,7 @@ import type { Community, Invitation } from '@hourkin/domain/api/communities';
 import type { CommunityScope, UserContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
-import { requireFound } from '../errors';
+import { ApiError, requireFound } from '../errors';
 import { signAvatarUrl } from '../media/fileUrls';
 import { CommunityEntity, MembershipEntity, type CommunityRow } from './entities';
 import { buildJoinUrl, findCommunityByCode } from './joinCodes';
@@ -78,4 +78,26 @@ export const getInvitation = async (context: UserContext, code: string): Promise
     member_count: requireFound(counts).member_count,
     is_member: await isActiveMember({ db, communityId: id }, userId),
   };
+};
+
+export const listAdminIds = async ({ db, communityId }: CommunityScope): Promise<string[]> => {
+  const memberships = await db.findBy(MembershipEntity, {
+    community_id: communityId,
+    role: 'admin',
+    status: 'active',
+  });
+  return memberships.map((membership) => membership.user_id);
+};
+
+/** Throws a 400 for `field` unless `userId` is active. The lock delays their removal. */
+export const lockActiveMembership = async (
+  { db, communityId }: CommunityScope,
+  userId: string,
+  field: string,
+): Promise<void> => {
+  const membership = await db.findOne(MembershipEntity, {
+    where: { community_id: communityId, user_id: userId, status: 'active' },
+    lock: { mode: 'for_key_share' },
+  });
+  if (!membership) throw new ApiError(400, 'member_not_found', { field });
 };

@@ -3,7 +3,7 @@ import { IdSchema, InstantSchema } from '@hourkin/domain/fields';
 import * as v from 'valibot';
 import { ApiError } from '../errors';
 
-const MIN_UUID = '00000000-0000-0000-0000-000000000000';
+export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 type Keyset = [sortValue: string, id: string];

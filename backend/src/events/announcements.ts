@@ -2,7 +2,7 @@ import type { CommunityEvent } from '@hourkin/domain/api/events';
 import { isPublicStatus } from '@hourkin/domain/events';
 import type { NotificationKind } from '@hourkin/domain/notifications';
 import { In } from 'typeorm';
-import { MembershipEntity } from '../communities/entities';
+import { listAdminIds } from '../communities/queries';
 import type { CommunityScope, MemberContext } from '../context';
 import { publishChange } from '../live/messages';
 import { notifyMembers } from '../notifications/delivery';
@@ -18,11 +18,7 @@ export const publishEventChange = async (
 ): Promise<void> => {
   if (isPublicStatus(event.status)) return publishChange(scope, 'event', event.id);
 
-  const admins = await scope.db.findBy(MembershipEntity, {
-    community_id: scope.communityId,
-    role: 'admin',
-  });
-  const recipientIds = [event.created_by, ...admins.map((admin) => admin.user_id)];
+  const recipientIds = [event.created_by, ...(await listAdminIds(scope))];
   await publishChange(scope, 'event', event.id, recipientIds);
 };
 

@@ -1,9 +1,10 @@
 import type { NewEvent } from '@hourkin/domain/api/eventFields';
 import { hasEnded } from '@hourkin/domain/events';
 import { recordAdminAction } from '../communities/adminLog';
+import { listAdminIds } from '../communities/queries';
 import type { CommunityScope, MemberContext } from '../context';
 import { ApiError } from '../errors';
-import { notifyAdmins, notifyCommunity, notifyMembers } from '../notifications/delivery';
+import { notifyCommunity, notifyMembers } from '../notifications/delivery';
 import { buildEventNotification, publishEventChange } from './announcements';
 import { EventEntity, type EventRow } from './entities';
 import { lockEventForAction } from './guards';
@@ -21,7 +22,8 @@ export const resolveProposal = async (
 
 export const proposeEvent = async (context: MemberContext, details: NewEvent): Promise<string> => {
   const eventId = await insertEvent(context, details, 'proposed');
-  await notifyAdmins(context, buildEventNotification(context.userId, 'event_proposed', eventId));
+  const notification = buildEventNotification(context.userId, 'event_proposed', eventId);
+  await notifyMembers(context, await listAdminIds(context), notification);
   return eventId;
 };
 

@@ -38,6 +38,3 @@ export const generateCsv = async function* <Row>({
 };
 
 export const convertToHours = (minutes: number): number => minutes / 60;
-
-/** Sorts before every generated id, for the keyset of the first batch. */
-export const NIL_UUID = '00000000-0000-0000-0000-000000000000';

@@ -1,10 +1,11 @@
 import type { DateRange } from '@hourkin/domain/api/dateRange';
 import type { LedgerEntry } from '@hourkin/domain/api/wallet';
 import type { MemberContext } from '../context';
+import { MIN_UUID } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { getTranslator } from '../i18n';
 import { ENTRY_TEXT_COLUMNS_SQL } from '../ledger/entryColumns';
-import { convertToHours, generateCsv, NIL_UUID } from './csv';
+import { convertToHours, generateCsv } from './csv';
 
 type LedgerCsvRow = Omit<LedgerEntry, 'community_id' | 'counterparty' | 'side' | 'subject_type'> & {
   clock_minutes: number;
@@ -53,7 +54,7 @@ export const generateLedgerCsv = (
     selectBatch: (lastRow, rowLimit) => {
       const keyset = lastRow
         ? [lastRow.worked_on, lastRow.created_at, lastRow.ref_id, lastRow.id]
-        : [from, '-infinity', NIL_UUID, NIL_UUID];
+        : [from, '-infinity', MIN_UUID, MIN_UUID];
       return selectLedgerBatch(db, [communityId, to, ...keyset, rowLimit]);
     },
     toRecord: (row) => [

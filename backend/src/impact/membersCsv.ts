@@ -1,10 +1,11 @@
 import type { Role } from '@hourkin/domain/api/communities';
 import type { Skill } from '@hourkin/domain/skills';
 import type { MemberContext } from '../context';
+import { MIN_UUID } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { getTranslator } from '../i18n';
 import { buildWalletTotalsSql } from '../ledger/totals';
-import { convertToHours, generateCsv, NIL_UUID } from './csv';
+import { convertToHours, generateCsv } from './csv';
 
 interface MemberCsvRow {
   user_id: string;
@@ -58,7 +59,7 @@ export const generateMembersCsv = ({
   return generateCsv<MemberCsvRow>({
     header: COLUMNS.map((column) => t(`impact.csv.columns.${column}`)),
     selectBatch: (lastRow, rowLimit) =>
-      selectMemberBatch(db, [communityId, lastRow?.user_id ?? NIL_UUID, rowLimit]),
+      selectMemberBatch(db, [communityId, lastRow?.user_id ?? MIN_UUID, rowLimit]),
     toRecord: (row) => [
       row.display_name ?? t('communities.formerMember'),
       row.email,

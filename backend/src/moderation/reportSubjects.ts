@@ -2,6 +2,7 @@ import type { Report, ReportSubjectType } from '@hourkin/domain/api/moderation';
 import type { MemberContext } from '../context';
 import { defineQuery } from '../db/query';
 import { buildPostTextSql } from '../posts/mentions';
+import { buildRequestVisibleSql } from '../requests/visibility';
 
 type ReportedContent = NonNullable<Report['content']>;
 type SubjectRow = Partial<ReportedContent> & { author_id: string; is_visible: boolean };
@@ -35,7 +36,7 @@ const SUBJECT_QUERIES = {
   request: defineSubjectQuery(`
     SELECT r.requester_id AS author_id, r.title, r.description AS text,
       r.addressee_id IS NOT NULL AS is_addressed, r.status AS request_status,
-      r.addressee_id IS NULL OR viewer.id IN (r.requester_id, r.addressee_id) AS is_visible
+      ${buildRequestVisibleSql('r', 'viewer.id')} AS is_visible
     FROM viewer, requests r WHERE r.community_id = $1 AND r.id = $2`),
   review: defineSubjectQuery(`
     SELECT r.from_id AS author_id, r.comment AS text, r.stars, r.is_published AS is_visible

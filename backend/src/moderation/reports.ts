@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import type { moderationRoutes, Report, ReportReceipt } from '@hourkin/domain/api/moderation';
 import type { RouteBody } from '@hourkin/domain/api/route';
 import { IsNull } from 'typeorm';
-import { listAdminIds, publishAttentionChange } from '../admin/admins';
+import { publishAttentionChange } from '../admin/attentionChanges';
 import { recordAdminAction } from '../communities/adminLog';
 import {
   buildMemberSummarySql,
   serializeMember,
   type MemberSummaryRow,
 } from '../communities/memberSummary';
+import { listAdminIds } from '../communities/queries';
 import type { CommunityScope, MemberContext } from '../context';
 import { defineQuery } from '../db/query';
 import { ApiError, requireFound } from '../errors';

@@ -67,8 +67,8 @@ export const retractNotifications = async (
   await publishChange(scope, 'notification', subjectId, recipientIds);
 };
 
-const listMemberIds = async ({ db, communityId }: CommunityScope, filter?: { role: 'admin' }) => {
-  const memberships = await db.findBy(MembershipEntity, { community_id: communityId, ...filter });
+const listMemberIds = async ({ db, communityId }: CommunityScope) => {
+  const memberships = await db.findBy(MembershipEntity, { community_id: communityId });
   return memberships.map((membership) => membership.user_id);
 };
 
@@ -76,11 +76,6 @@ export const retractCommunityNotifications = async (
   scope: CommunityScope,
   content: Pick<NotificationContent, 'kind' | 'subjectId'>,
 ): Promise<void> => retractNotifications(scope, await listMemberIds(scope), content);
-
-export const notifyAdmins = async (
-  scope: CommunityScope,
-  content: NotificationContent,
-): Promise<void> => notifyMembers(scope, await listMemberIds(scope, { role: 'admin' }), content);
 
 export const notifyCommunityJob = defineTransactionalJob(
   'notify_community',

@@ -1,16 +1,17 @@
+import { subDays } from 'date-fns/subDays';
 import { LessThan } from 'typeorm';
 import { defineCronJob, type Job } from '../jobs/job';
 import { notifyCommunityJob } from './delivery';
 import { NotificationEntity } from './entities';
 
-const RETENTION_MS = 180 * 24 * 60 * 60 * 1000;
+const RETENTION_DAYS = 180;
 
 /** Each new request adds a row for every member, so the table needs a bound. */
 export const sweepNotificationsJob = defineCronJob(
   'sweep_notifications',
   '40 3 * * *',
   async ({ db }) => {
-    const cutoff = new Date(Date.now() - RETENTION_MS);
+    const cutoff = subDays(new Date(), RETENTION_DAYS);
     await db.delete(NotificationEntity, { created_at: LessThan(cutoff) });
   },
 );

@@ -12,6 +12,7 @@ import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 import { buildPostTextSql } from '../posts/mentions';
+import { buildRequestVisibleSql } from '../requests/visibility';
 
 const POST_EXCERPT_LENGTH = 240;
 
@@ -30,7 +31,7 @@ const SUBJECT_TITLE_SQL = `CASE n.subject_type
   WHEN 'committee' THEN (SELECT name FROM committees WHERE id = n.subject_id)
   WHEN 'request' THEN (
     SELECT title FROM requests
-    WHERE id = n.subject_id AND (addressee_id IS NULL OR $1 IN (requester_id, addressee_id)))
+    WHERE id = n.subject_id AND ${buildRequestVisibleSql('requests', '$1')})
   WHEN 'event' THEN (
     SELECT title FROM events e
     WHERE id = n.subject_id

@@ -1,4 +1,5 @@
 import { getAttendeeIds, getClassEnd, isScheduled } from '@hourkin/domain/classRules';
+import { addHours } from 'date-fns/addHours';
 import * as v from 'valibot';
 import type { CommunityScope } from '../context';
 import { defineTransactionalJob, type Job } from '../jobs/job';
@@ -8,7 +9,6 @@ import { lockOffer, notifyAboutOffer } from './lockedOffer';
 
 /** Hours after the end of the class. */
 const ATTENDANCE_REMINDER_DELAYS_HOURS = [0, 24, 72];
-const HOUR_MS = 60 * 60 * 1000;
 
 const attendanceReminderJob = defineTransactionalJob(
   'remind_class_attendance',
@@ -31,7 +31,7 @@ export const scheduleAttendanceReminders = async (
   offer: Pick<ClassOfferRow, 'id' | 'starts_at' | 'minutes'>,
 ): Promise<void> => {
   for (const delayHours of ATTENDANCE_REMINDER_DELAYS_HOURS) {
-    const runAt = new Date(getClassEnd(offer).getTime() + delayHours * HOUR_MS);
+    const runAt = addHours(getClassEnd(offer), delayHours);
     if (runAt < new Date()) continue;
     const jobKey = `${attendanceReminderJob.name}:${offer.id}:${delayHours}`;
     await attendanceReminderJob.enqueue(db, { communityId, offerId: offer.id }, { runAt, jobKey });

@@ -23,6 +23,8 @@ import {
   type LockedOffer,
 } from './lockedOffer';
 
+type ClassReviewInput = RouteBody<typeof offerRoutes.reviewOffer>;
+
 /** Asks the newly ticked for a review, and stops asking those who are no longer ticked. */
 const updateReviewNotices = async (
   context: MemberContext,
@@ -79,24 +81,35 @@ export const settleOffer = async (context: MemberContext, offer: LockedOffer): P
   });
 };
 
+/** When `reviewerId` is not the caller, `entered_by` records the caller. */
+export const insertClassReview = async (
+  { db, userId }: MemberContext,
+  offer: LockedOffer,
+  reviewerId: string,
+  { stars, comment }: ClassReviewInput,
+): Promise<void> => {
+  await db.insert(ReviewEntity, {
+    id: randomUUID(),
+    community_id: offer.community_id,
+    subject_type: 'class',
+    subject_id: offer.id,
+    from_id: reviewerId,
+    to_id: offer.teacher_id,
+    stars,
+    comment,
+    entered_by: reviewerId === userId ? null : userId,
+    is_published: true,
+  });
+};
+
 /** Publishes the caller's review. The first review of a class settles it for every attendee. */
 export const reviewOffer = async (
   context: MemberContext,
   offerId: string,
-  { stars, comment }: RouteBody<typeof offerRoutes.reviewOffer>,
+  review: ClassReviewInput,
 ): Promise<void> => {
   const offer = await lockOfferForAction(context, offerId, 'review');
-  await context.db.insert(ReviewEntity, {
-    id: randomUUID(),
-    community_id: context.communityId,
-    subject_type: 'class',
-    subject_id: offerId,
-    from_id: context.userId,
-    to_id: offer.teacher_id,
-    stars,
-    comment,
-    is_published: true,
-  });
+  await insertClassReview(context, offer, context.userId, review);
   await markNotificationsRead(context, { kind: 'review_due', subject_id: offerId });
   if (!offer.settled_at) return settleOffer(context, offer);
 

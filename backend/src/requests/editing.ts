@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { requestRoutes } from '@hourkin/domain/api/requests';
 import type { RouteBody } from '@hourkin/domain/api/route';
 import { isCalendarDate } from '@hourkin/domain/dates';
-import { isActiveMember } from '../communities/queries';
+import { lockActiveMembership } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
@@ -12,12 +12,12 @@ import { RequestEntity, type RequestRow } from './entities';
 import { announceRequest, notifyParties } from './notices';
 import {
   applyTransition,
-  getAudienceIds,
   lockForAction,
   lockVisibleRequest,
   requireAllowed,
   type RequestTarget,
 } from './transitions';
+import { getAudienceIds } from './visibility';
 
 /** What a volunteer agrees to by accepting. */
 const TERM_COLUMNS = ['title', 'description', 'category', 'est_minutes'] as const;
@@ -34,9 +34,7 @@ const requireAddressable = async (context: MemberContext, addresseeId: string): 
   const { db, userId } = context;
   const details = { field: 'addressee_id' };
   if (addresseeId === userId) throw new ApiError(400, 'request_addressed_to_self', details);
-  if (!(await isActiveMember(context, addresseeId))) {
-    throw new ApiError(400, 'member_not_found', details);
-  }
+  await lockActiveMembership(context, addresseeId, details.field);
   if ((await hasBlocked(db, addresseeId, userId)) || (await hasBlocked(db, userId, addresseeId))) {
     throw new ApiError(403, 'member_blocked', details);
   }

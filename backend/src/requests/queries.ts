@@ -16,6 +16,7 @@ import {
   serializeReview,
   type ReviewViewRow,
 } from '../reviews/serialization';
+import { buildRequestVisibleSql } from './visibility';
 
 type RequestViewRow = Omit<HelpRequest, 'requester' | 'volunteer' | 'addressee' | 'reviews'> & {
   requester: MemberSummaryRow;
@@ -61,7 +62,7 @@ const SELECT_VISIBLE_REQUESTS = `
       THEN ${UNREAD_MESSAGE_COUNT_SQL} ELSE 0 END AS unread_message_count
   FROM requests r
   WHERE r.community_id = $1
-    AND (r.addressee_id IS NULL OR $2 IN (r.requester_id, r.addressee_id))`;
+    AND ${buildRequestVisibleSql('r', '$2')}`;
 
 const IS_OVERDUE_SQL = `(
   r.due_at + r.est_minutes * interval '1 minute' < now()

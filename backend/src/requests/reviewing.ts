@@ -11,13 +11,12 @@ import { ReviewEntity } from '../reviews/entities';
 import { notifyParties } from './notices';
 import {
   applyTransition,
-  getAudienceIds,
   getPartyIds,
   lockRequest,
   requireAllowed,
-  requireVisible,
   type LockedRequest,
 } from './transitions';
+import { getAudienceIds, requireVisible } from './visibility';
 
 type RequestReviewInput = RouteBody<typeof requestRoutes.reviewRequest> & {
   expectedRevision?: number;

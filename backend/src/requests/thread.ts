@@ -1,7 +1,8 @@
 import { ApiError } from '../errors';
 import type { ThreadResolver } from '../messages/service';
 import { RequestEntity } from './entities';
-import { getPartyIds, requireVisible } from './transitions';
+import { getPartyIds } from './transitions';
+import { requireVisible } from './visibility';
 
 export const resolveRequestThread: ThreadResolver = async ({ db, userId }, requestId) => {
   const request = await db.findOneByOrFail(RequestEntity, { id: requestId });

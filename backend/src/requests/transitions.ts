@@ -9,6 +9,7 @@ import { ApiError, requireFound, type ErrorCode } from '../errors';
 import { publishChange } from '../live/messages';
 import { ReviewEntity, type ReviewRow } from '../reviews/entities';
 import { RequestEntity, type RequestRow } from './entities';
+import { getAudienceIds, requireVisible } from './visibility';
 
 export interface RequestTarget {
   id: string;
@@ -20,18 +21,6 @@ export interface LockedRequest extends RequestRow {
   reviews: ReviewRow[];
   requester_has_reviewed: boolean;
 }
-
-type RequestAudience = Pick<RequestRow, 'requester_id' | 'addressee_id'>;
-
-/** The members who may see an addressed request. Undefined means the whole community. */
-export const getAudienceIds = (request: RequestAudience): string[] | undefined =>
-  request.addressee_id ? [request.requester_id, request.addressee_id] : undefined;
-
-/** Throws a 404 when the request is addressed to someone else. */
-export const requireVisible = (request: RequestAudience, userId: string): void => {
-  const audienceIds = getAudienceIds(request);
-  if (audienceIds && !audienceIds.includes(userId)) throw new ApiError(404, 'not_found');
-};
 
 /** Reads the reviews after taking the lock, so that they include a concurrent writer's. */
 export const lockRequest = async (

@@ -1,11 +1,11 @@
 import type { ExchangeType } from '@hourkin/domain/ledger';
+import { millisecondsInDay } from 'date-fns/constants';
 import * as v from 'valibot';
 import type { CommunityScope } from '../context';
 import { defineTransactionalJob } from '../jobs/job';
 import { notifyMembers } from '../notifications/delivery';
 
 const REMINDER_DELAYS_DAYS = [1, 3, 7];
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /**
  * Defines the review reminders of one subject type. Register `job` with the worker and call
@@ -35,7 +35,7 @@ export const defineReviewReminders = (
     subjectId: string,
   ): Promise<void> => {
     for (const delayDays of REMINDER_DELAYS_DAYS) {
-      const runAt = new Date(Date.now() + delayDays * DAY_MS);
+      const runAt = new Date(Date.now() + delayDays * millisecondsInDay);
       const jobKey = `${job.name}:${subjectId}:${delayDays}`;
       await job.enqueue(db, { communityId, subjectId }, { runAt, jobKey });
     }
