@@ -1,7 +1,8 @@
 import type { IdentityProof } from '@hourkin/domain/api/account';
 import { redeemEmailCode } from '../auth/emailCodes';
+import { requireCurrentPassword } from '../auth/passwordChange';
 import { SIGN_IN_PURPOSE } from '../auth/signInMail';
-import { getUser, requireCurrentPassword } from '../auth/users';
+import { getUser } from '../auth/users';
 import type { UserContext } from '../context';
 import { ApiError } from '../errors';
 

@@ -1,8 +1,9 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { handleCommand, handleHttp, handleJson, type RouteHandler } from '../http/handlers';
+import { changePassword } from './passwordChange';
 import { requestSignInCode, signInWithCode, signInWithPassword, signUp } from './service';
 import { revokeSession } from './sessions';
-import { changePassword, getUser, updateUser } from './users';
+import { getUser, updateUser } from './users';
 
 export const authHandlers: RouteHandler[] = [
   handleJson(authRoutes.signUp, (context, { body }) => signUp(context, body)),
