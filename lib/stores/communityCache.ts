@@ -6,6 +6,9 @@ import { selectCommunity, useSessionStore } from './session';
 
 const { getCommunity } = communityRoutes;
 
+/** Matches `/requests/<id>` in the URL of a nested list such as `/requests/<id>/messages`. */
+const PARENT_URL_PATTERN = /^.*?\/[\da-f-]{36}(?=\/)/;
+
 /** Selects `community` and caches it, which also clears a 404 from an earlier membership. */
 export const activateCommunity = (community: Community): void => {
   const url = buildRouteUrl(getCommunity, { params: { id: community.id } });
@@ -17,8 +20,13 @@ export const activateCommunity = (community: Community): void => {
 /** Removes a community's cached data and its selection after the membership has ended. */
 export const evictCommunity = (communityId: string): void => {
   const CommunityResourceSchema = v.object({ community_id: v.literal(communityId) });
-  const remainingEntries = Object.entries(useCacheStore.getState().entries).filter(
+  const otherEntries = Object.entries(useCacheStore.getState().entries).filter(
     ([url, { data }]) => !url.includes(communityId) && !v.is(CommunityResourceSchema, data),
+  );
+  // A nested list does not name its community, so it is kept only with its parent resource.
+  const otherUrls = new Set(otherEntries.map(([url]) => url));
+  const remainingEntries = otherEntries.filter(([url]) =>
+    otherUrls.has(PARENT_URL_PATTERN.exec(url)?.[0] ?? url),
   );
   resetCache(Object.fromEntries(remainingEntries));
   removeCopies(getCommunity.resource, communityId);
