@@ -15,6 +15,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Stack } from '@/components/ui/Stack';
 import { spacing } from '@/constants/theme';
 import type { PagedQueryState, QueryState } from '@/lib/api/queryState';
+import { ListCell } from './ListCell';
 import { QueryFallback } from './QueryFallback';
 import { ScreenFrame } from './ScreenFrame';
 import type { ScreenFrameProps } from './screenProps';
@@ -74,6 +75,7 @@ export const ListScreen = <Item extends object>({
         data={items ?? []}
         keyExtractor={keyExtractor}
         getItemType={getItemType}
+        CellRendererComponent={ListCell}
         onEndReached={handleEndReached}
         onEndReachedThreshold={1}
         // Anchoring to the first item would scroll a newly prepended one out of view.

@@ -1,0 +1,10 @@
+import type { RefObject } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+export interface ListCellProps extends ViewProps {
+  index: number;
+  ref: RefObject<View | null>;
+}
+
+/** Phones derive the focus order from each view's position, so a cell needs no reordering. */
+export const ListCell = (props: ListCellProps) => <View {...props} />;

@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import type { ListCellProps } from './ListCell';
+
+const SORT_DELAY_MS = 50;
+
+const cellIndexes = new WeakMap<Element, number>();
+
+const isBefore = (first: Element, second: Element): boolean =>
+  Boolean(first.compareDocumentPosition(second) & Node.DOCUMENT_POSITION_FOLLOWING);
+
+/** Sorts the cells by index. Moving an element blurs it, so the focused cell is never moved. */
+const sortCells = (container: Element): void => {
+  const cells = [...container.children]
+    .filter((cell) => cellIndexes.has(cell))
+    .sort((first, second) => (cellIndexes.get(first) ?? 0) - (cellIndexes.get(second) ?? 0));
+  const focusedIndex = cells.findIndex((cell) => cell.contains(document.activeElement));
+  const pivotIndex = focusedIndex >= 0 ? focusedIndex : Math.floor(cells.length / 2);
+
+  for (let index = pivotIndex - 1; index >= 0; index--) {
+    const [cell, nextCell] = cells.slice(index);
+    if (cell && nextCell && !isBefore(cell, nextCell)) nextCell.before(cell);
+  }
+  for (let index = pivotIndex; index < cells.length; index++) {
+    const [cell, nextCell] = cells.slice(index);
+    if (cell && nextCell && !isBefore(cell, nextCell)) cell.after(nextCell);
+  }
+};
+
+/**
+ * FlashList positions recycled cells without reordering them in the DOM, whose order the Tab key
+ * and screen readers follow. This cell restores that order after its index changes.
+ */
+export const ListCell = ({ index, ref, ...viewProps }: ListCellProps) => {
+  useEffect(() => {
+    const cell = ref.current;
+    if (!(cell instanceof Element) || !cell.parentElement) return;
+    cellIndexes.set(cell, index);
+    const timer = setTimeout(sortCells, SORT_DELAY_MS, cell.parentElement);
+    return () => clearTimeout(timer);
+  }, [index, ref]);
+
+  return <View ref={ref} {...viewProps} />;
+};
