@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,9 +18,12 @@ import { CelebrationCard } from './CelebrationCard';
 export const CreditCelebration = () => {
   const community = useCurrentCommunity();
   const insets = useSafeAreaInsets();
+  const pathname = usePathname();
   const change = useBalanceChangeStore((state) => state.change);
 
   useEffect(() => watchBalance(community.id), [community.id]);
+  // Navigation dismisses the card, which would otherwise cover the next screen.
+  useEffect(() => dismissBalanceChange, [pathname]);
 
   return (
     <View
