@@ -137,13 +137,13 @@ test('the directory finds a name typed without its accents', async ({
   await expect(page.getByRole('searchbox')).toBeFocused();
 });
 
-test('"Ask for help" on a profile addresses the request to that member', async ({
+test('"Ask this member" on a profile addresses the request to that member', async ({
   openAs,
   testCommunity: { walter, priya },
 }) => {
   const page = await openAs(walter, `/members/${priya.id}`);
 
-  await page.getByRole('link', { name: 'Ask for help' }).click();
+  await page.getByRole('link', { name: 'Ask this member' }).click();
 
   await expect(page).toHaveURL(`/requests/new?to=${priya.id}`);
 });
@@ -191,7 +191,7 @@ test('a member blocked from their profile can no longer be asked for help', asyn
   await dialog.getByRole('button', { name: 'Block' }).click();
 
   await expect(page.getByText('You have blocked this member.')).toBeVisible();
-  await expect(page.getByRole('link', { name: 'Ask for help' })).toBeHidden();
+  await expect(page.getByRole('link', { name: 'Ask this member' })).toBeHidden();
 });
 
 test('a member edits their name, description and skills', async ({

@@ -22,7 +22,7 @@ export const MemberScreen = ({ userId }: MemberScreenProps) => {
   const mainAction = isOwn ? (
     <Button label={t('profile.edit.title')} href="/profile/edit" />
   ) : (
-    canAskForHelp && <Button label={t('requests.askForHelp')} href={`/requests/new?to=${userId}`} />
+    canAskForHelp && <Button label={t('profile.member.ask')} href={`/requests/new?to=${userId}`} />
   );
 
   return (

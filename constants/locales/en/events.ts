@@ -56,7 +56,7 @@ export const events = {
     declineConfirm: 'Decline proposal',
     withdraw: 'Withdraw proposal',
     withdrawTitle: 'Withdraw this proposal?',
-    withdrawMessage: 'It leaves your list and the admins’ list. You can propose it again later.',
+    withdrawMessage: 'It leaves your list and the admins’ list. You can send a new proposal later.',
     sent: 'Your proposal is with the admins.',
   },
   notices: {

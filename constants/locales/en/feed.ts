@@ -33,7 +33,7 @@ export const feed = {
     title: 'Welcome to {{community}}',
     message: 'No posts yet. Three small steps will get the first hours moving.',
     steps: 'First steps',
-    invite: { title: 'Invite your neighbours', detail: 'Share the join code or print it' },
+    invite: { title: 'Invite your neighbours', detail: 'Share the joining code or print it' },
     ask: { title: 'Ask for something small', detail: 'It shows others that asking is welcome' },
     post: { title: 'Say hello', detail: 'Tell new members what this is for' },
   },

@@ -155,6 +155,7 @@ export const profile = {
     report: 'Report to the admins',
     block: 'Block',
     unblock: 'Unblock',
+    ask: 'Ask this member',
     blocked: 'You have blocked this member. You can undo that in Settings.',
     adminOnly: 'Only admins see this',
     balance: 'Balance',

@@ -65,7 +65,7 @@ export const events: Translation<typeof english> = {
     withdraw: 'Retirar propuesta',
     withdrawTitle: '¿Retirar esta propuesta?',
     withdrawMessage:
-      'Saldrá de tu lista y de la de la administración. Puedes proponerla de nuevo más adelante.',
+      'Saldrá de tu lista y de la de la administración. Puedes enviar otra propuesta más adelante.',
     sent: 'La administración ya tiene tu propuesta.',
   },
   notices: {

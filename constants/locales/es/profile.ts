@@ -160,6 +160,7 @@ export const profile: Translation<typeof english> = {
     report: 'Reportar a la administración',
     block: 'Bloquear',
     unblock: 'Desbloquear',
+    ask: 'Pedir ayuda a esta persona',
     blocked: 'Bloqueaste a esta persona. Puedes deshacerlo en Ajustes.',
     adminOnly: 'Solo lo ve la administración',
     balance: 'Saldo',
