@@ -22,9 +22,10 @@ export const ledgerMigration = defineSqlMigration(
     UNIQUE (subject_id, from_id),
     CHECK (from_id <> to_id)
   );
-  CREATE INDEX ON reviews (to_id, community_id, created_at, id) WHERE is_published;
+  CREATE INDEX ON reviews (to_id, community_id, created_at, id);
   CREATE INDEX ON reviews (to_id, community_id) WHERE is_rated AND stars = 5;
   CREATE INDEX ON reviews (from_id);
+  CREATE INDEX ON reviews (entered_by) WHERE entered_by IS NOT NULL;
 
   -- ref_id groups the rows of one transaction. It equals subject_id except in a correction.
   -- clock_minutes is elapsed time: a 2 h class for 7 has minutes 840 and clock_minutes 120.

@@ -19,7 +19,7 @@ export const messagesMigration = defineSqlMigration(
     thread_id uuid NOT NULL,
     user_id uuid NOT NULL REFERENCES users,
     read_until timestamptz(3) NOT NULL,
-    PRIMARY KEY (thread_id, user_id)
+    PRIMARY KEY (user_id, thread_id)
   );
   `,
 );

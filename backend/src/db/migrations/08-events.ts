@@ -65,5 +65,6 @@ export const eventsMigration = defineSqlMigration(
     created_at timestamptz(3) NOT NULL DEFAULT now()
   );
   CREATE INDEX ON donations (event_id, created_at, id);
+  CREATE INDEX ON donations (recorded_by);
   `,
 );
