@@ -18,7 +18,10 @@ const createApiRouter = (services: ServiceContext): Router => {
   if (CORS_ORIGINS.length > 0) router.use(cors({ origin: CORS_ORIGINS, maxAge: 3600 }));
   router.use(express.json({ limit: JSON_BODY_LIMIT }));
 
-  for (const { route, respond } of allHandlers) {
+  // Express tries paths in turn whatever their method, so the frequent reads come first.
+  const readHandlers = allHandlers.filter(({ route }) => route.method === 'GET');
+  const writeHandlers = allHandlers.filter(({ route }) => route.method !== 'GET');
+  for (const { route, respond } of [...readHandlers, ...writeHandlers]) {
     router[ROUTER_METHODS[route.method]](route.path, (request, response) => {
       response.locals.routePath = route.path;
       response.setHeader('Cache-Control', 'no-store');

@@ -14,6 +14,9 @@ const buildLogRecord = (request: Request, response: Response, responseTime: numb
 export const createRequestLogger = (logger: Logger): RequestHandler =>
   pinoHttp<Request, Response>({
     logger,
+    // pino-http serializes each request, even though the quiet loggers omit it.
+    serializers: { req: () => undefined },
+    wrapSerializers: false,
     quietReqLogger: true,
     quietResLogger: true,
     genReqId: (_request, response) => {

@@ -80,9 +80,8 @@ export const serializeAttachments = (
 ): Attachment[] =>
   rows.map(({ is_hidden, ...row }) => {
     const link = { storageKey: row.storage_key, viewerId: userId, isHidden: is_hidden };
-    return {
-      ...row,
+    return Object.assign(row, {
       url: signFileUrl(settings, { ...link, variant: 'full' }),
       feed_url: row.kind === 'image' ? signFileUrl(settings, { ...link, variant: 'feed' }) : null,
-    };
+    });
   });
