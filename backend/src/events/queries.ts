@@ -11,7 +11,7 @@ import { buildBoundedKeysetSql, loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 
-type EventViewRow = Omit<CommunityEvent, 'author' | 'first_attendees'> & {
+export type EventViewRow = Omit<CommunityEvent, 'author' | 'first_attendees'> & {
   author: MemberSummaryRow;
   first_attendees: MemberSummaryRow[];
 };
@@ -51,7 +51,7 @@ const getViewerValues = ({ communityId, userId, role }: MemberContext) => [
   role === 'admin',
 ];
 
-const selectEventsByIds = defineQuery<EventViewRow>(`${SELECT_EVENTS} AND e.id = ANY($4)`);
+const selectEvent = defineQuery<EventViewRow>(`${SELECT_EVENTS} AND e.id = $4`);
 
 /** The second condition follows from the first, and lets an index on starts_at skip the past. */
 const buildEndsAfterSql = (instantSql: string): string => `
@@ -93,18 +93,33 @@ const serializeEvent = (context: MemberContext, row: EventViewRow): CommunityEve
   first_attendees: row.first_attendees.map((member) => serializeMember(context, member)),
 });
 
-/** Loads events by id. Ids of other communities and of others' proposals are omitted. */
-export const loadEventsByIds = async (
+/** A SQL expression for a public event as JSON, for embedding in another statement's row. */
+export const buildEmbeddedEventSql = (eventIdSql: string, viewerIdSql: string): string => `(
+  SELECT to_json(embedded) FROM (
+    ${buildEventsSql(viewerIdSql)} WHERE e.id = ${eventIdSql} AND ${IS_PUBLIC}) embedded)`;
+
+/** PostgreSQL's JSON has times with a UTC offset, where the API has `Z`. */
+export const serializeEmbeddedEvent = (
   context: MemberContext,
-  eventIds: readonly string[],
-): Promise<Map<string, CommunityEvent>> => {
-  if (eventIds.length === 0) return new Map();
-  const rows = await selectEventsByIds(context.db, [...getViewerValues(context), eventIds]);
-  return new Map(rows.map((row) => [row.id, serializeEvent(context, row)]));
+  row: EventViewRow,
+): CommunityEvent => ({
+  ...serializeEvent(context, row),
+  starts_at: new Date(row.starts_at).toISOString(),
+  ends_at: new Date(row.ends_at).toISOString(),
+  created_at: new Date(row.created_at).toISOString(),
+});
+
+/** Returns null for an event of another community and for another member's proposal. */
+export const findEvent = async (
+  context: MemberContext,
+  eventId: string,
+): Promise<CommunityEvent | null> => {
+  const [row] = await selectEvent(context.db, [...getViewerValues(context), eventId]);
+  return row ? serializeEvent(context, row) : null;
 };
 
 export const getEvent = async (context: MemberContext, eventId: string): Promise<CommunityEvent> =>
-  requireFound((await loadEventsByIds(context, [eventId])).get(eventId));
+  requireFound(await findEvent(context, eventId));
 
 export const listEvents = async (
   context: MemberContext,

@@ -1,6 +1,7 @@
 import type { Achievement, AchievementClaim } from '@hourkin/domain/api/posts';
 import { BADGE_RULES, type BadgeCode } from '@hourkin/domain/badges';
 import type { ExchangeType } from '@hourkin/domain/ledger';
+import { DURATION_STEP_MINUTES } from '@hourkin/domain/limits';
 import { requireAdmin } from '../auth/access';
 import {
   buildMemberSummarySql,
@@ -73,14 +74,26 @@ const getExchangeSelection = (code: BadgeCode | null): ExchangeSelection => {
   }
 };
 
+/**
+ * Each counted exchange adds at least one duration step, which bounds the credits to read.
+ * OFFSET 0 keeps the filters out of `history`, so that it is read in index order.
+ */
 const selectFacts = defineQuery<AchievementFacts>(`
-  WITH exchanges AS (
-    SELECT subject_id, min(skill) AS skill, min(worked_on) AS worked_on, sum(minutes) AS minutes,
-      sum(sum(minutes)) OVER (ORDER BY min(created_at), subject_id) AS running_minutes
-    FROM ledger_entries
-    WHERE community_id = $1 AND user_id = $2 AND side = 'given'
+  WITH history AS (
+    SELECT * FROM ledger_entries
+    WHERE community_id = $1 AND user_id = $2 AND created_at >= coalesce(
+      (SELECT min(created_at) FROM ledger_entries WHERE subject_id = $3), '-infinity')
+    ORDER BY created_at, id OFFSET 0
+  ), credits AS (
+    SELECT id, subject_id, skill, worked_on, created_at, net.minutes
+    FROM history, LATERAL (
+      SELECT sum(minutes) AS minutes FROM ledger_entries
+      WHERE subject_id = history.subject_id AND side = 'given') net
+    WHERE side = 'given' AND reason <> 'correction' AND net.minutes > 0
       AND subject_id = coalesce($3, subject_id) AND subject_type = coalesce($4, subject_type)
-    GROUP BY subject_id HAVING sum(minutes) > 0
+    ORDER BY created_at, id LIMIT ceil($5::numeric / ${DURATION_STEP_MINUTES})
+  ), exchanges AS (
+    SELECT *, sum(minutes) OVER (ORDER BY created_at, id) AS running_minutes FROM credits
   ), counted AS (
     SELECT subject_id, skill, worked_on, minutes FROM exchanges WHERE running_minutes - minutes < $5
   )

@@ -1,14 +1,17 @@
 import type { Page, PageQuery } from '@hourkin/domain/api/common';
-import type { CommunityEvent } from '@hourkin/domain/api/events';
 import type { Post, postRoutes } from '@hourkin/domain/api/posts';
 import type { RouteQuery } from '@hourkin/domain/api/route';
 import { PAGE_MAX_LIMIT } from '@hourkin/domain/limits';
 import { serializeMember, type MemberSummaryRow } from '../communities/memberSummary';
 import type { MemberContext } from '../context';
-import { loadPage } from '../db/pagination';
+import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
-import { loadEventsByIds } from '../events/queries';
+import {
+  buildEmbeddedEventSql,
+  serializeEmbeddedEvent,
+  type EventViewRow,
+} from '../events/queries';
 import {
   buildAttachmentsSql,
   serializeAttachments,
@@ -25,6 +28,7 @@ interface PostViewRow
   extends Omit<Post, EmbeddedField | 'community_id'>, Omit<MemberSummaryRow, 'id'>, PostTextRow {
   attachments: AttachmentViewRow[] | null;
   achievement: AchievementViewRow | null;
+  event: EventViewRow | null;
 }
 
 /** `$1` is the caller's id. A CASE on a stored counter skips the subquery for most rows. */
@@ -35,6 +39,7 @@ const buildPostsSql = (sourceSql: string): string => `
     ${buildMentionsSql('p')} AS mentions,
     ${buildAchievementSql('p')} AS achievement,
     CASE WHEN p.attachment_count > 0 THEN ${buildAttachmentsSql('p')} END AS attachments,
+    CASE WHEN p.event_id IS NOT NULL THEN ${buildEmbeddedEventSql('p.event_id', '$1')} END AS event,
     CASE WHEN p.committee_id IS NOT NULL
       THEN (SELECT name FROM committees WHERE id = p.committee_id) END AS committee_name,
     CASE WHEN p.thanks_count > 0
@@ -45,8 +50,8 @@ const buildPostsSql = (sourceSql: string): string => `
 const selectPost = defineQuery<PostViewRow>(`${buildPostsSql('posts')} WHERE p.id = $2`);
 
 /**
- * The constant inner LIMIT bounds the generic plan's cost. With only `LIMIT $5`, PostgreSQL
- * estimates a tenth of the table, rejects that plan, and plans the statement again on every call.
+ * The constant inner LIMIT tells the planner that few rows are joined. With only `LIMIT $5`,
+ * PostgreSQL expects a tenth of the table.
  */
 const definePostList = (conditionSql: string) => {
   const selectRows = defineQuery<PostViewRow>(`
@@ -68,15 +73,11 @@ const definePostList = (conditionSql: string) => {
       selectRows: (bounds) => selectRows(db, [userId, communityId, ...bounds, ...filterValues]),
       getSortValue: (row) => row.created_at,
     });
-    return { ...page, items: await serializePosts(context, page.items) };
+    return mapPage(page, (row) => serializePost(context, row));
   };
 };
 
-const serializePost = (
-  context: MemberContext,
-  row: PostViewRow,
-  eventsById: Map<string, CommunityEvent>,
-): Post => {
+const serializePost = (context: MemberContext, row: PostViewRow): Post => {
   const { author_id, display_name, avatar_key } = row;
   const { body, mentions } = renderPostText(context, row);
   return {
@@ -91,7 +92,7 @@ const serializePost = (
     committee_id: row.committee_id,
     committee_name: row.committee_name,
     event_id: row.event_id,
-    event: row.event_id ? (eventsById.get(row.event_id) ?? null) : null,
+    event: row.event && serializeEmbeddedEvent(context, row.event),
     achievement: row.achievement && serializeAchievement(context, row.achievement),
     hidden: row.hidden,
     is_pinned: row.is_pinned,
@@ -103,17 +104,9 @@ const serializePost = (
   };
 };
 
-/** Runs one more statement only when `rows` include an event post. */
-const serializePosts = async (context: MemberContext, rows: PostViewRow[]): Promise<Post[]> => {
-  const eventIds = rows.map((row) => row.event_id).filter((id) => id !== null);
-  const eventsById = await loadEventsByIds(context, eventIds);
-  return rows.map((row) => serializePost(context, row, eventsById));
-};
-
 export const getPost = async (context: MemberContext, postId: string): Promise<Post> => {
   const [row] = await selectPost(context.db, [context.userId, postId]);
-  const [post] = await serializePosts(context, [requireReadablePost(context, row)]);
-  return requireFound(post);
+  return serializePost(context, requireReadablePost(context, row));
 };
 
 const IS_NOT_BLOCKED = buildNotBlockedSql('$1', 'author_id');

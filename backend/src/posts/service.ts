@@ -7,7 +7,7 @@ import { getPostType, isPostEmpty, type PostType } from '@hourkin/domain/posts';
 import { CommitteeEntity } from '../committees/entities';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
-import { loadEventsByIds } from '../events/queries';
+import { findEvent } from '../events/queries';
 import { publishChange } from '../live/messages';
 import { setPostAttachments } from '../media/attachments';
 import { deletePostAttachments } from '../media/deletion';
@@ -25,7 +25,7 @@ const requireContent = (type: PostType, body: string, attachmentCount: number): 
 };
 
 const requireUpcomingEvent = async (context: MemberContext, eventId: string): Promise<void> => {
-  const event = (await loadEventsByIds(context, [eventId])).get(eventId);
+  const event = await findEvent(context, eventId);
   if (!event || !isPublicStatus(event.status)) throw new ApiError(404, 'post_event_not_found');
   if (!acceptsRsvps(event)) throw new ApiError(409, 'post_event_not_upcoming');
 };
