@@ -1,5 +1,17 @@
 // Fakes for device modules only. The app's own modules run unmocked.
 
+// The preset's jest.fn records every call, and React reads the clock for each component it renders.
+performance.now = Date.now;
+
+// Hermes implements only this part of Intl, so code that needs more must fail here too.
+const HERMES_INTL_MEMBERS = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+for (const name of Object.getOwnPropertyNames(Intl)) {
+  if (!HERMES_INTL_MEMBERS.includes(name)) delete Intl[name];
+}
+delete Intl.DateTimeFormat.prototype.formatRange;
+delete Intl.NumberFormat.prototype.formatRange;
+delete Intl.NumberFormat.prototype.formatToParts;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
@@ -32,6 +44,14 @@ jest.mock('expo-network', () => {
 });
 
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').getRandomValues }));
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+  performAndroidHapticsAsync: jest.fn(),
+  selectionAsync: jest.fn(),
+}));
 
 jest.mock('expo-localization', () => {
   const locales = [

@@ -4,8 +4,6 @@ import { CurrentUserContext } from '@/contexts/AccountContext';
 import '@/lib/i18n';
 import { CelebrationCard } from '../CelebrationCard';
 
-jest.mock('expo-haptics');
-
 const CREDIT = {
   kind: 'credited',
   previousMinutes: 480,
