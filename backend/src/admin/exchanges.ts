@@ -12,6 +12,8 @@ import { requireFound } from '../errors';
 import { buildVisibleTitleSql } from './titles';
 
 type ExchangeRow = Omit<Exchange, 'giver' | 'minutes' | 'receivers' | 'corrections'> & {
+  /** The exchange's id in the API. `id` is that of a ledger row, by which the index is sorted. */
+  subject_id: string;
   giver: MemberSummaryRow;
   receivers: { member: MemberSummaryRow; minutes: number }[];
   corrections: (Omit<Exchange['corrections'][number], 'admin'> & { admin: MemberSummaryRow })[];
@@ -21,7 +23,7 @@ type ExchangeRow = Omit<Exchange, 'giver' | 'minutes' | 'receivers' | 'correctio
 
 /** `credit` is the giver's original ledger row. */
 const EXCHANGE_COLUMNS_SQL = `
-  credit.subject_id AS id, credit.community_id, credit.subject_type, credit.skill,
+  credit.subject_id, credit.community_id, credit.subject_type, credit.skill,
   credit.worked_on, credit.created_at,
   ${buildVisibleTitleSql('credit.subject_id', '$2')} AS title,
   ${buildMemberSummarySql('credit.user_id')} AS giver,
@@ -40,19 +42,23 @@ const EXCHANGE_COLUMNS_SQL = `
 const IS_CREDIT_SQL = `credit.reason IN ('service_given', 'class_taught')`;
 
 const selectExchange = defineQuery<ExchangeRow>(`
-  SELECT ${EXCHANGE_COLUMNS_SQL} FROM ledger_entries credit
+  SELECT credit.id, ${EXCHANGE_COLUMNS_SQL} FROM ledger_entries credit
   WHERE credit.community_id = $1 AND credit.subject_id = $3 AND ${IS_CREDIT_SQL}`);
 
 const selectMemberExchangePage = defineQuery<ExchangeRow>(`
-  SELECT ${EXCHANGE_COLUMNS_SQL}
+  SELECT own.id, ${EXCHANGE_COLUMNS_SQL}
   FROM ledger_entries own
   JOIN ledger_entries credit ON credit.subject_id = own.subject_id AND ${IS_CREDIT_SQL}
   WHERE own.community_id = $1 AND own.user_id = $3 AND own.reason <> 'correction'
-    AND (own.created_at, own.subject_id) < ($4, $5)
-  ORDER BY own.created_at DESC, own.subject_id DESC LIMIT $6`);
+    AND (own.created_at, own.id) < ($4, $5)
+  ORDER BY own.created_at DESC, own.id DESC LIMIT $6`);
 
-const serializeExchange = (context: MemberContext, row: ExchangeRow): Exchange => ({
+const serializeExchange = (
+  context: MemberContext,
+  { subject_id, ...row }: ExchangeRow,
+): Exchange => ({
   ...row,
+  id: subject_id,
   giver: serializeMember(context, row.giver),
   minutes: row.receivers.reduce((sum, receiver) => sum + receiver.minutes, 0),
   receivers: row.receivers.map(({ member, minutes }) => ({
