@@ -6,7 +6,6 @@ import { serializeMember, type MemberSummaryRow } from '../communities/memberSum
 import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
-import { requireFound } from '../errors';
 import {
   buildEmbeddedEventSql,
   serializeEmbeddedEvent,
