@@ -45,6 +45,8 @@ jest.mock('expo-network', () => {
 
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').getRandomValues }));
 
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(),

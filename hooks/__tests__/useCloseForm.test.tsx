@@ -25,7 +25,7 @@ beforeEach(async () => {
   renderRouter(routes, { wrapper: ToastProvider });
   act(() => router.push('/detail'));
   act(() => router.push('/edit'));
-  await pressButton('Save');
+  await pressButton(/save/i);
 });
 
 test('closes the form', async () => {

@@ -1,3 +1,4 @@
+import '@/lib/i18n';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { Text } from 'react-native';
