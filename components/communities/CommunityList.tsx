@@ -1,6 +1,5 @@
 import type { Community } from '@hourkin/domain/api/communities';
 import { Fragment, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/navigation/QueryView';
 import { ShowMoreButton } from '@/components/navigation/ShowMoreButton';
 import { RowGroup } from '@/components/ui/RowGroup';
@@ -14,7 +13,6 @@ interface CommunityListProps {
 
 /** The user's communities as a group of rows. Renders nothing if there are none. */
 export const CommunityList = ({ label, renderRow }: CommunityListProps) => {
-  const { t } = useTranslation();
   const query = useCommunities();
   return (
     <QueryView query={query} skeleton={<SkeletonCards count={1} />}>

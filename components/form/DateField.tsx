@@ -2,16 +2,10 @@ import { DateTimeInput, type DateTimeInputProps } from './DateTimeInput';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
-type DateFieldProps = FieldProps<string | null> & Pick<DateTimeInputProps, 'minDate' | 'maxDate'>;
+type DateFieldProps = FieldProps<string | null> & Pick<DateTimeInputProps, 'maxDate'>;
 
 /** `value` is `YYYY-MM-DD`; null when empty, and an empty string when partly typed. */
-export const DateField = ({
-  value,
-  onChange,
-  minDate,
-  maxDate,
-  ...description
-}: DateFieldProps) => {
+export const DateField = ({ value, onChange, maxDate, ...description }: DateFieldProps) => {
   const field = useField(description);
   return (
     <FieldFrame field={field}>
@@ -20,7 +14,6 @@ export const DateField = ({
         mode="date"
         value={value}
         onChange={onChange}
-        minDate={minDate}
         maxDate={maxDate}
       />
     </FieldFrame>

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useTextScale } from '@/contexts/TextScaleContext';
 import { combineDateAndTime, toDateString, toTimeString } from '@/lib/format/dateValues';
-import { DateTimeInput, type DateTimeInputProps } from './DateTimeInput';
+import { DateTimeInput } from './DateTimeInput';
 import { FieldFrame } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
-type DateTimeFieldProps = FieldProps<string | null> & Pick<DateTimeInputProps, 'minDate'>;
+type DateTimeFieldProps = FieldProps<string | null>;
 
 interface DateTimeParts {
   date: string | null;
@@ -29,7 +29,7 @@ const joinParts = ({ date, time }: DateTimeParts): string | null => {
 };
 
 /** `value` is an ISO instant, edited in local time; null when empty, and '' when incomplete. */
-export const DateTimeField = ({ value, onChange, minDate, ...description }: DateTimeFieldProps) => {
+export const DateTimeField = ({ value, onChange, ...description }: DateTimeFieldProps) => {
   const { t } = useTranslation();
   const { textScale } = useTextScale();
   const field = useField(description);
@@ -52,7 +52,6 @@ export const DateTimeField = ({ value, onChange, minDate, ...description }: Date
             label={t('form.date_part', { label })}
             value={parts.date}
             onChange={(date) => updateParts({ ...parts, date })}
-            minDate={minDate}
           />
         </View>
         <View style={[styles.time, { flexBasis: TIME_WIDTH * textScale }]}>

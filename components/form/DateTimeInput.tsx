@@ -21,7 +21,6 @@ export interface DateTimeInputProps {
   value: string | null;
   onChange: (value: string | null) => void;
   /** `YYYY-MM-DD`. */
-  minDate?: string;
   maxDate?: string;
 }
 
@@ -41,7 +40,6 @@ export const DateTimeInput = ({
   label,
   value,
   onChange,
-  minDate,
   maxDate,
 }: DateTimeInputProps) => {
   const { t } = useTranslation();
@@ -51,14 +49,10 @@ export const DateTimeInput = ({
   const { icon, parse, serialize, format } = MODES[mode];
   const pickerProps = {
     mode,
-    minimumDate: minDate ? parseDate(minDate) : undefined,
     maximumDate: maxDate ? combineDateAndTime(maxDate, '23:59') : undefined,
   };
 
-  const getInitialDate = () => {
-    if (value) return parse(value);
-    return minDate && minDate > toDateString(new Date()) ? parseDate(minDate) : new Date();
-  };
+  const getInitialDate = () => (value ? parse(value) : new Date());
 
   const openPicker = () => {
     if (Platform.OS === 'android') {

@@ -14,7 +14,6 @@ export const DateTimeInput = ({
   label,
   value,
   onChange,
-  minDate,
   maxDate = LATEST_DATE,
 }: DateTimeInputProps) => {
   const { colors, scheme } = useTheme();
@@ -30,7 +29,7 @@ export const DateTimeInput = ({
         <input
           {...field.ariaProps}
           {...(label && { 'aria-label': label })}
-          {...(mode === 'date' && { min: minDate, max: maxDate })}
+          {...(mode === 'date' && { max: maxDate })}
           type={mode}
           value={value ?? ''}
           onChange={emitValue}

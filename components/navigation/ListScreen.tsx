@@ -8,7 +8,6 @@ import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { CardSlice } from '@/components/ui/CardSlice';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -20,6 +19,7 @@ import { QueryFallback } from './QueryFallback';
 import { ScreenFrame } from './ScreenFrame';
 import type { ScreenFrameProps } from './screenProps';
 import { ScreenTitle } from './ScreenTitle';
+import { ShowMoreButton } from './ShowMoreButton';
 import { useScreenLayout } from './useScreenLayout';
 import { useScreenScroll } from './useScreenScroll';
 
@@ -30,7 +30,6 @@ interface ListScreenProps<Item>
   /** Shown under the title in every state, such as filters. */
   header?: ReactNode;
   empty: EmptyStateProps | ReactElement;
-  skeleton?: ReactNode;
   /** `gap` suits cards and `divider` joins ListRow items into one card. */
   separator?: 'gap' | 'divider' | 'none';
   ref?: RefObject<FlashListRef<Item> | null>;
@@ -44,7 +43,6 @@ export const ListScreen = <Item extends object>({
   renderItem,
   header,
   empty,
-  skeleton,
   separator = 'gap',
   getItemType,
   keyExtractor = getDefaultKey,
@@ -104,18 +102,13 @@ export const ListScreen = <Item extends object>({
         }
         ListEmptyComponent={
           <View style={layout.columnStyle}>
-            {items ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}
+            {items ? emptyState : <QueryFallback query={query} />}
           </View>
         }
         ListFooterComponent={
           pager && (
             <View style={layout.columnStyle}>
-              <Button
-                variant="ghost"
-                label={t('navigation.showMore')}
-                isLoading={pager.isFetchingNextPage}
-                onPress={pager.fetchNextPage}
-              />
+              <ShowMoreButton query={pager} />
             </View>
           )
         }
