@@ -1,8 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { authRoutes } from '@hourkin/domain/api/auth';
 import type { Page } from '@playwright/test';
 import { addMember } from '../dev/apiClient';
 import { completeExchange } from '../dev/exchanges';
+import { downloadFile } from './support/files';
 import { DESKTOP_VIEWPORT, expect, expectNoAxeViolations, test } from './support/fixtures';
 
 const getCelebration = (page: Page) =>
@@ -13,14 +13,6 @@ const openProfile = async (page: Page): Promise<Page> => {
   await Promise.all([page.waitForResponse('**/balance'), page.goto('/profile')]);
   await expect(page.getByText('’s balance')).toBeVisible();
   return page;
-};
-
-const downloadFile = async (page: Page, buttonName: string) => {
-  const pendingDownload = page.waitForEvent('download');
-  await page.getByRole('button', { name: buttonName }).click();
-  const download = await pendingDownload;
-  const content = await readFile(await download.path(), 'utf8');
-  return { fileName: download.suggestedFilename(), content };
 };
 
 test('acceptance check 12: the "10 hours" badge appears at 10 credited hours', async ({
@@ -100,10 +92,9 @@ test('a member downloads a statement for chosen dates', async ({
   await page.getByLabel('To', { exact: true }).fill('2025-03-31');
 
   await expect(page.getByRole('img', { name: /Gardening.*1\.50/ })).toBeVisible();
-  expect(await downloadFile(page, 'Download PDF')).toEqual({
-    fileName: 'volunteer-hours-2025-03-01-to-2025-03-31.pdf',
-    content: expect.stringMatching(/^%PDF-.*%%EOF\s*$/s),
-  });
+  const { fileName, content } = await downloadFile(page, 'Download PDF');
+  expect(fileName).toBe('volunteer-hours-2025-03-01-to-2025-03-31.pdf');
+  expect(content.toString()).toMatch(/^%PDF-.*%%EOF\s*$/s);
 });
 
 test('an admin downloads the ledger from the impact report', async ({
@@ -115,7 +106,9 @@ test('an admin downloads the ledger from the impact report', async ({
 
   const { content } = await downloadFile(page, 'Ledger spreadsheet');
 
-  expect(content).toContain('Walter Hughes,Clear the back garden,Gardening,Help received,-2,');
+  expect(content.toString()).toContain(
+    'Walter Hughes,Clear the back garden,Gardening,Help received,-2,',
+  );
 });
 
 test('the directory finds a name typed without its accents', async ({
