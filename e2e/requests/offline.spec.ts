@@ -51,7 +51,7 @@ test('an unvisited list and detail open from the cache after a restart', async (
 }) => {
   await createAcceptedRequest({ ...exchange, fields: { private_details: '12 Mill Lane' } });
   const page = await openAs(exchange.volunteer, '/requests');
-  await page.waitForFunction((title) => JSON.stringify(localStorage).includes(title), TITLE);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('12 Mill Lane'));
 
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
