@@ -67,12 +67,17 @@ const mailbox = await startMailbox({
   },
 });
 const server = await startServer(loadSettings(getServerEnvironment(databaseUrl, mailbox.url)));
+
+// A signal during seeding takes effect after it, because a partial sample is never completed.
+const stopRequested = new Promise((resolve) => {
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+});
 await seedSampleCommunity({ serverUrl: server.url, databaseUrl });
 
 const expo = await startExpo();
-const expoExited = once(expo, 'exit');
 // Expo's exit, whatever its cause, stops the API and the mailbox.
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => expo.kill());
+const expoExited = once(expo, 'exit');
+void stopRequested.then(() => expo.kill());
 
 await waitForStartup(expo, `${webUrl}/status`);
 hasStarted = true;
