@@ -28,6 +28,8 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: 2,
   // With an empty cache, the first render of a file also transpiles React Native.
   testTimeout: 60_000,
 };

@@ -4,6 +4,8 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
     include: ['{backend/src,domain,dev,scripts}/**/__tests__/**/*.test.ts'],
+    // More workers can exceed PostgreSQL's default of 100 connections.
+    maxWorkers: 2,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
