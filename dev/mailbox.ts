@@ -63,5 +63,3 @@ export const startMailbox = async ({ onMail }: { onMail?: (mail: ReceivedMail) =
     stop: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
   };
 };
-
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;

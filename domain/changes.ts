@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const CHANGE_KINDS = [
+const CHANGE_KINDS = [
   'account',
   'committee',
   'community',

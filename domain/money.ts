@@ -19,7 +19,7 @@ export interface MoneyNotation {
   currencyLabels: readonly string[];
 }
 
-export type MoneyError = 'format' | 'ambiguous' | 'currency' | 'precision' | 'range';
+type MoneyError = 'format' | 'ambiguous' | 'currency' | 'precision' | 'range';
 type MoneyResult = { amount: string; error?: never } | { amount?: never; error: MoneyError };
 
 export const getCurrencyFractionDigits = (currency: string): number =>

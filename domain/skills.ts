@@ -24,7 +24,7 @@ export const SKILL_LEVELS = ['beginner', 'practised', 'skilled', 'mentor'] as co
 export type SkillLevel = (typeof SKILL_LEVELS)[number];
 
 /** Clock minutes at which each level starts (inclusive). */
-export const SKILL_LEVEL_THRESHOLD_MINUTES: Record<SkillLevel, number> = {
+const SKILL_LEVEL_THRESHOLD_MINUTES: Record<SkillLevel, number> = {
   beginner: 0,
   practised: 5 * 60,
   skilled: 20 * 60,

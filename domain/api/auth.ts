@@ -36,7 +36,7 @@ const SignInResultSchema = v.object({
 export type SignInResult = v.InferOutput<typeof SignInResultSchema>;
 
 /** Why a code is requested. It selects the mail's wording and the page that its link opens. */
-export const CodeIntentSchema = v.picklist(['sign_in', 'confirm', 'reset', 'verify']);
+const CodeIntentSchema = v.picklist(['sign_in', 'confirm', 'reset', 'verify']);
 export type CodeIntent = v.InferOutput<typeof CodeIntentSchema>;
 
 export const authRoutes = {

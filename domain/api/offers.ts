@@ -17,7 +17,7 @@ import { defineThreadRoutes } from './messages';
 import { ReviewInputSchema, ReviewSchema } from './reviews';
 import { defineRoute } from './route';
 
-export const OfferSchema = v.object({
+const OfferSchema = v.object({
   id: v.string(),
   community_id: v.string(),
   teacher_id: v.string(),

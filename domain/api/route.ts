@@ -7,7 +7,7 @@ export const API_PREFIX = '/api/v1';
  * `member` and `admin` refer to the community that owns the `:id` of the route's path.
  * The server applies the guard before the handler runs.
  */
-export type RouteAccess = 'public' | 'user' | 'member' | 'admin';
+type RouteAccess = 'public' | 'user' | 'member' | 'admin';
 
 /** One declaration drives the server's guard and validation, the typed client and OpenAPI. */
 export interface Route {
