@@ -16,7 +16,8 @@ interface AchievementSummaryProps {
 /** The content of an achievement's InkCard. It links to the celebrated member. */
 export const AchievementSummary = ({ achievement }: AchievementSummaryProps) => {
   const { t } = useTranslation();
-  const { badge_code, member, is_member_deleted, is_revoked } = achievement;
+  const { badge_code, member, is_own, is_member_deleted, is_revoked } = achievement;
+  const isThankYou = badge_code === null && !is_own;
 
   return (
     <PressArea
@@ -26,7 +27,7 @@ export const AchievementSummary = ({ achievement }: AchievementSummaryProps) => 
       <BadgeDial code={badge_code ?? 'thanks'} progress={is_revoked ? 0 : 1} size={68} />
       <Stack gap="xs" flex={1}>
         <TileLabel
-          label={t(badge_code ? 'feed.achievement.label' : 'feed.achievement.thanksLabel')}
+          label={t(isThankYou ? 'feed.achievement.thanksLabel' : 'feed.achievement.label')}
         />
         <Stack gap="none">
           <Text variant="headline">{formatAchievementHeadline(achievement)}</Text>

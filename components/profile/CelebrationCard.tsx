@@ -56,7 +56,7 @@ const NewBadge = ({ code }: NewBadgeProps) => {
   );
 };
 
-/** The composer, prepared with the last new badge or with thanks for the help received. */
+/** The composer, prepared with the last new badge or with the request that was credited. */
 const getShareHref = (
   { kind, newBadges, exchange }: BalanceChange,
   userId: string,
@@ -64,8 +64,9 @@ const getShareHref = (
   if (kind === 'corrected') return null;
   const badgeCode = newBadges.at(-1);
   if (badgeCode) return getBadgePostHref(badgeCode, userId);
-  const hasReceivedHelp = kind === 'debited' && exchange?.subject_type === 'request';
-  return hasReceivedHelp ? getRequestPostHref(exchange.subject_id) : '/posts/new';
+  return exchange?.subject_type === 'request'
+    ? getRequestPostHref(exchange.subject_id)
+    : '/posts/new';
 };
 
 export const CelebrationCard = ({ change, onDone }: CelebrationCardProps) => {

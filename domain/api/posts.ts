@@ -16,10 +16,11 @@ import { defineRoute } from './route';
 
 const BadgeCodeSchema = v.picklist(BADGE_CODES, messageKey('choice'));
 
-/** A badge, or a thank-you for one closed request when `badge_code` is null. */
+/** A badge, or one closed request when `badge_code` is null. */
 const AchievementSchema = v.object({
   badge_code: v.nullable(BadgeCodeSchema),
   member: MemberSummarySchema,
+  is_own: v.pipe(v.boolean(), v.description('True when `member` is the author of the post.')),
   is_member_deleted: v.boolean(),
   is_revoked: v.pipe(v.boolean(), v.description('A correction has since removed the badge.')),
   minutes: v.number(),

@@ -4,10 +4,12 @@ import { formatShortHoursWithUnit } from '@/lib/format/hours';
 import { getFirstName } from '@/lib/format/names';
 import { i18n } from '@/lib/i18n';
 
-export const formatAchievementHeadline = ({ badge_code, member }: Achievement): string =>
-  i18n.t(`feed.achievement.headlines.${badge_code ?? 'thanks'}`, {
+export const formatAchievementHeadline = ({ badge_code, is_own, member }: Achievement): string => {
+  const headline = badge_code ?? (is_own ? 'helped' : 'thanks');
+  return i18n.t(`feed.achievement.headlines.${headline}`, {
     name: getFirstName(member.display_name),
   });
+};
 
 export const formatAchievementDetail = (achievement: Achievement): string => {
   const { minutes, neighbour_count: count, first_worked_on } = achievement;

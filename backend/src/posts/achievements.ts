@@ -14,6 +14,8 @@ import { defineQuery } from '../db/query';
 import { ApiError, requireFound } from '../errors';
 import { BadgeEntity } from '../ledger/entities';
 import { RequestEntity } from '../requests/entities';
+import { getPartyIds } from '../requests/transitions';
+import { requireVisible } from '../requests/visibility';
 import type { AchievementFacts, PostRow } from './entities';
 
 type AchievementSubject = Pick<PostRow, 'celebrated_id' | 'badge_code' | 'request_id'>;
@@ -34,13 +36,14 @@ const verifyBadgeClaim = async (
   return { celebrated_id: memberId, badge_code: code, request_id: null };
 };
 
-const verifyThankYouClaim = async (
+const verifyRequestClaim = async (
   { db, communityId, userId }: MemberContext,
   requestId: string,
 ): Promise<AchievementSubject> => {
   const request = await db.findOneBy(RequestEntity, { id: requestId, community_id: communityId });
   if (!request) throw new ApiError(404, 'post_request_not_found');
-  if (request.requester_id !== userId) throw new ApiError(403, 'post_requester_required');
+  requireVisible(request, userId);
+  if (!getPartyIds(request).includes(userId)) throw new ApiError(403, 'post_party_required');
   if (request.status !== 'closed') throw new ApiError(409, 'post_request_not_closed');
   return { celebrated_id: request.volunteer_id, badge_code: null, request_id: requestId };
 };
@@ -50,7 +53,7 @@ const verifyAchievementClaim = async (
   { badge_code, member_id, request_id }: AchievementClaim,
 ): Promise<AchievementSubject | null> => {
   if (badge_code) return verifyBadgeClaim(context, badge_code, member_id ?? context.userId);
-  return request_id ? verifyThankYouClaim(context, request_id) : null;
+  return request_id ? verifyRequestClaim(context, request_id) : null;
 };
 
 interface ExchangeSelection {
@@ -136,6 +139,7 @@ export type AchievementViewRow = Omit<Achievement, 'member' | 'is_member_deleted
 export const buildAchievementSql = (alias: string): string => `
   CASE WHEN ${alias}.celebrated_id IS NOT NULL THEN ${alias}.achievement_facts || jsonb_build_object(
     'badge_code', ${alias}.badge_code,
+    'is_own', ${alias}.celebrated_id = ${alias}.author_id,
     'member', ${buildMemberSummarySql(`${alias}.celebrated_id`)},
     'is_revoked', ${alias}.badge_code IS DISTINCT FROM (
       SELECT code FROM badges WHERE community_id = ${alias}.community_id
@@ -164,7 +168,7 @@ export const previewAchievement = async (
 ): Promise<Achievement> => {
   const columns = requireFound(await resolveAchievementClaim(context, claim));
   const [row] = await selectPreview(context.db, [
-    { ...columns, community_id: context.communityId },
+    { ...columns, community_id: context.communityId, author_id: context.userId },
   ]);
   return serializeAchievement(context, requireFound(row).achievement);
 };

@@ -58,6 +58,7 @@ export const feed = {
     thanksLabel: 'With thanks',
     headlines: {
       thanks: 'Thank you, {{name}}',
+      helped: '{{name}} helped a neighbour',
       first_help: '{{name}} helped for the first time',
       hours_10: '{{name}} has given 10 hours',
       hours_50: '{{name}} has given 50 hours',

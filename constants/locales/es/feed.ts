@@ -63,6 +63,7 @@ export const feed: Translation<typeof english> = {
     thanksLabel: 'Con gratitud',
     headlines: {
       thanks: 'Gracias, {{name}}',
+      helped: '{{name}} ayudó a alguien de la comunidad',
       first_help: '{{name}} ayudó por primera vez',
       hours_10: '{{name}} ha dado 10 horas',
       hours_50: '{{name}} ha dado 50 horas',

@@ -64,8 +64,18 @@ describe('achievement posts', () => {
     expect(responseText).not.toContain(request.title);
   });
 
-  test('rejects a thank-you from anyone but the requester', async () => {
-    await expect(createPost(priya, { request_id: request.id })).rejects.toMatchObject({
+  test('lets the volunteer share a request without naming the requester', async () => {
+    const post = await createPost(priya, { request_id: request.id });
+    expect(post.achievement).toMatchObject({
+      member: { id: priya.id },
+      is_own: true,
+      minutes: 240,
+    });
+    expect(JSON.stringify(post)).not.toContain(walter.id);
+  });
+
+  test('rejects a request that the author had no part in', async () => {
+    await expect(createPost(admin, { request_id: request.id })).rejects.toMatchObject({
       status: 403,
     });
   });
