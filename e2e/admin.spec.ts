@@ -223,3 +223,18 @@ test('the only admin is asked to name another before leaving', async ({
 
   await expect(page).toHaveURL('/admin/members');
 });
+
+test('the only member closes the community by leaving', async ({
+  testCommunity: { priya, params },
+  openAs,
+}) => {
+  await priya.call(membershipRoutes.leaveCommunity, { params });
+  await priya.call(communityRoutes.createCommunity, { body: { name: 'Hillside' } });
+  const page = await openAs(priya, '/settings');
+
+  await page.getByRole('button', { name: 'Leave Hillside' }).click();
+  await page.getByRole('button', { name: 'Leave and close' }).click();
+
+  await expect(page).toHaveURL('/communities');
+  expect((await priya.call(communityRoutes.listCommunities)).items).toEqual([]);
+});
