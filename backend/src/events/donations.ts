@@ -13,9 +13,9 @@ import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { ApiError } from '../errors';
-import { publishEventChange } from './announcements';
 import { DonationEntity } from './entities';
 import { lockEventForAction, requireCurrencyPrecision } from './guards';
+import { publishEventChange } from './notifications';
 import { getEvent } from './queries';
 
 type DonationViewRow = Omit<Donation, 'recorder'> & { recorder: MemberSummaryRow };

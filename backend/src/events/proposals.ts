@@ -5,9 +5,9 @@ import { listAdminIds } from '../communities/queries';
 import type { CommunityScope, MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { notifyCommunity, notifyMembers } from '../notifications/delivery';
-import { buildEventNotification, publishEventChange } from './announcements';
 import { EventEntity, type EventRow } from './entities';
 import { lockEventForAction } from './guards';
+import { buildEventNotification, publishEventChange } from './notifications';
 import { insertEvent } from './service';
 
 export const resolveProposal = async (

@@ -11,9 +11,9 @@ import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
 import { ApiError } from '../errors';
-import { publishEventChange } from './announcements';
 import { RsvpEntity } from './entities';
 import { lockEventForAction } from './guards';
+import { publishEventChange } from './notifications';
 import { getEvent } from './queries';
 
 const selectRsvpPage = defineQuery<Omit<Rsvp, 'member'> & { member: MemberSummaryRow }>(`

@@ -7,7 +7,6 @@ import { recordAdminAction } from '../communities/adminLog';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { notifyCommunity, notifyMembers } from '../notifications/delivery';
-import { buildEventNotification, notifyAttendees, publishEventChange } from './announcements';
 import { EventEntity } from './entities';
 import {
   lockEventCommittee,
@@ -15,6 +14,7 @@ import {
   requireCurrencyPrecision,
   requireOrganizer,
 } from './guards';
+import { buildEventNotification, notifyAttendees, publishEventChange } from './notifications';
 
 export const insertEvent = async (
   context: MemberContext,

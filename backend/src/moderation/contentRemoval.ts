@@ -4,7 +4,7 @@ import type { MemberContext } from '../context';
 import { ApiError, requireFound } from '../errors';
 import { publishChange } from '../live/messages';
 import { notifyMembers, retractCommunityNotifications } from '../notifications/delivery';
-import { notifyParties } from '../requests/notices';
+import { notifyParties } from '../requests/notifications';
 import { applyTransition, lockRequest } from '../requests/transitions';
 import { ReviewEntity } from '../reviews/entities';
 import { getReport } from './reports';

@@ -18,8 +18,8 @@ import {
 } from '../media/attachments';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 import { buildAchievementSql, serializeAchievement, type AchievementViewRow } from './achievements';
+import { requireReadablePost } from './guards';
 import { buildMentionsSql, renderPostText, type PostTextRow } from './mentions';
-import { requireReadablePost } from './postLocks';
 
 type EmbeddedField = 'author' | 'mentions' | 'attachments' | 'event' | 'achievement';
 

@@ -1,11 +1,11 @@
 import { postRoutes } from '@hourkin/domain/api/posts';
 import { handleCommand, handleJson, type RouteHandler } from '../http/handlers';
 import { previewAchievement } from './achievements';
-import { hidePost, pinPost, unhidePost, unpinPost } from './moderationService';
+import { hidePost, pinPost, unhidePost, unpinPost } from './moderation';
 import { getPost, listHiddenPosts, listPinnedPosts, listPosts } from './queries';
-import { createReply, deleteReply, getReply, listReplies } from './replyService';
+import { createReply, deleteReply, getReply, listReplies } from './replies';
 import { createPost, deletePost, updatePost } from './service';
-import { listThanks, setThanks } from './thanksService';
+import { listThanks, setThanks } from './thanks';
 
 export const postHandlers: RouteHandler[] = [
   handleJson(postRoutes.listPosts, (context, { query }) => listPosts(context, query)),

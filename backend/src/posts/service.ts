@@ -13,9 +13,9 @@ import { setPostAttachments } from '../media/attachments';
 import { deletePostAttachments } from '../media/deletion';
 import { resolveAchievementClaim } from './achievements';
 import { PostEntity } from './entities';
+import { lockOwnPost } from './guards';
 import { buildStoredText } from './mentions';
-import { notifyMentionedMembers, notifyUnlessBlocked } from './notices';
-import { lockOwnPost } from './postLocks';
+import { notifyMentionedMembers, notifyUnlessBlocked } from './notifications';
 import { getPost } from './queries';
 
 const requireContent = (type: PostType, body: string, attachmentCount: number): void => {

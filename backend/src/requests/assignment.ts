@@ -5,7 +5,7 @@ import { publishChange } from '../live/messages';
 import { hasBlocked } from '../moderation/blockChecks';
 import { retractNotifications } from '../notifications/delivery';
 import type { RequestRow } from './entities';
-import { notifyParties } from './notices';
+import { notifyParties } from './notifications';
 import { applyTransition, getPartyIds, lockForAction, type RequestTarget } from './transitions';
 
 /** Performs one action on a request that the caller has locked and checked. */

@@ -6,7 +6,7 @@ import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { requestReminders } from './jobs';
-import { notifyParties } from './notices';
+import { notifyParties } from './notifications';
 import {
   applyTransition,
   getPartyIds,

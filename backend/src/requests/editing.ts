@@ -9,7 +9,7 @@ import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { hasBlocked } from '../moderation/blockChecks';
 import { RequestEntity, type RequestRow } from './entities';
-import { announceRequest, notifyParties } from './notices';
+import { announceRequest, notifyParties } from './notifications';
 import {
   applyTransition,
   lockForAction,

@@ -8,7 +8,7 @@ import { writeLedgerTransfer } from '../ledger/writer';
 import { publishChange } from '../live/messages';
 import { markNotificationsRead } from '../notifications/service';
 import { ReviewEntity } from '../reviews/entities';
-import { notifyParties } from './notices';
+import { notifyParties } from './notifications';
 import {
   applyTransition,
   getPartyIds,

@@ -6,7 +6,7 @@ import { defineQuery } from '../db/query';
 import { publishChange } from '../live/messages';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 import { PostEntity, PostThanksEntity } from './entities';
-import { lockUnhiddenPost, requireReadablePost } from './postLocks';
+import { lockUnhiddenPost, requireReadablePost } from './guards';
 
 export const setThanks = async (
   context: MemberContext,

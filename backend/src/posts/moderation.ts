@@ -6,8 +6,8 @@ import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { publishChange } from '../live/messages';
 import { PostEntity } from './entities';
-import { notifyMentionedMembers, notifyOfPost } from './notices';
-import { lockPost, lockUnhiddenPost } from './postLocks';
+import { lockPost, lockUnhiddenPost } from './guards';
+import { notifyMentionedMembers, notifyOfPost } from './notifications';
 
 export const hidePost = async (context: MemberContext, postId: string): Promise<void> => {
   const post = await lockPost(context, postId);

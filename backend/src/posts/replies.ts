@@ -14,8 +14,8 @@ import { ApiError, requireFound } from '../errors';
 import { publishChange } from '../live/messages';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 import { PostEntity, ReplyEntity } from './entities';
-import { notifyUnlessBlocked } from './notices';
-import { lockPost, lockUnhiddenPost, requireReadablePost } from './postLocks';
+import { lockPost, lockUnhiddenPost, requireReadablePost } from './guards';
+import { notifyUnlessBlocked } from './notifications';
 
 type ReplyViewRow = Omit<Reply, 'author'> & { author: MemberSummaryRow };
 
