@@ -14,7 +14,5 @@ export const SERVER_BUILD_OPTIONS = {
   target: 'node20',
   format: 'esm',
   sourcemap: true,
-  // TypeORM identifies a migration by its class name.
-  keepNames: true,
   external: externalPackages,
 } satisfies BuildOptions;
