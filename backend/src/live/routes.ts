@@ -1,42 +1,42 @@
 import { communityRoutes } from '@hourkin/domain/api/communities';
 import { HEARTBEAT_EVENT, HEARTBEAT_HEADER, HEARTBEAT_INTERVAL_MS } from '@hourkin/domain/changes';
-import { createSession, type Session } from 'better-sse';
 import type { Request, Response } from 'express';
 import { authenticateMember } from '../auth/access';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { handleHttp, type RouteHandler } from '../http/handlers';
-import type { Stream } from './streamRegistry';
+import { encodeEvent, type Stream } from './streamRegistry';
 
 /** A client with this much unread output has stopped reading and is disconnected. */
 const MAX_BUFFERED_BYTES = 256 * 1024;
 
+/** The last two keep a proxy from compressing or buffering the stream. */
+const STREAM_HEADERS = {
+  'Content-Type': 'text/event-stream',
+  'Cache-Control': 'no-store, no-transform',
+  'X-Accel-Buffering': 'no',
+};
+
 const openStream = async (context: MemberContext, request: Request, response: Response) => {
   const { communityId, userId, sessionId, streams } = context;
-  let session: Session | null = null;
-  let isClosed = false;
 
-  const pushEvent = (data: { kind: string; id: string }, eventName?: string) => {
-    if (isClosed || !session?.isConnected) return;
+  const sendEvent = (encodedEvent: string) => {
+    if (!response.headersSent || response.writableEnded || response.destroyed) return;
     if (response.writableLength > MAX_BUFFERED_BYTES) response.destroy();
-    else session.push(data, eventName);
+    else response.write(encodedEvent);
   };
-  const sendHeartbeat = () => {
-    if (request.get(HEARTBEAT_HEADER)) {
-      pushEvent({ kind: HEARTBEAT_EVENT, id: communityId }, HEARTBEAT_EVENT);
-    } else if (!isClosed && session?.isConnected) {
-      response.write(`:${HEARTBEAT_EVENT}\n\n`);
-    }
-  };
+  const heartbeat = request.get(HEARTBEAT_HEADER)
+    ? encodeEvent({ kind: HEARTBEAT_EVENT, id: communityId }, HEARTBEAT_EVENT)
+    : `:${HEARTBEAT_EVENT}\n\n`;
+  const sendHeartbeat = () => sendEvent(heartbeat);
 
   const stream: Stream = {
     communityId,
     userId,
     sessionId,
-    send: pushEvent,
+    send: sendEvent,
     close: () => {
-      isClosed = true;
-      if (session) response.end();
+      if (response.headersSent) response.end();
       else response.destroy();
     },
   };
@@ -51,7 +51,7 @@ const openStream = async (context: MemberContext, request: Request, response: Re
 
   // A removal or sign-out that committed between the guard and addStream did not see this stream.
   await authenticateMember(context, 'communities', communityId);
-  session = await createSession(request, response, { retry: null, keepAlive: null });
+  response.writeHead(200, STREAM_HEADERS);
   sendHeartbeat();
 };
 

@@ -1,13 +1,16 @@
-import type { Change } from '@hourkin/domain/changes';
+import { createEventBuffer } from 'better-sse';
 import type { LiveMessage, StreamSelector } from './messages';
 
 export interface Stream {
   communityId: string;
   userId: string;
   sessionId: string;
-  send: (change: Change) => void;
+  send: (encodedEvent: string) => void;
   close: () => void;
 }
+
+export const encodeEvent = (data: { kind: string; id: string }, eventName?: string): string =>
+  createEventBuffer().push(data, eventName).read();
 
 const matchesSelector = (stream: Stream, selector: StreamSelector): boolean =>
   stream.userId === selector.userId &&
@@ -42,13 +45,14 @@ export const createStreamRegistry = () => {
       }
 
       const recipientIds = message.recipientIds && new Set(message.recipientIds);
+      const encodedChange = encodeEvent(message.change);
       for (const stream of streams) {
         if (recipientIds && !recipientIds.has(stream.userId)) continue;
         if (stream.communityId === message.communityId) {
-          stream.send(message.change);
+          stream.send(encodedChange);
         } else if (recipientIds && message.change.kind === 'notification') {
           // The inbox spans communities, but a subject's id stays within its own.
-          stream.send({ kind: 'notification', id: stream.userId });
+          stream.send(encodeEvent({ kind: 'notification', id: stream.userId }));
         }
       }
     },
