@@ -2,6 +2,7 @@ import type { Role } from '@hourkin/domain/api/communities';
 import { IdSchema } from '@hourkin/domain/fields';
 import * as v from 'valibot';
 import type { MemberContext, RequestContext, UserContext } from '../context';
+import { defineBatchedLookup } from '../db/batching';
 import { defineQuery } from '../db/query';
 import { ApiError, requireFound } from '../errors';
 import { hashToken, SESSION_IDLE_TIMEOUT_DAYS, touchSession } from './sessions';
@@ -14,23 +15,41 @@ interface AccessRow {
   role: Role | null;
 }
 
-/** Checks the session and the membership in one round trip. Neither is ever cached. */
-const defineAccessQuery = (communityIdSql: string) =>
-  defineQuery<AccessRow>(`
-    SELECT s.id AS session_id, s.user_id, m.community_id, m.role,
-      s.last_used_at < now() - interval '1 hour' AS needs_touch
-    FROM sessions s
-    LEFT JOIN memberships m
-      ON m.community_id = ${communityIdSql} AND m.user_id = s.user_id AND m.status = 'active'
-    WHERE s.token_hash = $1
-      AND s.last_used_at > now() - interval '${SESSION_IDLE_TIMEOUT_DAYS} days'`);
+interface AccessKey {
+  tokenHash: string;
+  resourceId: string | null;
+}
+
+/**
+ * Checks the session and the membership in one round trip, which simultaneous requests share.
+ * Neither is ever cached.
+ */
+const defineAccessQuery = (communityIdSql: string) => {
+  const selectRows = defineQuery<{ access: AccessRow | null }>(`
+    SELECT (
+      SELECT to_json(found) FROM (
+        SELECT s.id AS session_id, s.user_id, m.community_id, m.role,
+          s.last_used_at < now() - interval '1 hour' AS needs_touch
+        FROM sessions s
+        LEFT JOIN memberships m
+          ON m.community_id = ${communityIdSql} AND m.user_id = s.user_id AND m.status = 'active'
+        WHERE s.token_hash = caller.token_hash
+          AND s.last_used_at > now() - interval '${SESSION_IDLE_TIMEOUT_DAYS} days'
+      ) found) AS access
+    FROM unnest($1::text[], $2::uuid[]) WITH ORDINALITY caller (token_hash, resource_id)
+    ORDER BY ordinality`);
+
+  return defineBatchedLookup((db, keys: AccessKey[]) =>
+    selectRows(db, [keys.map((key) => key.tokenHash), keys.map((key) => key.resourceId)]),
+  );
+};
 
 const defineResourceAccessQuery = (table: string) =>
-  defineAccessQuery(`(SELECT community_id FROM ${table} WHERE id = $2)`);
+  defineAccessQuery(`(SELECT community_id FROM ${table} WHERE id = caller.resource_id)`);
 
 type AccessQuery = ReturnType<typeof defineAccessQuery>;
 
-const selectCommunityAccess = defineAccessQuery('$2');
+const selectCommunityAccess = defineAccessQuery('caller.resource_id');
 
 /** Keyed by the first segment of a route's path, which names the collection of its `:id`. */
 const ACCESS_QUERIES: Record<string, AccessQuery> = {
@@ -49,7 +68,9 @@ const loadAccess = async (
   selectAccess: AccessQuery,
   resourceId: string | null,
 ): Promise<AccessRow> => {
-  const [access] = bearerToken ? await selectAccess(db, [hashToken(bearerToken), resourceId]) : [];
+  if (!bearerToken) throw new ApiError(401, 'unauthenticated');
+  const row = await selectAccess(db, { tokenHash: hashToken(bearerToken), resourceId });
+  const access = row?.access;
   if (!access) throw new ApiError(401, 'unauthenticated');
   if (access.needs_touch) await touchSession(db, access.session_id);
   return access;
