@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 import type { ListCellProps } from './ListCell';
 
 const SORT_DELAY_MS = 50;
@@ -31,8 +31,8 @@ const sortCells = (container: Element): void => {
  * FlashList positions recycled cells without reordering them in the DOM, whose order the Tab key
  * and screen readers follow. This cell restores that order after its index changes.
  */
-export const ListCell = ({ index, ref, ...viewProps }: ListCellProps) => {
-  useEffect(() => {
+export const ListCell = ({ index, ref, onLayout, ...viewProps }: ListCellProps) => {
+  useLayoutEffect(() => {
     const cell = ref.current;
     if (!(cell instanceof Element) || !cell.parentElement) return;
     cellIndexes.set(cell, index);
@@ -40,5 +40,11 @@ export const ListCell = ({ index, ref, ...viewProps }: ListCellProps) => {
     return () => clearTimeout(timer);
   }, [index, ref]);
 
-  return <View ref={ref} {...viewProps} />;
+  // react-native-web reports a layout from a timer. FlashList throws if `index` is gone by then.
+  const handleLayout = (event: LayoutChangeEvent) => {
+    const cell = ref.current;
+    if (cell instanceof Element && cellIndexes.get(cell) === index) onLayout?.(event);
+  };
+
+  return <View {...viewProps} ref={ref} onLayout={handleLayout} />;
 };
