@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ComponentProps } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
 
-type ScreenStackProps = Pick<ComponentProps<typeof Stack>, 'screenLayout'>;
+export type ScreenStackProps = Pick<ComponentProps<typeof Stack>, 'screenLayout'>;
 
 /** A stack navigator without the native header, which the screen frame replaces. */
 export const ScreenStack = ({ screenLayout }: ScreenStackProps) => {
