@@ -6,7 +6,6 @@ import {
 } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CardSlice } from '@/components/ui/CardSlice';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
@@ -49,7 +48,6 @@ export const ListScreen = <Item extends object>({
   ref,
   ...frame
 }: ListScreenProps<Item>) => {
-  const { t } = useTranslation();
   const layout = useScreenLayout(frame);
   const { isCollapsed, scrollProps } = useScreenScroll(layout, frame.onRefresh ?? query.refetch);
   const defaultRef = useRef<FlashListRef<Item>>(null);
