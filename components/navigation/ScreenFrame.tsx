@@ -34,7 +34,7 @@ export const ScreenFrame = ({
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const { columnStyle, bottomInset, sideColumnWidth } = layout;
-  const footerFade = `0 -6px 8px 4px ${colors.canvas}`;
+  const footerFade = `0 -14px 8px -4px ${colors.canvas}`;
 
   return (
     <View

@@ -17,7 +17,7 @@ import { SkipLink } from './SkipLink';
 import { useTabs } from './useTabs';
 
 interface SideRailProps {
-  communitySwitcher?: ReactNode;
+  communitySwitcher: ReactNode;
   mainAction?: ReactNode;
 }
 

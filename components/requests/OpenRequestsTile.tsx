@@ -41,6 +41,7 @@ export const OpenRequestsTile = () => {
         {requests.slice(0, MAX_ROW_COUNT).map((request) => (
           <ListRow
             key={request.id}
+            isCompact
             href={`/requests/${request.id}`}
             leading={<Avatar member={request.requester} />}
             title={request.title}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CommunitySwitcher } from '@/components/communities/CommunitySwitcher';
 import { SideRail } from '@/components/navigation/SideRail';
 import { Row } from '@/components/ui/Row';
 import { Stack } from '@/components/ui/Stack';
@@ -19,7 +20,7 @@ export const SettingsShell = ({ children }: SettingsShellProps) => {
     <Row gap="none" align="stretch" flex={1}>
       {community && (
         <CurrentCommunityContext value={community}>
-          <SideRail />
+          <SideRail communitySwitcher={<CommunitySwitcher placement="rail" />} />
         </CurrentCommunityContext>
       )}
       <Stack flex={1}>{children}</Stack>

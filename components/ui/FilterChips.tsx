@@ -70,15 +70,15 @@ export const FilterChips = <Value extends string>({
 };
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginHorizontal: -sizes.screenEdge, marginVertical: -spacing.xs },
-  scrollContent: { paddingHorizontal: sizes.screenEdge },
+  scroller: { flexGrow: 0, marginHorizontal: -sizes.screenEdge, marginVertical: -spacing.sm },
+  // The vertical padding leaves room for the focus ring.
+  scrollContent: { paddingHorizontal: sizes.screenEdge, paddingVertical: spacing.xs },
   group: { rowGap: 0 },
   target: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     borderRadius: radii.pill,
-    outlineOffset: -2,
   },
   chip: {
     alignItems: 'center',
