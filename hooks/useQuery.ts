@@ -1,14 +1,19 @@
 import type { Route, RouteInput, RouteOutput } from '@hourkin/domain/api/route';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import * as v from 'valibot';
 import { getErrorMessage, hasStatus, isOfflineError } from '@/lib/api/errors';
-import { fetchQuery, getQuery, getResourceId, observeQuery } from '@/lib/api/queries';
+import { fetchQuery, getQuery, getResourceId } from '@/lib/api/queries';
 import type { QueryState } from '@/lib/api/queryState';
 import { findCopy, useCacheStore } from '@/lib/stores/cache';
+import { useQueryObserver } from './useQueryObserver';
 
-const isRouteOutput = <R extends Route>(route: R, data: unknown): data is RouteOutput<R> =>
-  route.output !== undefined && v.is(route.output, data);
+/** Data that an earlier release stored may not match the current schema. */
+const isRouteOutput = <R extends Route>(
+  route: R,
+  data: unknown,
+  isValidated: boolean,
+): data is RouteOutput<R> =>
+  isValidated || (route.output !== undefined && v.is(route.output, data));
 
 /**
  * Returns a GET route's cached output at once, and keeps it fresh while the screen is focused.
@@ -20,9 +25,7 @@ export const useQuery = <R extends Route & { method: 'GET' }>(
 ): QueryState<RouteOutput<R>> => {
   const query = input && getQuery(route, input);
   const resourceId = input && getResourceId(route, input);
-  const isFocused = useIsFocused();
-
-  useEffect(() => (query && isFocused ? observeQuery(query) : undefined), [query, isFocused]);
+  useQueryObserver(query);
 
   const error = useCacheStore((state) => query && state.errors[query.url]);
   const cachedData = useCacheStore((state) => {
@@ -31,10 +34,14 @@ export const useQuery = <R extends Route & { method: 'GET' }>(
     return route.resource && resourceId ? findCopy(state, route.resource, resourceId) : undefined;
   });
 
-  // Data that an earlier release stored may not match the current schema.
+  // A response is validated when it arrives. Repeating that for a long list would drop frames.
+  const isValidated = useCacheStore((state) => {
+    const entry = query && state.entries[query.url];
+    return entry ? !entry.isRestored : false;
+  });
   const data = useMemo(
-    () => (isRouteOutput(route, cachedData) ? cachedData : undefined),
-    [route, cachedData],
+    () => (isRouteOutput(route, cachedData, isValidated) ? cachedData : undefined),
+    [route, cachedData, isValidated],
   );
 
   return {

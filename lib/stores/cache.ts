@@ -1,4 +1,3 @@
-import * as v from 'valibot';
 import { create } from 'zustand';
 
 export interface CacheEntry {
@@ -6,6 +5,8 @@ export interface CacheEntry {
   resource?: string;
   data: unknown;
   fetchedAt: number;
+  /** Loaded from storage, so `data` may come from a release with other schemas. */
+  isRestored?: boolean;
 }
 
 interface CacheState {
@@ -15,16 +16,40 @@ interface CacheState {
   errors: Record<string, unknown>;
 }
 
-const ResourceSchema = v.object({ id: v.string() });
-const PageSchema = v.object({
-  items: v.array(ResourceSchema),
-  next_cursor: v.nullable(v.string()),
-});
-type Resource = v.InferOutput<typeof ResourceSchema>;
-export type CachedPage = v.InferOutput<typeof PageSchema>;
+interface Resource {
+  id: string;
+}
 
-export const isPage = (data: unknown): data is CachedPage => v.is(PageSchema, data);
-const isResource = (data: unknown): data is Resource => v.is(ResourceSchema, data);
+export interface CachedPage {
+  items: Resource[];
+  next_cursor: string | null;
+}
+
+const hasProperty = <Key extends string>(data: unknown, key: Key): data is Record<Key, unknown> =>
+  typeof data === 'object' && data !== null && key in data;
+
+const isResource = (data: unknown): data is Resource =>
+  hasProperty(data, 'id') && typeof data.id === 'string';
+
+/** Runs on whole lists at each change of the store, for which a schema is too slow. */
+export const isPage = (data: unknown): data is CachedPage =>
+  hasProperty(data, 'next_cursor') &&
+  hasProperty(data, 'items') &&
+  Array.isArray(data.items) &&
+  data.items.every(isResource);
+
+/** Keeps the identity of an unchanged copy, so that its card is not rendered again. */
+const reuseEqualCopy = (copy: Resource | undefined, latest: Resource): Resource =>
+  copy && copy !== latest && JSON.stringify(copy) === JSON.stringify(latest) ? copy : latest;
+
+const reuseEqualItems = (previousData: unknown, data: unknown): unknown => {
+  if (!isPage(previousData) || !isPage(data)) return data;
+  const copiesById = new Map(previousData.items.map((copy) => [copy.id, copy]));
+  return {
+    ...data,
+    items: data.items.map((item) => reuseEqualCopy(copiesById.get(item.id), item)),
+  };
+};
 
 const listResources = (data: unknown): Resource[] => {
   if (isPage(data)) return data.items;
@@ -62,7 +87,9 @@ export const replaceCopies = (resource: string | undefined, data: unknown): void
   const latestById = new Map(listResources(data).map((item) => [item.id, item]));
   const ids = new Set(latestById.keys());
   useCacheStore.setState({
-    entries: updateCopies(resource, ids, (copy) => latestById.get(copy.id) ?? copy),
+    entries: updateCopies(resource, ids, (copy) =>
+      reuseEqualCopy(copy, latestById.get(copy.id) ?? copy),
+    ),
   });
 };
 
@@ -80,7 +107,10 @@ export const findCopy = (state: CacheState, resource: string, id: string): unkno
 
 export const storeEntry = (url: string, resource: string | undefined, data: unknown): void =>
   useCacheStore.setState(({ entries, errors }) => ({
-    entries: { ...entries, [url]: { resource, data, fetchedAt: Date.now() } },
+    entries: {
+      ...entries,
+      [url]: { resource, data: reuseEqualItems(entries[url]?.data, data), fetchedAt: Date.now() },
+    },
     errors: { ...errors, [url]: undefined },
   }));
 

@@ -16,7 +16,10 @@ const StoredCacheSchema = v.pipe(
     tokenPrefix: v.string(),
     entries: v.record(
       v.string(),
-      v.object({ resource: v.optional(v.string()), data: v.unknown(), fetchedAt: v.number() }),
+      v.pipe(
+        v.object({ resource: v.optional(v.string()), data: v.unknown(), fetchedAt: v.number() }),
+        v.transform((entry) => ({ ...entry, isRestored: true })),
+      ),
     ),
   }),
 );

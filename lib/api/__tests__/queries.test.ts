@@ -33,6 +33,16 @@ test('concurrent fetches of one URL share a request', async () => {
   expect(calls).toHaveLength(1);
 });
 
+test('a refetch keeps the identity of an unchanged item', async () => {
+  await loadList([firstNote, secondNote]);
+  const [, unchangedItem] = getCachedItems();
+
+  await loadList([editedNote, secondNote]);
+
+  expect(getCachedItems()[0]).toEqual(editedNote);
+  expect(getCachedItems()[1]).toBe(unchangedItem);
+});
+
 test('the result of a write replaces the copy in a cached list', async () => {
   await loadList([firstNote, secondNote]);
 

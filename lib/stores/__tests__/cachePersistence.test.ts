@@ -24,6 +24,12 @@ test('an entry survives a restart', async () => {
   expect(await restartWithToken(TOKEN)).toMatchObject({ '/me': { data: { id: '1' } } });
 });
 
+test('a restored entry is marked for validation', async () => {
+  storeEntry('/me', 'user', { id: '1' });
+
+  expect(await restartWithToken(TOKEN)).toMatchObject({ '/me': { isRestored: true } });
+});
+
 test('another session does not load the stored entries', async () => {
   storeEntry('/me', 'user', { id: '1' });
 

@@ -1,0 +1,32 @@
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect } from 'react';
+import { observeQuery, type Query } from '@/lib/api/queries';
+
+/**
+ * Observes `query` while the screen is focused. It uses listeners because `useIsFocused` renders
+ * the caller again at every navigation, and `useFocusEffect` does so after every mount.
+ */
+export const useQueryObserver = (query: Query | null): void => {
+  const navigation = use(NavigationContext);
+
+  useEffect(() => {
+    if (!query) return;
+    let stopObserving: (() => void) | undefined;
+    const handleFocus = () => {
+      stopObserving ??= observeQuery(query);
+    };
+    const handleBlur = () => {
+      stopObserving?.();
+      stopObserving = undefined;
+    };
+
+    if (!navigation || navigation.isFocused()) handleFocus();
+    const removeFocusListener = navigation?.addListener('focus', handleFocus);
+    const removeBlurListener = navigation?.addListener('blur', handleBlur);
+    return () => {
+      removeFocusListener?.();
+      removeBlurListener?.();
+      handleBlur();
+    };
+  }, [navigation, query]);
+};
