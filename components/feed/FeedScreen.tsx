@@ -22,7 +22,7 @@ import { PostCard } from './PostCard';
 import { QueuedPostCard } from './QueuedPostCard';
 
 /** Cards are recycled only among those with the same parts. */
-const getCardType = (post: Post): string => `${post.type}.${post.attachments.length > 0}`;
+const getCardType = (post: Post): string => `${post.type}.${post.attachments[0]?.kind ?? 'text'}`;
 
 export const FeedScreen = () => {
   const { t } = useTranslation();

@@ -54,7 +54,7 @@ export const PostCard = ({ post, isDetail = false, onRemoved }: PostCardProps) =
         {achievement && <AchievementSummary achievement={achievement} />}
         {achievement && hasByline && <Divider />}
         {hasByline && <PostByline post={post} />}
-        {post.body !== '' && <PostText key={post.id} text={post} isFoldable={!isDetail} />}
+        {post.body !== '' && <PostText text={post} isFoldable={!isDetail} />}
         <ImageGrid images={attachments.filter(({ kind }) => kind === 'image')} />
         {documents.length > 0 && (
           <Row isWrapping>

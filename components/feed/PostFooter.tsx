@@ -46,7 +46,7 @@ export const PostFooter = ({ post, isDetail, onOpenMenu }: PostFooterProps) => {
   return (
     <Row gap="none" style={styles.footer}>
       <Row gap="none" flex={1} isWrapping>
-        {!post.hidden && <ThanksToggle key={post.id} post={post} />}
+        {!post.hidden && <ThanksToggle post={post} />}
         {(!isDetail || count > 0) && (
           <PressArea href={isDetail ? undefined : `/posts/${post.id}`} style={styles.action}>
             <Icon name="chatbubble-outline" color="muted" />

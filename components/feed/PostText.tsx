@@ -23,7 +23,9 @@ interface PostTextProps {
 export const PostText = ({ text, isFoldable = false }: PostTextProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  // The body stops matching when a list recycles the card for another post.
+  const [expandedBody, setExpandedBody] = useState<string | null>(null);
+  const isExpanded = expandedBody === text.body;
   const foldIndex = isFoldable ? findFoldIndex(text.body) : null;
   const segments = splitPostText(text);
   const visibleSegments =
@@ -49,7 +51,7 @@ export const PostText = ({ text, isFoldable = false }: PostTextProps) => {
       {foldIndex !== null && (
         <Touchable
           aria-expanded={isExpanded}
-          onPress={() => setIsExpanded(!isExpanded)}
+          onPress={() => setExpandedBody(isExpanded ? null : text.body)}
           style={styles.toggle}
         >
           <Text variant="secondaryStrong" color="brand">

@@ -7,19 +7,22 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 export const useThanks = (post: Post) => {
   const setThanks = useCommand(postRoutes.setThanks);
   const showErrorToast = useErrorToast();
-  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+  // The id stops matching when a list recycles the card for another post.
+  const [pendingTap, setPendingTap] = useState<{ postId: string; hasThanked: boolean } | null>(
+    null,
+  );
   const lastCallRef = useRef<Promise<unknown>>(null);
-  const hasThanked = pendingValue ?? post.has_thanked;
+  const hasThanked = pendingTap?.postId === post.id ? pendingTap.hasThanked : post.has_thanked;
 
   const toggleThanks = async (): Promise<void> => {
     const body = { has_thanked: !hasThanked };
-    setPendingValue(body.has_thanked);
+    setPendingTap({ postId: post.id, hasThanked: body.has_thanked });
     const call = Promise.resolve(lastCallRef.current)
       .then(() => setThanks({ params: { id: post.id }, body }))
       .catch(showErrorToast);
     lastCallRef.current = call;
     await call;
-    if (lastCallRef.current === call) setPendingValue(null);
+    if (lastCallRef.current === call) setPendingTap(null);
   };
 
   return {

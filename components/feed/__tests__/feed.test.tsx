@@ -1,4 +1,6 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { useState } from 'react';
+import { Button } from 'react-native';
 import { MemberProviders } from '@/components/__tests__/support';
 import { interceptFetch } from '@/lib/api/__tests__/support';
 import { AUTHOR, createPost } from '@/lib/feed/__tests__/support';
@@ -14,6 +16,17 @@ const renderAs = (userId, role, element) =>
     ),
   });
 
+/** Gives one PostCard another post, as a list does when it recycles a cell. */
+const RecycledCard = ({ firstPost, secondPost }) => {
+  const [post, setPost] = useState(firstPost);
+  return (
+    <>
+      <PostCard post={post} />
+      <Button title="RECYCLE" onPress={() => setPost(secondPost)} />
+    </>
+  );
+};
+
 beforeEach(() => void interceptFetch());
 
 describe('PostCard', () => {
@@ -24,6 +37,16 @@ describe('PostCard', () => {
     expect(screen.queryByText(/ending/)).toBeNull();
     fireEvent.press(toggle);
     expect(screen.getByText(/ending/)).toBeOnTheScreen();
+  });
+
+  it.each(['Read more', 'Say thanks'])('resets "%s" when it is recycled', async (label) => {
+    const firstPost = createPost({ id: 'first', body: 'first '.repeat(100) });
+    const secondPost = createPost({ id: 'second', body: 'second '.repeat(100) });
+    renderAs('priya', 'member', <RecycledCard firstPost={firstPost} secondPost={secondPost} />);
+    fireEvent.press(await screen.findByText(label));
+    expect(screen.queryByText(label)).toBeNull();
+    fireEvent.press(screen.getByText('RECYCLE'));
+    expect(screen.getByText(label)).toBeOnTheScreen();
   });
 
   it.each([
