@@ -33,7 +33,7 @@ export const Text = ({
   const maxScale = maxFontSizeMultiplier ?? Math.max(1, maxFontSize / typography[variant].fontSize);
   const baseStyle = [
     styles.text,
-    typography[variant],
+    variantStyles[variant],
     { color: colors[color], textAlign: align },
     style,
   ];
@@ -49,6 +49,9 @@ export const Text = ({
     />
   );
 };
+
+// On the web, these become CSS classes instead of inline styles that every render converts.
+const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1, maxWidth: '100%', minWidth: 0, fontVariant: ['tabular-nums'] },
