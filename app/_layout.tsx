@@ -12,22 +12,30 @@ import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useCrashReports } from '@/hooks/useCrashReports';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
-import { restoreSession, useSessionStore } from '@/lib/stores/session';
+import { preloadRoutes } from '@/lib/preloadRoutes';
+import { restoreSession, useHasSession, useSessionStore } from '@/lib/stores/session';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/ui/ErrorScreen';
 
 void SplashScreen.preventAutoHideAsync();
+
+const importFeedRoute = () => import('./(account)/(community)/(tabs)/feed');
 
 const RootLayout = () => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isSessionRestored = useSessionStore((state) => state.isRestored);
   const isLanguageReady = useLanguageSync();
   const isReady = isSessionRestored && isLanguageReady && (areFontsLoaded || fontError !== null);
+  const hasSession = useHasSession();
   useCrashReports();
 
   useEffect(() => {
     void restoreSession();
   }, []);
+
+  useEffect(() => {
+    if (hasSession) preloadRoutes([importFeedRoute]);
+  }, [hasSession]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { exportWebApp } from './expoCli';
 import { findFiles } from './files';
+import { addFontPreloads } from './fontPreloads';
 import { addServiceWorker } from './serviceWorker';
 
 const OUTPUT_DIRECTORY = 'dist/web';
@@ -18,6 +19,7 @@ const writeCompressedCopies = async (filePath: string): Promise<void> => {
 };
 
 await exportWebApp(OUTPUT_DIRECTORY);
+await addFontPreloads(OUTPUT_DIRECTORY);
 await addServiceWorker(OUTPUT_DIRECTORY);
 
 const compressibleFiles = await findFiles(OUTPUT_DIRECTORY, COMPRESSIBLE_EXTENSIONS);

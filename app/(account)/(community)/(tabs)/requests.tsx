@@ -1,15 +1,16 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { REQUEST_TABS, RequestsScreen } from '@/components/requests/RequestsScreen';
+import { preloadRoutes } from '@/lib/preloadRoutes';
+
+const importRequestRoute = () => import('../requests/[id]');
 
 const RequestsRoute = () => {
   const router = useRouter();
   const params = useLocalSearchParams<{ filter?: string }>();
 
   // The web loads each route on demand, and a cached request must open after the connection drops.
-  useEffect(() => {
-    import('../requests/[id]').catch(() => undefined);
-  }, []);
+  useEffect(() => preloadRoutes([importRequestRoute]), []);
 
   return (
     <RequestsScreen
