@@ -1,4 +1,4 @@
-import { getRandomValues } from 'expo-crypto';
+import { getRandomValues } from './device/random';
 
 /** 128 random bits as hex. Unlike `randomUUID`, it also works on a web page served over HTTP. */
 export const createRandomId = (): string =>

@@ -20,6 +20,5 @@ const HAPTIC_EFFECTS = {
 };
 
 export const triggerHaptic = (effect: keyof typeof HAPTIC_EFFECTS): void => {
-  // Browsers only offer the vibration motor, which is too coarse for touch feedback.
-  if (Platform.OS !== 'web') void HAPTIC_EFFECTS[effect]();
+  void HAPTIC_EFFECTS[effect]();
 };
