@@ -105,6 +105,7 @@ test('publishes a post with a photo once after an offline restart', async ({
   await chooseFiles(page, 'Add photos', [await createImage()]);
   await submitPost(page);
   await expect(page.getByText('Waiting to send')).toBeVisible();
+  await expect(page).toHaveURL('/feed');
 
   await page.reload();
   await expect(page.getByRole('img', { name: 'Photo.jpg' })).toBeVisible();

@@ -78,9 +78,9 @@ test('a tab that stays open across a release moves to the new one', async ({ bro
       .toEqual([]);
     // The HTTP cache would otherwise still supply the old release's scripts.
     await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-    await openTab(page, 'Offers');
+    await page.getByRole('link', { name: 'Ask for help' }).click();
 
-    await expectScreen(page, 'Offers');
+    await expectScreen(page, 'Ask for help');
     await expect(page.locator('script[src*="entry-"]')).toHaveAttribute('src', /\.next\.js$/);
     await context.close();
   } finally {
