@@ -80,7 +80,7 @@ test('a tab that stays open across a release moves to the new one', async ({ bro
     await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
     await page.getByRole('link', { name: 'Ask for help' }).click();
 
-    await expectScreen(page, 'Ask for help');
+    await expectScreen(page, 'New request');
     await expect(page.locator('script[src*="entry-"]')).toHaveAttribute('src', /\.next\.js$/);
     await context.close();
   } finally {
