@@ -8,4 +8,6 @@ const publicVariables = Object.entries(process.env).filter(([name]) =>
 );
 config.cacheVersion = JSON.stringify(publicVariables.sort());
 
+config.transformer.minifierPath = require.resolve('./scripts/minifier.cjs');
+
 module.exports = config;
