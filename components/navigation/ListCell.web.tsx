@@ -2,9 +2,13 @@ import { useLayoutEffect } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import type { ListCellProps } from './ListCell';
 
-const SORT_DELAY_MS = 50;
+/** A moved cell is laid out and painted again, so sorting waits for a pause in the scrolling. */
+const SORT_DELAY_MS = 400;
+/** With the focus in the list, the next Tab key press already needs the order. */
+const FOCUSED_SORT_DELAY_MS = 50;
 
 const cellIndexes = new WeakMap<Element, number>();
+const sortTimers = new WeakMap<Element, ReturnType<typeof setTimeout>>();
 
 const isBefore = (first: Element, second: Element): boolean =>
   Boolean(first.compareDocumentPosition(second) & Node.DOCUMENT_POSITION_FOLLOWING);
@@ -27,6 +31,13 @@ const sortCells = (container: Element): void => {
   }
 };
 
+const scheduleSort = (container: Element): void => {
+  const hasFocus = container.contains(document.activeElement);
+  const delayMs = hasFocus ? FOCUSED_SORT_DELAY_MS : SORT_DELAY_MS;
+  clearTimeout(sortTimers.get(container));
+  sortTimers.set(container, setTimeout(sortCells, delayMs, container));
+};
+
 /**
  * FlashList positions recycled cells without reordering them in the DOM, whose order the Tab key
  * and screen readers follow. This cell restores that order after its index changes.
@@ -36,8 +47,7 @@ export const ListCell = ({ index, ref, onLayout, ...viewProps }: ListCellProps) 
     const cell = ref.current;
     if (!(cell instanceof Element) || !cell.parentElement) return;
     cellIndexes.set(cell, index);
-    const timer = setTimeout(sortCells, SORT_DELAY_MS, cell.parentElement);
-    return () => clearTimeout(timer);
+    scheduleSort(cell.parentElement);
   }, [index, ref]);
 
   // react-native-web reports a layout from a timer. FlashList throws if `index` is gone by then.
