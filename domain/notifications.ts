@@ -3,6 +3,7 @@ export const NOTIFICATION_KINDS = [
   'request_addressed',
   'request_accepted',
   'review_due',
+  'work_corrected',
   'review_entered',
   'review_comment_removed',
   'unassigned',

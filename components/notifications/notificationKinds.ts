@@ -31,6 +31,7 @@ export const KIND_APPEARANCES: Record<NotificationKind, KindAppearance> = {
   changed: { group: 'plans', icon: 'create-outline', tone: 'brand' },
   message: { group: 'plans', icon: 'chatbubble-outline', tone: 'brand' },
   review_due: { group: 'hours', icon: 'star-outline', tone: 'accent' },
+  work_corrected: { group: 'hours', icon: 'time-outline', tone: 'brand' },
   review_entered: { group: 'hours', icon: 'star-half-outline', tone: 'brand' },
   review_comment_removed: { group: 'hours', icon: 'eye-off-outline', tone: 'neutral' },
   hours_credited: { group: 'hours', icon: 'time-outline', tone: 'success' },

@@ -40,7 +40,7 @@ const correctWork = async (
     work.actual_minutes === request.actual_minutes && work.worked_on === request.worked_on;
   if (isUnchanged) return;
   await applyTransition(context, request, 'correctHours', work);
-  await notifyParties(context, request, 'changed', context.userId);
+  await notifyParties(context, request, 'work_corrected', context.userId);
 };
 
 /** Completes an accepted request, or corrects the logged work of a completed one. */

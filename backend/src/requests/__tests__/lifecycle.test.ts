@@ -88,6 +88,14 @@ describe('transitions', () => {
     expect(await listNoticeKinds(server, actor, request)).not.toContain(kind);
   });
 
+  it('notifies the requester when the volunteer corrects the hours', async () => {
+    const request = await createCompletedRequest(exchange);
+
+    await callAction(priya, 'complete', request, { body: { actual_minutes: 15 } });
+
+    expect(await listNoticeKinds(server, walter, request)).toContain('work_corrected');
+  });
+
   it('clears the assignment and its start when the volunteer withdraws', async () => {
     const request = await callAction(priya, 'withdraw', await requestFactories.started());
 
