@@ -8,6 +8,4 @@ const publicVariables = Object.entries(process.env).filter(([name]) =>
 );
 config.cacheVersion = JSON.stringify(publicVariables.sort());
 
-config.transformer.minifierPath = require.resolve('./scripts/minifier.cjs');
-
 module.exports = config;
