@@ -74,8 +74,11 @@ const listMemberIds = async ({ db, communityId }: CommunityScope) => {
 
 export const retractCommunityNotifications = async (
   scope: CommunityScope,
-  content: Pick<NotificationContent, 'kind' | 'subjectId'>,
-): Promise<void> => retractNotifications(scope, await listMemberIds(scope), content);
+  { kind, subjectId }: Pick<NotificationContent, 'kind' | 'subjectId'>,
+): Promise<void> => {
+  await scope.db.delete(NotificationEntity, { kind, subject_id: subjectId });
+  await publishChange(scope, 'notification', subjectId, await listMemberIds(scope));
+};
 
 export const notifyCommunityJob = defineTransactionalJob(
   'notify_community',

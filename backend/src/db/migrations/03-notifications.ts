@@ -18,6 +18,7 @@ export const notificationsMigration = defineSqlMigration(
   );
   CREATE INDEX ON notifications (user_id, created_at, id);
   CREATE INDEX ON notifications (user_id, community_id) WHERE read_at IS NULL;
+  CREATE INDEX ON notifications (subject_id, user_id);
   CREATE INDEX ON notifications USING brin (created_at);
   CREATE INDEX ON users USING hash (push_token);
   `,
