@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { SplashView } from '@/components/brand/SplashView';
+import { loadAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 import { SystemAppearance } from '@/components/ui/SystemAppearance';
 import { ToastViewport } from '@/components/ui/ToastViewport';
@@ -12,14 +13,11 @@ import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useCrashReports } from '@/hooks/useCrashReports';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
-import { preloadRoutes } from '@/lib/preloadRoutes';
 import { restoreSession, useHasSession, useSessionStore } from '@/lib/stores/session';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/ui/ErrorScreen';
 
 void SplashScreen.preventAutoHideAsync();
-
-const importFeedRoute = () => import('./(account)/(community)/(tabs)/feed');
 
 const RootLayout = () => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
@@ -34,7 +32,7 @@ const RootLayout = () => {
   }, []);
 
   useEffect(() => {
-    if (hasSession) preloadRoutes([importFeedRoute]);
+    if (hasSession) void loadAccountScreens();
   }, [hasSession]);
 
   useEffect(() => {

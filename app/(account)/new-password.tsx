@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewPasswordScreen } from '@/components/auth/NewPasswordScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const NewPasswordRoute = () => {
+  const { NewPasswordScreen } = useAccountScreens();
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   return <NewPasswordScreen wasRevoked={reason === 'revoked'} />;
 };

@@ -2,15 +2,20 @@ import { normalizeCode } from '@hourkin/domain/codes';
 import { useLocalSearchParams } from 'expo-router';
 import { SessionGuard } from '@/components/auth/SessionGuard';
 import { GuestInvitationScreen } from '@/components/communities/GuestInvitationScreen';
-import { InvitationScreen } from '@/components/communities/InvitationScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { useHasSession } from '@/lib/stores/session';
+
+const SignedInInvitation = ({ code }: { code: string }) => {
+  const { InvitationScreen } = useAccountScreens();
+  return <InvitationScreen code={code} />;
+};
 
 const JoinLinkRoute = () => {
   const code = normalizeCode(useLocalSearchParams<{ code: string }>().code);
   if (!useHasSession()) return <GuestInvitationScreen code={code} />;
   return (
     <SessionGuard>
-      <InvitationScreen code={code} />
+      <SignedInInvitation code={code} />
     </SessionGuard>
   );
 };

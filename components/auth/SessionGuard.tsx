@@ -1,6 +1,7 @@
 import { authRoutes } from '@hourkin/domain/api/auth';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AccountScreensLoader } from '@/components/navigation/AccountScreensLoader';
 import { CurrentUserContext } from '@/contexts/AccountContext';
 import { useQuery } from '@/hooks/useQuery';
 import { useHasSession } from '@/lib/stores/session';
@@ -23,7 +24,7 @@ export const SessionGuard = ({ children }: SessionGuardProps) => {
   if (!user) return <GuardFallback query={userQuery} />;
   return (
     <CurrentUserContext value={user}>
-      {user.display_name ? children : <NameScreen />}
+      {user.display_name ? <AccountScreensLoader>{children}</AccountScreensLoader> : <NameScreen />}
     </CurrentUserContext>
   );
 };

@@ -1,14 +1,16 @@
-import { CommunityGuard } from '@/components/communities/CommunityGuard';
-import { CommunityShell } from '@/components/communities/CommunityShell';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { renderLocalizedScreen } from '@/components/navigation/LocalizedScreen';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 
-const CommunityLayout = () => (
-  <CommunityGuard>
-    <CommunityShell>
-      <ScreenStack screenLayout={renderLocalizedScreen} />
-    </CommunityShell>
-  </CommunityGuard>
-);
+const CommunityLayout = () => {
+  const { CommunityGuard, CommunityShell } = useAccountScreens();
+  return (
+    <CommunityGuard>
+      <CommunityShell>
+        <ScreenStack screenLayout={renderLocalizedScreen} />
+      </CommunityShell>
+    </CommunityGuard>
+  );
+};
 
 export default CommunityLayout;

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { CodeScreen } from '@/components/communities/CodeScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const CodeRoute = () => {
+  const { CodeScreen } = useAccountScreens();
   const { created } = useLocalSearchParams<{ created?: string }>();
   return <CodeScreen isNewCommunity={created === 'true'} />;
 };

@@ -1,1 +1,8 @@
-export { InboxScreen as default } from '@/components/notifications/InboxScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const InboxRoute = () => {
+  const { InboxScreen } = useAccountScreens();
+  return <InboxScreen />;
+};
+
+export default InboxRoute;

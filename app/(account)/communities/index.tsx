@@ -1,1 +1,8 @@
-export { CommunityPickerScreen as default } from '@/components/communities/CommunityPickerScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const CommunityPickerRoute = () => {
+  const { CommunityPickerScreen } = useAccountScreens();
+  return <CommunityPickerScreen />;
+};
+
+export default CommunityPickerRoute;

@@ -1,1 +1,8 @@
-export { JoinCommunityScreen as default } from '@/components/communities/JoinCommunityScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const JoinCommunityRoute = () => {
+  const { JoinCommunityScreen } = useAccountScreens();
+  return <JoinCommunityScreen />;
+};
+
+export default JoinCommunityRoute;

@@ -1,1 +1,8 @@
-export { CreateCommunityScreen as default } from '@/components/communities/CreateCommunityScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const CreateCommunityRoute = () => {
+  const { CreateCommunityScreen } = useAccountScreens();
+  return <CreateCommunityScreen />;
+};
+
+export default CreateCommunityRoute;

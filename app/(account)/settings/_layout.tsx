@@ -1,10 +1,13 @@
 import { ScreenStack } from '@/components/navigation/ScreenStack';
-import { SettingsShell } from '@/components/settings/SettingsShell';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
-const SettingsLayout = () => (
-  <SettingsShell>
-    <ScreenStack />
-  </SettingsShell>
-);
+const SettingsLayout = () => {
+  const { SettingsShell } = useAccountScreens();
+  return (
+    <SettingsShell>
+      <ScreenStack />
+    </SettingsShell>
+  );
+};
 
 export default SettingsLayout;

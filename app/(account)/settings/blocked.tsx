@@ -1,1 +1,8 @@
-export { BlockedMembersScreen as default } from '@/components/moderation/BlockedMembersScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const BlockedMembersRoute = () => {
+  const { BlockedMembersScreen } = useAccountScreens();
+  return <BlockedMembersScreen />;
+};
+
+export default BlockedMembersRoute;

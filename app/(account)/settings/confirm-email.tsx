@@ -1,1 +1,8 @@
-export { ConfirmEmailScreen as default } from '@/components/settings/ConfirmEmailScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const ConfirmEmailRoute = () => {
+  const { ConfirmEmailScreen } = useAccountScreens();
+  return <ConfirmEmailScreen />;
+};
+
+export default ConfirmEmailRoute;

@@ -1,1 +1,8 @@
-export { DeleteAccountScreen as default } from '@/components/settings/DeleteAccountScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const DeleteAccountRoute = () => {
+  const { DeleteAccountScreen } = useAccountScreens();
+  return <DeleteAccountScreen />;
+};
+
+export default DeleteAccountRoute;

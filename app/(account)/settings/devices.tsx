@@ -1,1 +1,8 @@
-export { DevicesScreen as default } from '@/components/settings/DevicesScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const DevicesRoute = () => {
+  const { DevicesScreen } = useAccountScreens();
+  return <DevicesScreen />;
+};
+
+export default DevicesRoute;

@@ -1,1 +1,8 @@
-export { ChangeEmailScreen as default } from '@/components/settings/ChangeEmailScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const ChangeEmailRoute = () => {
+  const { ChangeEmailScreen } = useAccountScreens();
+  return <ChangeEmailScreen />;
+};
+
+export default ChangeEmailRoute;

@@ -1,1 +1,8 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const SettingsRoute = () => {
+  const { SettingsScreen } = useAccountScreens();
+  return <SettingsScreen />;
+};
+
+export default SettingsRoute;

@@ -1,1 +1,8 @@
-export { NotificationSettingsScreen as default } from '@/components/notifications/NotificationSettingsScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const NotificationSettingsRoute = () => {
+  const { NotificationSettingsScreen } = useAccountScreens();
+  return <NotificationSettingsScreen />;
+};
+
+export default NotificationSettingsRoute;

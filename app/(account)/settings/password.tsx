@@ -1,1 +1,8 @@
-export { PasswordScreen as default } from '@/components/settings/PasswordScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const PasswordRoute = () => {
+  const { PasswordScreen } = useAccountScreens();
+  return <PasswordScreen />;
+};
+
+export default PasswordRoute;

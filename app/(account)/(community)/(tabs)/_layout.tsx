@@ -1,21 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useEffect } from 'react';
 import { renderLocalizedScreen } from '@/components/navigation/LocalizedScreen';
-import { TabBar } from '@/components/navigation/TabBar';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { TABS } from '@/components/navigation/tabs';
-import { preloadRoutes } from '@/lib/preloadRoutes';
-
-const TAB_IMPORTERS = [
-  () => import('./feed'),
-  () => import('./requests'),
-  () => import('./offers'),
-  () => import('./events'),
-  () => import('./profile'),
-];
 
 const TabsLayout = () => {
-  useEffect(() => preloadRoutes(TAB_IMPORTERS), []);
-
+  const { TabBar } = useAccountScreens();
   return (
     <Tabs
       backBehavior="history"

@@ -1,7 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { EVENT_VIEWS, EventsScreen } from '@/components/events/EventsScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const EventsRoute = () => {
+  const { EVENT_VIEWS, EventsScreen } = useAccountScreens();
   const router = useRouter();
   const params = useLocalSearchParams<{ view?: string; committee?: string }>();
   return (

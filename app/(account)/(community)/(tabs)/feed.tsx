@@ -1,7 +1,10 @@
-import { FeedScreen } from '@/components/feed/FeedScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { useCurrentCommunity } from '@/contexts/AccountContext';
 
 /** The key resets the filter, which may name a committee of the previous community. */
-const FeedRoute = () => <FeedScreen key={useCurrentCommunity().id} />;
+const FeedRoute = () => {
+  const { FeedScreen } = useAccountScreens();
+  return <FeedScreen key={useCurrentCommunity().id} />;
+};
 
 export default FeedRoute;

@@ -1,7 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { OFFER_TABS, OffersScreen } from '@/components/offers/OffersScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const OffersRoute = () => {
+  const { OFFER_TABS, OffersScreen } = useAccountScreens();
   const router = useRouter();
   const params = useLocalSearchParams<{ filter?: string }>();
   return (

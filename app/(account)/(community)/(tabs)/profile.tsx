@@ -1,1 +1,8 @@
-export { ProfileScreen as default } from '@/components/profile/ProfileScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const ProfileRoute = () => {
+  const { ProfileScreen } = useAccountScreens();
+  return <ProfileScreen />;
+};
+
+export default ProfileRoute;

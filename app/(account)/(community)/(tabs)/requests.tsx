@@ -1,17 +1,10 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { useEffect } from 'react';
-import { REQUEST_TABS, RequestsScreen } from '@/components/requests/RequestsScreen';
-import { preloadRoutes } from '@/lib/preloadRoutes';
-
-const importRequestRoute = () => import('../requests/[id]');
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const RequestsRoute = () => {
+  const { REQUEST_TABS, RequestsScreen } = useAccountScreens();
   const router = useRouter();
   const params = useLocalSearchParams<{ filter?: string }>();
-
-  // The web loads each route on demand, and a cached request must open after the connection drops.
-  useEffect(() => preloadRoutes([importRequestRoute]), []);
-
   return (
     <RequestsScreen
       filter={REQUEST_TABS.find((tab) => tab === params.filter) ?? 'open'}

@@ -1,11 +1,14 @@
-import { AdminGuard } from '@/components/admin/AdminGuard';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { renderLocalizedScreen } from '@/components/navigation/LocalizedScreen';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
 
-const AdminLayout = () => (
-  <AdminGuard>
-    <ScreenStack screenLayout={renderLocalizedScreen} />
-  </AdminGuard>
-);
+const AdminLayout = () => {
+  const { AdminGuard } = useAccountScreens();
+  return (
+    <AdminGuard>
+      <ScreenStack screenLayout={renderLocalizedScreen} />
+    </AdminGuard>
+  );
+};
 
 export default AdminLayout;

@@ -1,1 +1,8 @@
-export { AttentionScreen as default } from '@/components/admin/AttentionScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const AttentionRoute = () => {
+  const { AttentionScreen } = useAccountScreens();
+  return <AttentionScreen />;
+};
+
+export default AttentionRoute;

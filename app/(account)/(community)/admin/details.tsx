@@ -1,1 +1,8 @@
-export { CommunityDetailsScreen as default } from '@/components/admin/CommunityDetailsScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const CommunityDetailsRoute = () => {
+  const { CommunityDetailsScreen } = useAccountScreens();
+  return <CommunityDetailsScreen />;
+};
+
+export default CommunityDetailsRoute;

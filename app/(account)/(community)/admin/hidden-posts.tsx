@@ -1,1 +1,8 @@
-export { HiddenPostsScreen as default } from '@/components/admin/HiddenPostsScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const HiddenPostsRoute = () => {
+  const { HiddenPostsScreen } = useAccountScreens();
+  return <HiddenPostsScreen />;
+};
+
+export default HiddenPostsRoute;

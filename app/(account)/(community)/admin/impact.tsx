@@ -1,1 +1,8 @@
-export { ImpactScreen as default } from '@/components/impact/ImpactScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const ImpactRoute = () => {
+  const { ImpactScreen } = useAccountScreens();
+  return <ImpactScreen />;
+};
+
+export default ImpactRoute;

@@ -1,1 +1,8 @@
-export { AdminScreen as default } from '@/components/admin/AdminScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const AdminRoute = () => {
+  const { AdminScreen } = useAccountScreens();
+  return <AdminScreen />;
+};
+
+export default AdminRoute;

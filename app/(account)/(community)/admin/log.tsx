@@ -1,1 +1,8 @@
-export { AdminLogScreen as default } from '@/components/admin/AdminLogScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const AdminLogRoute = () => {
+  const { AdminLogScreen } = useAccountScreens();
+  return <AdminLogScreen />;
+};
+
+export default AdminLogRoute;

@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
-import { CommitteeLoader } from '@/components/committees/CommitteeLoader';
-import { COMMITTEE_VIEWS, CommitteeScreen } from '@/components/committees/CommitteeScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const CommitteeRoute = () => {
+  const { CommitteeLoader, COMMITTEE_VIEWS, CommitteeScreen } = useAccountScreens();
   const router = useRouter();
   const params = useLocalSearchParams<{ id: string; view?: string }>();
 

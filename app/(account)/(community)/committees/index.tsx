@@ -1,1 +1,8 @@
-export { CommitteesScreen as default } from '@/components/committees/CommitteesScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const CommitteesRoute = () => {
+  const { CommitteesScreen } = useAccountScreens();
+  return <CommitteesScreen />;
+};
+
+export default CommitteesRoute;

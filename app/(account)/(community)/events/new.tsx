@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewEventScreen } from '@/components/events/NewEventScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const NewEventRoute = () => {
+  const { NewEventScreen } = useAccountScreens();
   const { committee, date } = useLocalSearchParams<{ committee?: string; date?: string }>();
   return <NewEventScreen committeeId={committee} date={date} />;
 };

@@ -1,1 +1,8 @@
-export { ProposalsScreen as default } from '@/components/events/ProposalsScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const ProposalsRoute = () => {
+  const { ProposalsScreen } = useAccountScreens();
+  return <ProposalsScreen />;
+};
+
+export default ProposalsRoute;

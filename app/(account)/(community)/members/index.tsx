@@ -1,1 +1,8 @@
-export { DirectoryScreen as default } from '@/components/members/DirectoryScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const DirectoryRoute = () => {
+  const { DirectoryScreen } = useAccountScreens();
+  return <DirectoryScreen />;
+};
+
+export default DirectoryRoute;

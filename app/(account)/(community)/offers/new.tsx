@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewOfferScreen } from '@/components/offers/NewOfferScreen';
-import { OfferLoader } from '@/components/offers/OfferLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const NewOfferRoute = () => {
+  const { NewOfferScreen, OfferLoader } = useAccountScreens();
   const { repeat } = useLocalSearchParams<{ repeat?: string }>();
   if (!repeat) return <NewOfferScreen />;
   return (

@@ -1,24 +1,12 @@
-import { PostSubjectSchema } from '@hourkin/domain/api/posts';
-import { FileKindSchema } from '@hourkin/domain/media';
 import { useLocalSearchParams } from 'expo-router';
-import * as v from 'valibot';
-import { NewPostScreen } from '@/components/feed/NewPostScreen';
-
-type ParamName = 'badge' | 'member' | 'request' | 'event' | 'committee' | 'pick';
+import type { NewPostParams } from '@/components/feed/newPostParams';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const NewPostRoute = () => {
-  const { badge, member, request, event, committee, pick } =
-    useLocalSearchParams<Partial<Record<ParamName, string>>>();
-  const subject = { badge_code: badge, member_id: member, request_id: request, event_id: event };
-
-  return (
-    <NewPostScreen
-      key={[...Object.values(subject), committee].join()}
-      subject={v.parse(v.fallback(PostSubjectSchema, {}), subject)}
-      committeeId={committee}
-      initialPicker={v.is(FileKindSchema, pick) ? pick : undefined}
-    />
-  );
+  const { NewPostScreen, parseNewPostParams } = useAccountScreens();
+  const props = parseNewPostParams(useLocalSearchParams<NewPostParams>());
+  const key = [...Object.values(props.subject), props.committeeId].join();
+  return <NewPostScreen key={key} {...props} />;
 };
 
 export default NewPostRoute;

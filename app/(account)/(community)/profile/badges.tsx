@@ -1,1 +1,8 @@
-export { BadgesScreen as default } from '@/components/profile/BadgesScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const BadgesRoute = () => {
+  const { BadgesScreen } = useAccountScreens();
+  return <BadgesScreen />;
+};
+
+export default BadgesRoute;

@@ -1,1 +1,8 @@
-export { EditProfileScreen as default } from '@/components/profile/EditProfileScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const EditProfileRoute = () => {
+  const { EditProfileScreen } = useAccountScreens();
+  return <EditProfileScreen />;
+};
+
+export default EditProfileRoute;

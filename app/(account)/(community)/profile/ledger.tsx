@@ -1,1 +1,8 @@
-export { LedgerScreen as default } from '@/components/profile/LedgerScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const LedgerRoute = () => {
+  const { LedgerScreen } = useAccountScreens();
+  return <LedgerScreen />;
+};
+
+export default LedgerRoute;

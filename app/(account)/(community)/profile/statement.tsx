@@ -1,1 +1,8 @@
-export { StatementScreen as default } from '@/components/profile/StatementScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const StatementRoute = () => {
+  const { StatementScreen } = useAccountScreens();
+  return <StatementScreen />;
+};
+
+export default StatementRoute;

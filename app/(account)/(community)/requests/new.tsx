@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { NewRequestScreen } from '@/components/requests/NewRequestScreen';
-import { RequestLoader } from '@/components/requests/RequestLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const NewRequestRoute = () => {
+  const { NewRequestScreen, RequestLoader } = useAccountScreens();
   const { to, copy } = useLocalSearchParams<{ to?: string; copy?: string }>();
   if (!copy) return <NewRequestScreen key={to} addresseeId={to} />;
   return (

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ExchangeScreen } from '@/components/admin/ExchangeScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const ExchangeRoute = () => {
+  const { ExchangeScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <ExchangeScreen exchangeId={id} />;
 };

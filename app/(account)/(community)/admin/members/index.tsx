@@ -1,1 +1,8 @@
-export { AdminMembersScreen as default } from '@/components/admin/AdminMembersScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
+
+const AdminMembersRoute = () => {
+  const { AdminMembersScreen } = useAccountScreens();
+  return <AdminMembersScreen />;
+};
+
+export default AdminMembersRoute;

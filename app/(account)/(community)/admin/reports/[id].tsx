@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ReportScreen } from '@/components/admin/ReportScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const ReportRoute = () => {
+  const { ReportScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <ReportScreen reportId={id} />;
 };

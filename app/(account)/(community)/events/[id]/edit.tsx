@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditEventScreen } from '@/components/events/EditEventScreen';
-import { EventLoader } from '@/components/events/EventLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const EditEventRoute = () => {
+  const { EditEventScreen, EventLoader } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <EventLoader eventId={id}>{(event) => <EditEventScreen event={event} />}</EventLoader>;
 };

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EventDetailScreen } from '@/components/events/EventDetailScreen';
-import { EventLoader } from '@/components/events/EventLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const EventRoute = () => {
+  const { EventDetailScreen, EventLoader } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <EventLoader eventId={id}>

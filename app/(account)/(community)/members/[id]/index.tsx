@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { MemberScreen } from '@/components/members/MemberScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const MemberRoute = () => {
+  const { MemberScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <MemberScreen userId={id} />;
 };

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { MemberReviewsScreen } from '@/components/members/MemberReviewsScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const MemberReviewsRoute = () => {
+  const { MemberReviewsScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <MemberReviewsScreen userId={id} />;
 };

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditOfferScreen } from '@/components/offers/EditOfferScreen';
-import { OfferLoader } from '@/components/offers/OfferLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const EditOfferRoute = () => {
+  const { EditOfferScreen, OfferLoader } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <OfferLoader offerId={id}>{(offer) => <EditOfferScreen offer={offer} />}</OfferLoader>;
 };

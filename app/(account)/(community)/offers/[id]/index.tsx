@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { OfferDetailScreen } from '@/components/offers/OfferDetailScreen';
-import { OfferLoader } from '@/components/offers/OfferLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const OfferRoute = () => {
+  const { OfferDetailScreen, OfferLoader } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <OfferLoader offerId={id}>

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { OfferLoader } from '@/components/offers/OfferLoader';
-import { OfferThreadScreen } from '@/components/offers/OfferThreadScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const OfferThreadRoute = () => {
+  const { OfferLoader, OfferThreadScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <OfferLoader offerId={id}>{(offer) => <OfferThreadScreen offer={offer} />}</OfferLoader>;
 };

@@ -1,9 +1,9 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { EditPostScreen } from '@/components/feed/EditPostScreen';
-import { PostLoader } from '@/components/feed/PostLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { useCurrentUser } from '@/contexts/AccountContext';
 
 const EditPostRoute = () => {
+  const { EditPostScreen, PostLoader } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   const user = useCurrentUser();
   return (

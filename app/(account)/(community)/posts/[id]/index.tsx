@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { PostLoader } from '@/components/feed/PostLoader';
-import { PostScreen } from '@/components/feed/PostScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const PostRoute = () => {
+  const { PostLoader, PostScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <PostLoader postId={id}>

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { EditQueuedPostScreen } from '@/components/feed/EditQueuedPostScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const EditQueuedPostRoute = () => {
+  const { EditQueuedPostScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <EditQueuedPostScreen key={id} postId={id} />;
 };

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { RequestLoader } from '@/components/requests/RequestLoader';
-import { EditRequestScreen } from '@/components/requests/EditRequestScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const EditRequestRoute = () => {
+  const { RequestLoader, EditRequestScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RequestLoader requestId={id}>

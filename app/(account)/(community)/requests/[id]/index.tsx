@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { RequestDetailScreen } from '@/components/requests/RequestDetailScreen';
-import { RequestLoader } from '@/components/requests/RequestLoader';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const RequestRoute = () => {
+  const { RequestDetailScreen, RequestLoader } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RequestLoader requestId={id}>

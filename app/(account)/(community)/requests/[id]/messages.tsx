@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { RequestLoader } from '@/components/requests/RequestLoader';
-import { RequestThreadScreen } from '@/components/requests/RequestThreadScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const RequestThreadRoute = () => {
+  const { RequestLoader, RequestThreadScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RequestLoader requestId={id}>

@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { MemberExchangesScreen } from '@/components/admin/MemberExchangesScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const MemberExchangesRoute = () => {
+  const { MemberExchangesScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <MemberExchangesScreen userId={id} />;
 };

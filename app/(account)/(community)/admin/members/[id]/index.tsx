@@ -1,7 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
-import { ManageMemberScreen } from '@/components/admin/ManageMemberScreen';
+import { useAccountScreens } from '@/components/navigation/AccountScreensLoader';
 
 const ManageMemberRoute = () => {
+  const { ManageMemberScreen } = useAccountScreens();
   const { id } = useLocalSearchParams<{ id: string }>();
   return <ManageMemberScreen userId={id} />;
 };
