@@ -42,7 +42,7 @@ export { DirectoryScreen } from './members/DirectoryScreen';
 export { MemberReviewsScreen } from './members/MemberReviewsScreen';
 export { MemberScreen } from './members/MemberScreen';
 export { BlockedMembersScreen } from './moderation/BlockedMembersScreen';
-export { TabBar } from './navigation/TabBar';
+export { TabNavigator } from './navigation/TabNavigator';
 export { InboxScreen } from './notifications/InboxScreen';
 export { NotificationSettingsScreen } from './notifications/NotificationSettingsScreen';
 export { EditOfferScreen } from './offers/EditOfferScreen';

@@ -1,6 +1,6 @@
 import { NavigationContext } from 'expo-router/react-navigation';
 import { use, useEffect } from 'react';
-import { observeQuery, type Query } from '@/lib/api/queries';
+import { observeQuery, prefetchQuery, type Query } from '@/lib/api/queries';
 
 /**
  * Observes `query` while the screen is focused. It uses listeners because `useIsFocused` renders
@@ -21,6 +21,7 @@ export const useQueryObserver = (query: Query | null): void => {
     };
 
     if (!navigation || navigation.isFocused()) handleFocus();
+    else prefetchQuery(query);
     const removeFocusListener = navigation?.addListener('focus', handleFocus);
     const removeBlurListener = navigation?.addListener('blur', handleBlur);
     return () => {

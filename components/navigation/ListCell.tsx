@@ -3,6 +3,8 @@ import { View, type ViewProps } from 'react-native';
 
 export interface ListCellProps extends ViewProps {
   index: number;
+  /** FlashList reads only the size. */
+  onLayout: (event: { nativeEvent: { layout: { width: number; height: number } } }) => void;
   ref: RefObject<View | null>;
 }
 

@@ -1,5 +1,5 @@
-import { useLayoutEffect } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useEffectEvent, useLayoutEffect } from 'react';
+import { View } from 'react-native';
 import type { ListCellProps } from './ListCell';
 
 /** A moved cell is laid out and painted again, so sorting waits for a pause in the scrolling. */
@@ -50,11 +50,17 @@ export const ListCell = ({ index, ref, onLayout, ...viewProps }: ListCellProps) 
     scheduleSort(cell.parentElement);
   }, [index, ref]);
 
-  // react-native-web reports a layout from a timer. FlashList throws if `index` is gone by then.
-  const handleLayout = (event: LayoutChangeEvent) => {
+  // react-native-web's `onLayout` also computes the page offset, which takes 2 ms for each cell.
+  const reportSize = useEffectEvent(({ clientWidth: width, clientHeight: height }: Element) =>
+    onLayout({ nativeEvent: { layout: { width, height } } }),
+  );
+  useLayoutEffect(() => {
     const cell = ref.current;
-    if (cell instanceof Element && cellIndexes.get(cell) === index) onLayout?.(event);
-  };
+    if (!(cell instanceof Element)) return;
+    const observer = new ResizeObserver(() => reportSize(cell));
+    observer.observe(cell);
+    return () => observer.disconnect();
+  }, [ref]);
 
-  return <View {...viewProps} ref={ref} onLayout={handleLayout} />;
+  return <View {...viewProps} ref={ref} />;
 };

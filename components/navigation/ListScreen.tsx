@@ -6,7 +6,7 @@ import {
 } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { CardSlice } from '@/components/ui/CardSlice';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
@@ -19,6 +19,7 @@ import { ScreenFrame } from './ScreenFrame';
 import type { ScreenFrameProps } from './screenProps';
 import { ScreenTitle } from './ScreenTitle';
 import { ShowMoreButton } from './ShowMoreButton';
+import { TransitionScrollView } from './TransitionScrollView';
 import { useScreenLayout } from './useScreenLayout';
 import { useScreenScroll } from './useScreenScroll';
 
@@ -55,6 +56,8 @@ export const ListScreen = <Item extends object>({
   useScrollToTop(listRef);
 
   const items = query.isNotFound ? undefined : query.data;
+  // Undefined for other separators, so that a new page does not render every row again.
+  const lastSliceItem = separator === 'divider' ? items?.at(-1) : undefined;
   const pager = 'hasNextPage' in query && query.hasNextPage ? query : undefined;
   const emptyState = 'message' in empty ? <EmptyState {...empty} /> : empty;
 
@@ -72,6 +75,7 @@ export const ListScreen = <Item extends object>({
         keyExtractor={keyExtractor}
         getItemType={getItemType}
         CellRendererComponent={ListCell}
+        renderScrollComponent={Platform.OS === 'web' ? TransitionScrollView : undefined}
         onEndReached={handleEndReached}
         onEndReachedThreshold={1}
         // Anchoring to the first item would scroll a newly prepended one out of view.
@@ -79,7 +83,7 @@ export const ListScreen = <Item extends object>({
         renderItem={(info) => (
           <View style={[layout.columnStyle, separator === 'gap' && styles.spacedItem]}>
             {separator === 'divider' ? (
-              <CardSlice isFirst={info.index === 0} isLast={info.item === items?.at(-1)}>
+              <CardSlice isFirst={info.index === 0} isLast={info.item === lastSliceItem}>
                 {renderItem(info)}
               </CardSlice>
             ) : (

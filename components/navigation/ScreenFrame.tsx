@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import Head from 'expo-router/head';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +19,6 @@ interface FrameProps {
   children: ReactNode;
 }
 
-const IS_WEB = Platform.OS === 'web';
-
 /** Everything around a screen's scroll view. Features use Screen or ListScreen instead. */
 export const ScreenFrame = ({
   frame,
@@ -32,20 +29,12 @@ export const ScreenFrame = ({
 }: FrameProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isFocused = useIsFocused();
   const { columnStyle, bottomInset, sideColumnWidth } = layout;
   const footerFade = `0 -14px 8px -4px ${colors.canvas}`;
 
   return (
-    <View
-      role="main"
-      style={[
-        styles.fill,
-        { backgroundColor: colors.canvas },
-        IS_WEB && !isFocused && styles.unfocused,
-      ]}
-    >
-      {IS_WEB && (
+    <View role="main" style={[styles.fill, { backgroundColor: colors.canvas }]}>
+      {Platform.OS === 'web' && (
         <Head>
           <title>{t('navigation.pageTitle', { title: frame.title })}</title>
         </Head>
@@ -118,8 +107,6 @@ export const ScreenFrame = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   contentSized: { flexShrink: 1 },
-  // Inactive tabs stay mounted on the web; this takes them out of the keyboard's focus order.
-  unfocused: { visibility: 'hidden' },
   overlay: { position: 'absolute', alignItems: 'flex-end', pointerEvents: 'box-none' },
   notice: { alignItems: 'center', paddingTop: spacing.sm, zIndex: 1 },
   sideColumn: { top: 0, height: '100%', paddingRight: spacing.xxxl },

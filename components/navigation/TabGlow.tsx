@@ -13,7 +13,7 @@ interface TabGlowProps {
 export const TabGlow = ({ tabIndex, tabWidth }: TabGlowProps) => {
   const { colors } = useTheme();
   const gradientId = useId();
-  const translateX = useSpringValue(tabIndex * tabWidth);
+  const translateX = Animated.multiply(useSpringValue(tabIndex), tabWidth);
   return (
     <Animated.View aria-hidden style={[styles.glow, { transform: [{ translateX }] }]}>
       <Svg width={tabWidth} height={sizes.tabBar}>

@@ -140,6 +140,11 @@ export const fetchNextPage = async (query: Query): Promise<void> => {
   if (query.pendingPage === pendingPage) query.pendingPage = undefined;
 };
 
+/** Fetches `query` only if it has no cached data, however stale. */
+export const prefetchQuery = (query: Query): void => {
+  if (!useCacheStore.getState().entries[query.url]) void fetchQuery(query);
+};
+
 /** Keeps `query` fresh until the returned function is called. */
 export const observeQuery = (query: Query): (() => void) => {
   query.observerCount += 1;

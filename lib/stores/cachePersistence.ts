@@ -34,20 +34,30 @@ const truncateList = (data: unknown): unknown =>
 const getPriority = ({ resource, fetchedAt }: CacheEntry): number =>
   resource === 'user' || resource === 'community' ? Number.MAX_SAFE_INTEGER : fetchedAt;
 
-const selectEntriesToStore = (): Record<string, CacheEntry> => {
+/** Entries are immutable, so each is serialized once however often the cache is written. */
+const jsonByEntry = new WeakMap<CacheEntry, string>();
+
+const serializeEntry = (entry: CacheEntry): string => {
+  const json =
+    jsonByEntry.get(entry) ?? JSON.stringify({ ...entry, data: truncateList(entry.data) });
+  jsonByEntry.set(entry, json);
+  return json;
+};
+
+/** A JSON object of the entries that fit in MAX_STORED_CHARACTERS, chosen by priority. */
+const serializeEntries = (): string => {
   const candidates = Object.entries(useCacheStore.getState().entries).sort(
     ([, first], [, second]) => getPriority(second) - getPriority(first),
   );
-  const entries: Record<string, CacheEntry> = {};
+  const properties = [];
   let characterCount = 0;
   for (const [url, entry] of candidates) {
-    const storedEntry = { ...entry, data: truncateList(entry.data) };
-    const entryLength = url.length + JSON.stringify(storedEntry).length;
-    if (characterCount + entryLength > MAX_STORED_CHARACTERS) continue;
-    characterCount += entryLength;
-    entries[url] = storedEntry;
+    const property = `${JSON.stringify(url)}:${serializeEntry(entry)}`;
+    if (characterCount + property.length > MAX_STORED_CHARACTERS) continue;
+    characterCount += property.length;
+    properties.push(property);
   }
-  return entries;
+  return `{${properties.join()}}`;
 };
 
 let writeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -65,7 +75,7 @@ export const openCache = async (token: string): Promise<void> => {
 
   const writeCache = () => {
     writeTimer = undefined;
-    const json = JSON.stringify({ tokenPrefix, entries: selectEntriesToStore() });
+    const json = `{"tokenPrefix":${JSON.stringify(tokenPrefix)},"entries":${serializeEntries()}}`;
     void AsyncStorage.setItem(STORAGE_KEYS.cache, json);
   };
   unsubscribe?.();
