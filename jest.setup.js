@@ -100,3 +100,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...listLayout, height: 100 }),
   };
 });
+
+// Component tests render signed-in screens without components/accountScreens.
+require('./lib/accountTranslations');

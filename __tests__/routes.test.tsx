@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Platform } from 'react-native';
+import '@/components/accountScreens';
 import { QueryFallback } from '@/components/navigation/QueryFallback';
 import { ErrorScreen } from '@/components/ui/ErrorScreen';
 import { Skeleton } from '@/components/ui/Skeleton';

@@ -2,6 +2,8 @@
 // On the web it is one script, which a guest's first page does not wait for. A script for each
 // route would not achieve that: Expo loads every module that two lazy scripts share up front.
 
+import '@/lib/accountTranslations';
+
 export { AdminGuard } from './admin/AdminGuard';
 export { AdminLogScreen } from './admin/AdminLogScreen';
 export { AdminMembersScreen } from './admin/AdminMembersScreen';

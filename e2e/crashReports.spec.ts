@@ -42,8 +42,14 @@ test('crash reports hold the user id, route, status and stack, and no user data'
   const page = await context.newPage();
 
   await test.step('a 500 is reported, and a failed connection is not', async () => {
-    await page.route(`**/api/v1/requests/${request.id}`, (route) =>
-      route.fulfill({ status: 500, json: { error: { code: 'internal', message: PRIVATE_TEXT } } }),
+    await page.route(
+      `**/api/v1/requests/${request.id}`,
+      (route) =>
+        route.fulfill({
+          status: 500,
+          json: { error: { code: 'internal', message: PRIVATE_TEXT } },
+        }),
+      { times: 1 },
     );
     await page.route('**/wallet', (route) => route.abort());
     await page.goto(`/requests/${request.id}?code=${community.join_code}`);

@@ -3,12 +3,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { requestRoutes } from '@hourkin/domain/api/requests';
 import { createTestCommunity } from '../dev/apiClient';
+import { submitSignIn } from './support/accountForms';
 import { createAppContext } from './support/browser';
 import { expect, test } from './support/fixtures';
-import { expectScreen } from './support/locators';
+import { expectScreen, getButton } from './support/locators';
 import { startReleaseServer } from './support/releaseServer';
 
 const TAB_NAMES = ['Feed', 'Requests', 'Offers', 'Events', 'Profile'];
+const MAX_GUEST_SCRIPT_BYTES = 400_000;
 const WITH_SERVICE_WORKER = { serviceWorkers: 'allow' };
 
 const openTab = (page, name) => page.getByRole('navigation').getByText(name).click();
@@ -33,6 +35,20 @@ const renameScripts = async (webDirectory) => {
   }
 };
 
+test('Sign in loads at most 400 kB of script', async ({ createPage }) => {
+  const page = await createPage();
+  const byteCounts = [];
+  page.on('response', (response) => {
+    if (response.url().endsWith('.js'))
+      byteCounts.push(Number(response.headers()['content-length']));
+  });
+
+  await page.goto('/sign-in');
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+
+  expect(byteCounts.reduce((sum, count) => sum + count)).toBeLessThan(MAX_GUEST_SCRIPT_BYTES);
+});
+
 test('every tab opens and reloads offline, also one that was never visited', async ({
   openAs,
   testCommunity: { walter, params },
@@ -56,7 +72,9 @@ test('every tab opens and reloads offline, also one that was never visited', asy
   await expect(page.getByText('Walk the dog')).toBeVisible();
 });
 
-test('a tab that stays open across a release moves to the new one', async ({ browser }) => {
+test('a sign-in page that stays open across a release moves to the new one', async ({
+  browser,
+}) => {
   const webDirectory = await mkdtemp(path.join(tmpdir(), 'hourkin-web-'));
   await cp('dist/web', webDirectory, {
     recursive: true,
@@ -65,10 +83,9 @@ test('a tab that stays open across a release moves to the new one', async ({ bro
   const server = await startReleaseServer({ WEB_DIR: webDirectory });
   try {
     const { walter } = await createTestCommunity(server.url);
-    const session = { serverUrl: server.url, token: walter.token };
-    const context = await createAppContext(browser, session, WITH_SERVICE_WORKER);
+    const context = await createAppContext(browser, { serverUrl: server.url }, WITH_SERVICE_WORKER);
     const page = await context.newPage();
-    await page.goto('/requests');
+    await page.goto('/sign-in');
     await waitForServiceWorker(page);
 
     await renameScripts(webDirectory);
@@ -78,9 +95,9 @@ test('a tab that stays open across a release moves to the new one', async ({ bro
       .toEqual([]);
     // The HTTP cache would otherwise still supply the old release's scripts.
     await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
-    await page.getByRole('link', { name: 'Ask for help' }).click();
+    await submitSignIn(page, walter);
 
-    await expectScreen(page, 'New request');
+    await expectScreen(page, 'Your communities');
     await expect(page.locator('script[src*="entry-"]')).toHaveAttribute('src', /\.next\.js$/);
     await context.close();
   } finally {

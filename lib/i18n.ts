@@ -2,7 +2,8 @@ import { DEFAULT_LANGUAGE, resolveLocale, type Language } from '@hourkin/domain/
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { english } from '@/constants/locales/en';
+import type { english } from '@/constants/locales/en';
+import { guestEnglish } from '@/constants/locales/en/guest';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,7 +17,7 @@ export const getDeviceLanguageTags = (): string[] =>
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: english } },
+  resources: { en: { translation: guestEnglish } },
   // With a region in `lng`, i18next formats interpolated numbers for that region.
   lng: resolveLocale(getDeviceLanguageTags(), [DEFAULT_LANGUAGE]).locale,
   fallbackLng: DEFAULT_LANGUAGE,
@@ -28,7 +29,7 @@ void i18n.use(initReactI18next).init({
 /** The tag for dates and numbers: the device's regional variant of the display language. */
 export const getFormatLocale = (): string => i18n.language;
 
-/** English is in the first bundle. On the web, Spanish is a separate download, which can fail. */
+/** English loads with the screens. On the web, Spanish is a separate download, which can fail. */
 export const loadTranslations = async (language: Language): Promise<void> => {
   if (language === 'en') return;
   const { spanish } = await import('@/constants/locales/es');

@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import '@/lib/i18n';
 import { HoursField } from '../HoursField';
 
 const renderHoursField = ({ minutes = 60, max = 1440 } = {}) => {

@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import { renderRouter } from 'expo-router/testing-library';
 import { ScrollView } from 'react-native';
 import { pressButton } from '@/components/__tests__/support';
-import '@/lib/i18n';
 import { ImageGrid } from '../ImageGrid';
 
 const IMAGES = ['garden', 'gate', 'soup'].map((name) => ({

@@ -1,6 +1,5 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Text } from '@/components/ui/Text';
-import '@/lib/i18n';
 import { ListScreen } from '../ListScreen';
 
 const renderList = (queryOverrides) =>

@@ -1,4 +1,3 @@
-import '@/lib/i18n';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { useState } from 'react';
 import { Text } from 'react-native';

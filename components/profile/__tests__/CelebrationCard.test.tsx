@@ -1,7 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { CurrentUserContext } from '@/contexts/AccountContext';
-import '@/lib/i18n';
 import { CelebrationCard } from '../CelebrationCard';
 
 const CREDIT = {
