@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { createApp } from './app';
@@ -7,6 +6,7 @@ import type { ServiceContext } from './context';
 import { createAuxiliaryPool, createDataSource } from './db/dataSource';
 import { migrateDatabase } from './db/migrate';
 import { createRateLimiter } from './db/rateLimiter';
+import { createHttpServer } from './http/httpServer';
 import { createWorkerLogger } from './jobs/runner';
 import { startWorker } from './jobs/worker';
 import { startChangeListener } from './live/listener';
@@ -18,8 +18,6 @@ import type { Settings } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
-/** Above the 60 s for which proxies reuse a connection, so that they never write to a closed one. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   url: string;
@@ -49,7 +47,7 @@ export const startServer = async (
   const listener = await startChangeListener(services);
   const worker = startWorker(services, auxiliaryPool);
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(services));
+  const httpServer = createHttpServer(createApp(services));
   await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
   const { address, family, port } = httpServer.address() as AddressInfo;
 
