@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import type { Attachment, AttachmentInput } from '@hourkin/domain/api/media';
+import type { FileVariant, Attachment, AttachmentInput } from '@hourkin/domain/api/media';
 import { ATTACHMENT_LIMITS, countFiles, FileKindSchema } from '@hourkin/domain/media';
 import { In, type EntityManager } from 'typeorm';
 import type { UserContext } from '../context';
@@ -60,7 +60,7 @@ export const setPostAttachments = async (
   return true;
 };
 
-export type AttachmentViewRow = Omit<Attachment, 'url' | 'feed_url'> & { is_hidden: boolean };
+export type AttachmentViewRow = Omit<Attachment, 'url' | 'feed_url'>;
 
 /** A SQL expression that selects the AttachmentViewRow[] of the `posts` row aliased `postAlias`. */
 export const buildAttachmentsSql = (postAlias: string): string => `(
@@ -68,8 +68,8 @@ export const buildAttachmentsSql = (postAlias: string): string => `(
     'id', attachment.id, 'post_id', attachment.post_id, 'storage_key', upload.storage_key,
     'kind', upload.kind, 'file_name', upload.file_name, 'bytes', upload.bytes,
     'mime', upload.mime, 'width', upload.width, 'height', upload.height,
-    'placeholder', upload.placeholder, 'description', attachment.description,
-    'is_hidden', ${postAlias}.hidden) ORDER BY attachment.sort_index), '[]')
+    'placeholder', upload.placeholder, 'description', attachment.description
+  ) ORDER BY attachment.sort_index), '[]')
   FROM attachments attachment JOIN uploads upload ON upload.storage_key = attachment.storage_key
   WHERE attachment.post_id = ${postAlias}.id)`;
 
@@ -77,11 +77,13 @@ export const buildAttachmentsSql = (postAlias: string): string => `(
 export const serializeAttachments = (
   { settings, userId }: UserContext,
   rows: AttachmentViewRow[],
+  isHidden: boolean,
 ): Attachment[] =>
-  rows.map(({ is_hidden, ...row }) => {
-    const link = { storageKey: row.storage_key, viewerId: userId, isHidden: is_hidden };
+  rows.map((row) => {
+    const signVariantUrl = (variant: FileVariant) =>
+      signFileUrl(settings, { storageKey: row.storage_key, variant, viewerId: userId, isHidden });
     return Object.assign(row, {
-      url: signFileUrl(settings, { ...link, variant: 'full' }),
-      feed_url: row.kind === 'image' ? signFileUrl(settings, { ...link, variant: 'feed' }) : null,
+      url: signVariantUrl('full'),
+      feed_url: row.kind === 'image' ? signVariantUrl('feed') : null,
     });
   });

@@ -8,6 +8,7 @@ import { serializeMember, type MemberSummaryRow } from '../communities/memberSum
 import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
+import { buildHasAllWordsSql } from '../db/search';
 import { requireFound } from '../errors';
 import { getTranslator } from '../i18n';
 import { buildWalletTotalsSql } from '../ledger/totals';
@@ -61,11 +62,6 @@ const selectProfile = defineQuery<ProfileRow>(`
   ${buildProfilesSql('memberships')}
   WHERE m.community_id = $1 AND m.user_id = $3 AND (m.status = 'active' OR $4)`);
 
-/** One LIKE pattern for each word of the search `$5`. */
-const NAME_PATTERNS_SQL = String.raw`ARRAY(
-  SELECT '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
-  FROM regexp_split_to_table(fold_text($5), '\s+') word)`;
-
 /** The skills whose label in `$6` starts with the search `$5`. */
 const SEARCHED_SKILLS_SQL = `ARRAY(
   SELECT key FROM json_each_text($6)
@@ -79,7 +75,7 @@ const selectProfilePage = defineQuery<ProfileRow>(`
     WHERE m.community_id = $1 AND m.status = $3 AND (${SORT_NAME_SQL}, u.id) > ($8, $9)
       AND ($7::text IS NULL OR m.role = $7)
       AND ($4::text IS NULL OR ${buildHasSkillSql('ARRAY[$4]')})
-      AND ($5 = '' OR u.search_name LIKE ALL (${NAME_PATTERNS_SQL})
+      AND ($5 = '' OR ${buildHasAllWordsSql('u.search_name', '$5')}
         OR ${buildHasSkillSql('(SELECT skills FROM search)::text[]')})
     ORDER BY ${SORT_NAME_SQL}, u.id LIMIT $10
   )

@@ -9,6 +9,7 @@ import type { MemberContext } from '../context';
 import { defineQuery } from '../db/query';
 import { requireFound } from '../errors';
 import { buildWalletTotalsSql } from '../ledger/totals';
+import { UNHELD_SEATS_SQL, UNHELD_TAUGHT_OFFERS_SQL } from '../offers/memberExit';
 import { SUCCESSOR_SQL } from './ownership';
 
 interface ExitPreviewRow extends Pick<
@@ -25,11 +26,8 @@ const COUNTED_ROWS_SQL: Record<keyof ExitPreview['counts'], string> = {
     WHERE community_id = $1 AND requester_id = $2 AND status IN ('open', 'accepted')`,
   reopened_requests: `requests
     WHERE community_id = $1 AND volunteer_id = $2 AND status = 'accepted'`,
-  cancelled_classes: `class_offers
-    WHERE community_id = $1 AND teacher_id = $2 AND status IN ('open', 'full')`,
-  seats: `class_offers o
-    WHERE o.community_id = $1 AND o.status IN ('open', 'full')
-      AND (SELECT true FROM class_seats WHERE offer_id = o.id AND member_id = $2)`,
+  cancelled_classes: UNHELD_TAUGHT_OFFERS_SQL,
+  seats: UNHELD_SEATS_SQL,
   rsvps: `rsvps r JOIN events e ON e.id = r.event_id
     WHERE e.community_id = $1 AND r.user_id = $2 AND r.answer <> 'no'
       AND e.status = 'published' AND e.ends_at > now()`,

@@ -72,13 +72,24 @@ const listMemberIds = async ({ db, communityId }: CommunityScope) => {
   return memberships.map((membership) => membership.user_id);
 };
 
-export const retractCommunityNotifications = async (
-  scope: CommunityScope,
-  { kind, subjectId }: Pick<NotificationContent, 'kind' | 'subjectId'>,
-): Promise<void> => {
-  await scope.db.delete(NotificationEntity, { kind, subject_id: subjectId });
-  await publishChange(scope, 'notification', subjectId, await listMemberIds(scope));
-};
+export const retractCommunityNotificationsJob = defineTransactionalJob(
+  'retract_community_notifications',
+  v.object({
+    communityId: v.string(),
+    kind: v.picklist(NOTIFICATION_KINDS),
+    subjectId: v.string(),
+  }),
+  async ({ db }, { communityId, kind, subjectId }) => {
+    await db.delete(NotificationEntity, { kind, subject_id: subjectId });
+    await publishChange({ db, communityId }, 'notification', subjectId);
+  },
+);
+
+/** Deletes a notification from every member's inbox, from a job like `notifyCommunity`. */
+export const retractCommunityNotifications = (
+  { db, communityId }: CommunityScope,
+  content: Pick<NotificationContent, 'kind' | 'subjectId'>,
+): Promise<void> => retractCommunityNotificationsJob.enqueue(db, { communityId, ...content });
 
 export const notifyCommunityJob = defineTransactionalJob(
   'notify_community',

@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns/subDays';
 import { LessThan } from 'typeorm';
 import { defineCronJob, type Job } from '../jobs/job';
-import { notifyCommunityJob } from './delivery';
+import { notifyCommunityJob, retractCommunityNotificationsJob } from './delivery';
 import { NotificationEntity } from './entities';
 
 const RETENTION_DAYS = 180;
@@ -16,4 +16,8 @@ export const sweepNotificationsJob = defineCronJob(
   },
 );
 
-export const notificationJobs: Job[] = [notifyCommunityJob, sweepNotificationsJob];
+export const notificationJobs: Job[] = [
+  notifyCommunityJob,
+  retractCommunityNotificationsJob,
+  sweepNotificationsJob,
+];

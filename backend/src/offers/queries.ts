@@ -22,10 +22,18 @@ import {
 
 type DerivedField = 'teacher' | 'teacher_level' | 'seats_left' | 'participants' | 'reviews';
 
+/** A page has hundreds of seats, and a tuple is cheaper to build and parse than an object. */
+type SeatTuple = [
+  memberId: string,
+  displayName: string | null,
+  avatarKey: string | null,
+  attended: boolean,
+];
+
 interface OfferViewRow extends Omit<Offer, DerivedField> {
   teacher: MemberSummaryRow;
   teacher_skill_minutes: number;
-  participants: { member_id: string; member: MemberSummaryRow; attended: boolean }[];
+  participants: SeatTuple[];
   reviews: ReviewViewRow[];
   agenda_key: number;
 }
@@ -45,9 +53,9 @@ const AGENDA_KEY_SQL = `
   CASE WHEN ${IS_UPCOMING_SQL} THEN ${START_MS_SQL} ELSE ${AGENDA_KEY_LIMIT} - ${START_MS_SQL} END`;
 
 const PARTICIPANTS_SQL = `(
-  SELECT coalesce(json_agg(json_build_object(
-    'member_id', seat.member_id, 'attended', seat.attended,
-    'member', ${buildMemberSummarySql('seat.member_id')}
+  SELECT coalesce(json_agg((
+    SELECT json_build_array(id, display_name, avatar_key, seat.attended)
+    FROM users WHERE id = seat.member_id
   ) ORDER BY seat.joined_at, seat.member_id), '[]')
   FROM class_seats seat WHERE seat.offer_id = o.id)`;
 
@@ -118,15 +126,32 @@ const TAUGHT_OFFERS_SQL = buildAgendaSourceSql(
 );
 
 /** Once a class is settled no hours wait on a review, so it is asked for only for a week. */
+const IS_RECENTLY_HELD_SQL = `held_at > now() - interval '7 days'`;
+const IS_UNREVIEWED_SQL =
+  '(SELECT id FROM reviews WHERE subject_id = o.id AND from_id = $2) IS NULL';
+
+/**
+ * The bound on the start lets an index skip the viewer's older seats. The ORDER BY keeps the
+ * planner from finding the minimum by reading all classes in the order of their start.
+ */
+const RECENTLY_ATTENDED_OFFERS_SQL = `(
+  SELECT offer.*
+  FROM class_seats, LATERAL (SELECT * FROM class_offers WHERE id = offer_id LIMIT 1) offer
+  WHERE member_id = $2 AND attended AND offer_starts_at >= (
+    SELECT min(starts_at) FROM (
+      SELECT starts_at FROM class_offers WHERE community_id = $1 AND ${IS_RECENTLY_HELD_SQL}
+      ORDER BY held_at) recent))`;
+
 const WAITING_OFFERS_SQL = `(
   SELECT * FROM class_offers o
   WHERE o.teacher_id = $2 AND ${IS_UNHELD_SQL} AND o.starts_at <= now()
     AND EXISTS (SELECT FROM class_seats WHERE offer_id = o.id)
   UNION ALL
   SELECT * FROM class_offers o
-  WHERE o.status = 'held' AND (o.settled_at IS NULL OR o.held_at > now() - interval '7 days')
-    AND ${HAS_ATTENDED_SQL}
-    AND (SELECT id FROM reviews WHERE subject_id = o.id AND from_id = $2) IS NULL)`;
+  WHERE o.status = 'held' AND o.settled_at IS NULL AND ${HAS_ATTENDED_SQL} AND ${IS_UNREVIEWED_SQL}
+  UNION ALL
+  SELECT * FROM ${RECENTLY_ATTENDED_OFFERS_SQL} o
+  WHERE o.settled_at IS NOT NULL AND ${IS_RECENTLY_HELD_SQL} AND ${IS_UNREVIEWED_SQL})`;
 
 const defineAgendaList = (sourceSql: string) =>
   ({
@@ -143,17 +168,32 @@ const LISTS_BY_FILTER = {
   waiting: defineAgendaList(WAITING_OFFERS_SQL),
 } as const;
 
-const serializeOffer = (
-  context: MemberContext,
-  { agenda_key, teacher_skill_minutes, ...row }: OfferViewRow,
-): Offer => ({
-  ...row,
+const serializeOffer = (context: MemberContext, row: OfferViewRow): Offer => ({
+  id: row.id,
+  community_id: row.community_id,
+  teacher_id: row.teacher_id,
+  teacher_rating: row.teacher_rating,
+  title: row.title,
+  description: row.description,
+  skill: row.skill,
+  seats: row.seats,
+  minutes: row.minutes,
+  starts_at: row.starts_at,
+  place: row.place,
+  status: row.status,
+  revision: row.revision,
+  created_at: row.created_at,
+  held_at: row.held_at,
+  settled_at: row.settled_at,
+  ledger_minutes: row.ledger_minutes,
+  unread_message_count: row.unread_message_count,
   teacher: serializeMember(context, row.teacher),
-  teacher_level: getSkillLevel(teacher_skill_minutes),
+  teacher_level: getSkillLevel(row.teacher_skill_minutes),
   seats_left: row.seats - row.participants.length,
-  participants: row.participants.map((seat) => ({
-    ...seat,
-    member: serializeMember(context, seat.member),
+  participants: row.participants.map(([id, display_name, avatar_key, attended]) => ({
+    member_id: id,
+    member: serializeMember(context, { id, display_name, avatar_key }),
+    attended,
   })),
   reviews: row.reviews.map((review) => serializeReview(context, review)),
 });

@@ -87,7 +87,7 @@ const serializePost = (context: MemberContext, row: PostViewRow): Post => {
     type: row.type,
     body,
     mentions,
-    attachments: serializeAttachments(context, row.attachments ?? []),
+    attachments: serializeAttachments(context, row.attachments ?? [], row.hidden),
     committee_id: row.committee_id,
     committee_name: row.committee_name,
     event_id: row.event_id,

@@ -9,6 +9,7 @@ import {
 import type { MemberContext } from '../context';
 import { loadPage, mapPage } from '../db/pagination';
 import { defineQuery } from '../db/query';
+import { buildHasAllWordsSql } from '../db/search';
 import { requireFound } from '../errors';
 import { buildNotBlockedSql } from '../moderation/blockChecks';
 import {
@@ -81,9 +82,7 @@ const definePageQuery = (filterSql: string) =>
   defineQuery<RequestViewRow>(`
     ${SELECT_VISIBLE_REQUESTS} AND (${filterSql})
       AND ($3::text IS NULL OR r.category = $3)
-      AND ($4 = '' OR NOT EXISTS (
-        SELECT FROM regexp_split_to_table(fold_text($4), '\\s+') AS word
-        WHERE strpos(r.search_text, word) = 0))
+      AND ($4 = '' OR ${buildHasAllWordsSql('r.search_text', '$4')})
       AND (r.created_at, r.id) < ($5, $6)
     ORDER BY r.created_at DESC, r.id DESC LIMIT $7`);
 

@@ -11,6 +11,7 @@ import { postsMigration } from './10-posts';
 import { moderationMigration } from './11-moderation';
 import { jobsMigration } from './12-jobs';
 import { totalsMigration } from './13-totals';
+import { seatIndexesMigration } from './14-seats';
 
 export const migrations = [
   accountsMigration,
@@ -26,4 +27,5 @@ export const migrations = [
   moderationMigration,
   jobsMigration,
   totalsMigration,
+  seatIndexesMigration,
 ];
