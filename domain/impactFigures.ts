@@ -22,7 +22,7 @@ export const listImpactFigures = (
   locale: string,
   formatWait: WaitFormatter,
 ) => {
-  const { request_count, filled_request_count, median_wait_minutes, currency } = report;
+  const { request_count, filled_request_count, median_wait_minutes } = report;
   const filledShare =
     request_count === 0
       ? UNDEFINED_FIGURE
@@ -31,10 +31,10 @@ export const listImpactFigures = (
     median_wait_minutes === null
       ? UNDEFINED_FIGURE
       : formatInLargestUnit(median_wait_minutes, formatWait);
-  const moneyRaised = report.raised_amount.toLocaleString(locale, {
-    style: 'currency',
-    currency,
-  });
+  const raisedAmounts = [report, ...report.other_currency_totals].map(
+    ({ currency, raised_amount }) =>
+      raised_amount.toLocaleString(locale, { style: 'currency', currency }),
+  );
 
   return [
     { name: 'exchanges', value: report.exchange_count.toLocaleString(locale) },
@@ -46,6 +46,6 @@ export const listImpactFigures = (
     { name: 'requests', value: request_count.toLocaleString(locale) },
     { name: 'filledShare', value: filledShare },
     { name: 'usualWait', value: usualWait },
-    { name: 'moneyRaised', value: moneyRaised },
+    ...raisedAmounts.map((value) => ({ name: 'moneyRaised', value }) as const),
   ] as const;
 };

@@ -30,7 +30,7 @@ export const ImpactFigures = ({ report }: ImpactFiguresProps) => {
       <Row role="list" gap="lg" align="flex-start" isWrapping>
         {figures.map(({ name, value }) => (
           <Stack
-            key={name}
+            key={name + value}
             role="listitem"
             accessible
             gap="none"

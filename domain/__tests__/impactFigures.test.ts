@@ -12,6 +12,7 @@ const EMPTY_REPORT = {
   filled_request_count: 0,
   median_wait_minutes: null,
   raised_amount: 0,
+  other_currency_totals: [],
   currency: 'GBP',
 };
 

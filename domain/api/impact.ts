@@ -17,8 +17,12 @@ const ImpactReportSchema = v.object({
   request_count: createFigureSchema('Requests posted in the period, cancelled ones included.'),
   filled_request_count: createFigureSchema('Those that are accepted, completed or closed.'),
   median_wait_minutes: v.nullable(createFigureSchema('From posting to acceptance.')),
-  raised_amount: createFigureSchema('The sum of the donations recorded.'),
+  raised_amount: createFigureSchema('The sum of the donations recorded in `currency`.'),
   currency: v.string(),
+  other_currency_totals: v.pipe(
+    v.array(v.object({ currency: v.string(), raised_amount: v.number() })),
+    v.description('The donations in currencies that the community used before.'),
+  ),
   months: v.array(v.object({ month: v.string(), clock_minutes: v.number() })),
   categories: v.array(CategoryHoursSchema),
 });

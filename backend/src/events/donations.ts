@@ -48,13 +48,14 @@ export const recordDonation = async (
 ): Promise<void> => {
   const event = await lockEventForAction(context, eventId, 'record_donation');
   if (!isFundraising(event)) throw new ApiError(409, 'event_not_fundraiser');
-  await requireCurrencyPrecision(context, 'amount', donation.amount);
+  requireCurrencyPrecision(event.currency, 'amount', donation.amount);
 
   await context.db.insert(DonationEntity, {
     ...donation,
     id: randomUUID(),
     community_id: context.communityId,
     event_id: eventId,
+    currency: event.currency,
     recorded_by: context.userId,
   });
   await recordAdminAction(context, 'donation_recorded', eventId);

@@ -69,6 +69,7 @@ export interface DonationRow {
   community_id: string;
   event_id: string;
   amount: Numeric;
+  currency: string;
   note: string | null;
   recorded_by: string;
   created_at: Date;
@@ -81,6 +82,7 @@ export const DonationEntity = new EntitySchema<DonationRow>({
     community_id: defineColumn('uuid'),
     event_id: defineColumn('uuid'),
     amount: defineColumn('numeric'),
+    currency: defineColumn('char'),
     note: defineNullableColumn('text'),
     recorded_by: defineColumn('uuid'),
     created_at: defineColumn('timestamptz'),

@@ -7,7 +7,6 @@ import {
 } from '@hourkin/domain/events';
 import { countFractionDigits, getCurrencyFractionDigits } from '@hourkin/domain/money';
 import { CommitteeEntity, type CommitteeRow } from '../committees/entities';
-import { getCommunityRow } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { EventEntity } from './entities';
@@ -50,14 +49,13 @@ export const requireOrganizer = (context: MemberContext, committee: CommitteeRow
   if (!canOrganize(context, committee)) throw new ApiError(403, 'event_organizer_required');
 };
 
-/** Throws when `amount` has more decimals than the community's currency. */
-export const requireCurrencyPrecision = async (
-  context: MemberContext,
+/** Throws when `amount` has more decimals than `currency`. */
+export const requireCurrencyPrecision = (
+  currency: string,
   field: string,
   amount: number | null | undefined,
-): Promise<void> => {
+): void => {
   if (!amount) return;
-  const { currency } = await getCommunityRow(context);
   const limit = getCurrencyFractionDigits(currency);
   if (countFractionDigits(amount) > limit) {
     throw new ApiError(400, 'event_amount_precision', { field, values: { currency, limit } });

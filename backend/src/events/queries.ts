@@ -23,7 +23,9 @@ const buildEventsSql = (viewerIdSql: string): string => `
     e.starts_at, e.ends_at, e.location, e.goal_amount::float8 AS goal_amount,
     e.donation_url, e.decline_note, e.sequence, e.created_by, e.created_at,
     ${buildMemberSummarySql('e.created_by')} AS author,
-    (SELECT currency FROM communities WHERE id = e.community_id) AS currency,
+    coalesce(
+      (SELECT currency FROM donations WHERE event_id = e.id ORDER BY created_at LIMIT 1),
+      (SELECT currency FROM communities WHERE id = e.community_id)) AS currency,
     (SELECT json_build_object('id', id, 'name', name, 'chair_id', chair_id)
       FROM committees WHERE id = e.committee_id) AS committee,
     (SELECT coalesce(sum(amount), 0)::float8 FROM donations WHERE event_id = e.id)

@@ -4,6 +4,7 @@ import type { EventChanges, NewEvent } from '@hourkin/domain/api/eventFields';
 import type { CommunityEvent } from '@hourkin/domain/api/events';
 import { hasEnded, isFundraising } from '@hourkin/domain/events';
 import { recordAdminAction } from '../communities/adminLog';
+import { getCommunityRow } from '../communities/queries';
 import type { MemberContext } from '../context';
 import { ApiError } from '../errors';
 import { notifyCommunity, notifyMembers } from '../notifications/delivery';
@@ -23,7 +24,8 @@ export const insertEvent = async (
 ): Promise<string> => {
   const committee = await lockEventCommittee(context, details.committee_id);
   if (status === 'published') requireOrganizer(context, committee);
-  await requireCurrencyPrecision(context, 'goal_amount', details.goal_amount);
+  const { currency } = await getCommunityRow(context);
+  requireCurrencyPrecision(currency, 'goal_amount', details.goal_amount);
 
   const event = { id: randomUUID(), status, created_by: context.userId };
   await context.db.insert(EventEntity, { ...details, ...event, community_id: context.communityId });
@@ -56,7 +58,7 @@ const validateUpdate = async (
     throw new ApiError(400, 'event_end_before_start', { field: 'ends_at' });
   }
   if (updatedEvent.goal_amount !== event.goal_amount) {
-    await requireCurrencyPrecision(context, 'goal_amount', updatedEvent.goal_amount);
+    requireCurrencyPrecision(event.currency, 'goal_amount', updatedEvent.goal_amount);
   }
   if (event.raised_amount > 0 && !isFundraising(updatedEvent)) {
     throw new ApiError(409, 'event_has_donations', { field: 'type' });

@@ -28,14 +28,19 @@ const selectImpactReport = defineQuery<ImpactReport>(`
     HAVING sum(minutes) <> 0
   ), monthly AS (
     SELECT month, sum(clock_minutes) AS clock_minutes FROM shares GROUP BY month
+  ), raised AS (
+    SELECT donations.currency, sum(amount)::float8 AS raised_amount FROM donations, period
+    WHERE community_id = $1 AND ${buildInPeriodSql('created_at')} GROUP BY donations.currency
   )
   SELECT period.currency, work.clock_minutes, work.exchange_count, work.class_count,
     people.giver_count, people.receiver_count, people.active_member_count,
     posted.request_count, posted.filled_request_count, posted.median_wait_minutes,
     (SELECT count(*) FROM memberships
       WHERE community_id = $1 AND ${buildInPeriodSql('joined_at')}) AS new_member_count,
-    (SELECT coalesce(sum(amount), 0)::float8 FROM donations
-      WHERE community_id = $1 AND ${buildInPeriodSql('created_at')}) AS raised_amount,
+    coalesce((SELECT raised_amount FROM raised WHERE currency = period.currency), 0)
+      AS raised_amount,
+    (SELECT coalesce(json_agg(raised ORDER BY currency), '[]') FROM raised
+      WHERE currency <> period.currency) AS other_currency_totals,
     (SELECT coalesce(json_agg(json_build_object(
         'month', to_char(month, 'YYYY-MM'), 'clock_minutes', coalesce(monthly.clock_minutes, 0)
       ) ORDER BY month), '[]')

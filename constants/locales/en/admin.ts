@@ -32,7 +32,7 @@ export const admin = {
     noMatch: 'Nothing matches. Try another name.',
     moreMatches: 'Search above to find the rest.',
     regionHint:
-      'The time zone decides which day work counts on. The currency is for fundraisers; changing it does not convert amounts already recorded.',
+      'The time zone decides which day work counts on. The currency is for fundraisers; one that already has donations keeps its own.',
     save: 'Save changes',
     saved: 'The community’s details are saved.',
   },

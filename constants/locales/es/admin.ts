@@ -34,7 +34,7 @@ export const admin: Translation<typeof english> = {
     noMatch: 'No hay resultados. Prueba con otro nombre.',
     moreMatches: 'Usa el buscador para ver el resto.',
     regionHint:
-      'La zona horaria decide en qué día cuenta cada ayuda. La moneda es para las colectas; al cambiarla no se convierten las cantidades ya registradas.',
+      'La zona horaria decide en qué día cuenta cada ayuda. La moneda es para las colectas; las que ya tienen donaciones conservan la suya.',
     save: 'Guardar cambios',
     saved: 'Datos de la comunidad guardados.',
   },

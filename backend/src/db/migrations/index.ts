@@ -12,6 +12,7 @@ import { moderationMigration } from './11-moderation';
 import { jobsMigration } from './12-jobs';
 import { totalsMigration } from './13-totals';
 import { seatIndexesMigration } from './14-seats';
+import { donationCurrencyMigration } from './15-donationCurrency';
 
 export const migrations = [
   accountsMigration,
@@ -28,4 +29,5 @@ export const migrations = [
   jobsMigration,
   totalsMigration,
   seatIndexesMigration,
+  donationCurrencyMigration,
 ];
