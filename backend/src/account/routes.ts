@@ -1,6 +1,8 @@
 import { accountRoutes } from '@hourkin/domain/api/account';
+import { getSuccessStatus } from '@hourkin/domain/api/route';
 import { revokeAllSessions, revokeSession } from '../auth/sessions';
 import { handleCommand, handleHttp, handleJson, type RouteHandler } from '../http/handlers';
+import { getIdempotentCall } from '../http/input';
 import { exportAccount } from './dataExport';
 import { deleteAccount } from './deletion';
 import { confirmEmailChange, requestEmailChange } from './emailChange';
@@ -20,9 +22,9 @@ export const accountHandlers: RouteHandler[] = [
   }),
 
   // These open their own transactions, because the count of a wrong code must survive the error.
-  handleJson(accountRoutes.requestEmailChange, async (context, { body }) => {
-    await requestEmailChange(context, body);
-    return undefined;
+  handleHttp(accountRoutes.requestEmailChange, async (context, { body }, { request, response }) => {
+    await requestEmailChange(context, body, getIdempotentCall(request));
+    response.status(getSuccessStatus(accountRoutes.requestEmailChange)).end();
   }),
   handleJson(accountRoutes.confirmEmailChange, (context, { body }) =>
     confirmEmailChange(context, body),

@@ -10,7 +10,7 @@ import type { MemberContext, RequestContext, ServiceContext, UserContext } from 
 import { executeIdempotently } from '../db/idempotency';
 import { runInTransaction } from '../db/transaction';
 import { authorizeRequest } from './authorization';
-import { parseRouteInput } from './input';
+import { getIdempotentCall, parseRouteInput } from './input';
 
 interface ContextByAccess {
   public: RequestContext;
@@ -92,7 +92,7 @@ export const handleCommand = <R extends Route & { access: 'user' | 'member' | 'a
 
   return handleHttp(route, async (requestContext, input, { request, response }) => {
     const params: Record<string, string> = input.params;
-    const call = { key: request.get('Idempotency-Key'), path: `${route.method} ${request.path}` };
+    const call = getIdempotentCall(request);
 
     const output = await runInTransaction(requestContext, async (context) => {
       await lockCallerAccess(

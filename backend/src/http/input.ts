@@ -2,6 +2,7 @@ import type { ParsedRouteInput, Route } from '@hourkin/domain/api/route';
 import { IdSchema } from '@hourkin/domain/fields';
 import type { Request } from 'express';
 import * as v from 'valibot';
+import type { IdempotentCall } from '../db/idempotency';
 import { ApiError } from '../errors';
 
 /** Every path parameter is a UUID. */
@@ -13,6 +14,11 @@ const getBody = ({ method, body }: Request): unknown => {
   if (method === 'PATCH') return body ?? {};
   return Object.fromEntries(Object.entries(body ?? {}).filter(([, value]) => value !== null));
 };
+
+export const getIdempotentCall = (request: Request): IdempotentCall => ({
+  key: request.get('Idempotency-Key'),
+  path: `${request.method} ${request.path}`,
+});
 
 /** Throws a 404 for a malformed path parameter and a ValiError for an invalid query or body. */
 export const parseRouteInput = <R extends Route>(

@@ -37,6 +37,21 @@ describe('requesting an e-mail change', () => {
     expect((await user.send(requestEmailChange, { body })).status).toBe(202);
   });
 
+  it('issues one code for calls with the same Idempotency-Key', async () => {
+    const user = await signInByCode(createEmail());
+    const body = { email: createEmail(), code: await requestCode(user.email) };
+    const sendRequest = () =>
+      user.call(requestEmailChange, { body }, { 'Idempotency-Key': 'change-1' });
+    const listCodes = () => server.runSql('SELECT id FROM email_codes ORDER BY id');
+    await sendRequest();
+    await server.waitForJobs();
+    const expectedCodes = await listCodes();
+
+    await sendRequest();
+
+    expect(await listCodes()).toEqual(expectedCodes);
+  });
+
   it("rejects another account's address", async () => {
     const [user, otherUser] = [await signUpUser(server.url), await signUpUser(server.url)];
     const body = { email: otherUser.email.toUpperCase(), password: user.password };
