@@ -30,11 +30,18 @@ interface PostViewRow
   event: EventViewRow | null;
 }
 
+/** Counts what `listReplies` lists. The stored count serves a caller who has blocked nobody. */
+const REPLY_COUNT_SQL = `
+  CASE WHEN p.reply_count > 0 AND EXISTS (SELECT FROM user_blocks WHERE blocker_id = $1)
+    THEN (SELECT count(*) FROM replies reply
+      WHERE reply.post_id = p.id AND ${buildNotBlockedSql('$1', 'reply.author_id')})
+    ELSE p.reply_count END`;
+
 /** `$1` is the caller's id. A CASE on a stored counter skips the subquery for most rows. */
 const buildPostsSql = (sourceSql: string): string => `
   SELECT p.id, p.author_id, author.display_name, author.avatar_key, p.type, p.body,
     p.committee_id, p.event_id, p.hidden, p.pinned_at IS NOT NULL AS is_pinned,
-    p.reply_count, p.thanks_count, p.created_at, p.edited_at,
+    ${REPLY_COUNT_SQL} AS reply_count, p.thanks_count, p.created_at, p.edited_at,
     ${buildMentionsSql('p')} AS mentions,
     ${buildAchievementSql('p')} AS achievement,
     CASE WHEN p.attachment_count > 0 THEN ${buildAttachmentsSql('p')} END AS attachments,

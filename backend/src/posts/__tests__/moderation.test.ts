@@ -101,6 +101,13 @@ describe('blocking', async () => {
     expect(await listFeedIds(priya)).toContain(id);
   });
 
+  test("leaves the blocked member's replies out of the count", async () => {
+    const post = await createPost(priya);
+    for (const author of [walter, priya])
+      await callPostRoute(author, 'createReply', post, { body: 'Hello' });
+    expect(await callPostRoute(blocker, 'getPost', post)).toMatchObject({ reply_count: 1 });
+  });
+
   test("removes the blocked member's replies and their notices", async () => {
     const post = await createPost(blocker);
     await callPostRoute(walter, 'createReply', post, { body: 'Hello' });
