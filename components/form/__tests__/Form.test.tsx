@@ -1,7 +1,10 @@
 import { DurationSchema, TitleSchema } from '@hourkin/domain/fields';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as v from 'valibot';
 import { Button } from '@/components/ui/Button';
+import { ToastViewport } from '@/components/ui/ToastViewport';
+import { ToastProvider } from '@/contexts/ToastContext';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { ApiError, createOfflineError } from '@/lib/api/errors';
 import { useDraftStore } from '@/lib/stores/drafts';
@@ -31,6 +34,14 @@ const TestForm = ({ onSubmit = () => {}, minutes = 60, ...options }) => {
   );
 };
 
+const Toasts = ({ children }) => (
+  <ToastProvider>
+    {children}
+    <ToastViewport />
+  </ToastProvider>
+);
+const renderWithToasts = (element) => render(element, { wrapper: Toasts });
+
 const getTitleInput = () => screen.getByLabelText('Title');
 const typeTitle = (text) => fireEvent.changeText(getTitleInput(), text);
 const flushTimers = () => act(() => jest.runAllTimersAsync());
@@ -39,7 +50,7 @@ const pressButton = async (name) => {
   await flushTimers();
 };
 const submitValidForm = async (props) => {
-  render(<TestForm {...props} />);
+  renderWithToasts(<TestForm {...props} />);
   typeTitle('  Garden ');
   await pressButton('Save');
 };
@@ -54,13 +65,13 @@ afterEach(() => jest.useRealTimers());
 
 describe('validation', () => {
   test('shows no error before the first submission', () => {
-    render(<TestForm />);
+    renderWithToasts(<TestForm />);
     typeTitle(' ');
     expect(screen.queryByText(REQUIRED_MESSAGE)).toBeNull();
   });
 
   test('shows an error until the field is corrected', async () => {
-    render(<TestForm />);
+    renderWithToasts(<TestForm />);
     await pressButton('Save');
     expect(screen.getByText(REQUIRED_MESSAGE)).toBeOnTheScreen();
     typeTitle('Garden');
@@ -69,7 +80,7 @@ describe('validation', () => {
 
   test('rejects unparsable hours', async () => {
     const onSubmit = jest.fn();
-    render(<TestForm onSubmit={onSubmit} />);
+    renderWithToasts(<TestForm onSubmit={onSubmit} />);
     typeTitle('Garden');
     fireEvent.changeText(screen.getByLabelText('Hours'), 'two');
     await pressButton('Save');
@@ -78,7 +89,7 @@ describe('validation', () => {
   });
 
   test('validateFields shows errors without a submission', async () => {
-    render(<TestForm />);
+    renderWithToasts(<TestForm />);
     await pressButton('Next');
     expect(screen.getByText(REQUIRED_MESSAGE)).toBeOnTheScreen();
   });
@@ -93,7 +104,7 @@ describe('submission', () => {
 
   test('submits once for a repeated return key in the last field', async () => {
     const onSubmit = jest.fn();
-    render(<TestForm onSubmit={onSubmit} />);
+    renderWithToasts(<TestForm onSubmit={onSubmit} />);
     typeTitle('Garden');
     fireEvent(screen.getByLabelText('Hours'), 'submitEditing');
     fireEvent(screen.getByLabelText('Hours'), 'submitEditing');
@@ -131,30 +142,37 @@ describe('submission', () => {
 
 describe('initial values', () => {
   test('follows new defaults while untouched', () => {
-    render(<TestForm />);
+    renderWithToasts(<TestForm />);
     screen.rerender(<TestForm minutes={120} />);
     expect(screen.getByLabelText('Hours')).toHaveDisplayValue('2.00');
   });
 
   test('keeps typed text when the defaults change', () => {
-    render(<TestForm />);
+    renderWithToasts(<TestForm />);
     typeTitle('Garden');
     screen.rerender(<TestForm minutes={120} />);
     expect(getTitleInput()).toHaveDisplayValue('Garden');
   });
 
   test('restores the draft after a remount', () => {
-    render(<TestForm draftName="request" />);
+    renderWithToasts(<TestForm draftName="request" />);
     typeTitle('Garden');
     screen.unmount();
-    render(<TestForm draftName="request" />);
+    renderWithToasts(<TestForm draftName="request" />);
     expect(getTitleInput()).toHaveDisplayValue('Garden');
+  });
+
+  test('reports a draft that the device cannot store', async () => {
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Quota exceeded'));
+    renderWithToasts(<TestForm draftName="request" />);
+    typeTitle('Garden');
+    expect(await screen.findByText(/could not keep a copy/)).toBeOnTheScreen();
   });
 
   test('deletes the draft after a successful submission', async () => {
     await submitValidForm({ draftName: 'request' });
     screen.unmount();
-    render(<TestForm draftName="request" />);
+    renderWithToasts(<TestForm draftName="request" />);
     expect(getTitleInput()).toHaveDisplayValue('');
   });
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as v from 'valibot';
 import { pressButton } from '@/components/__tests__/support';
+import { ToastProvider } from '@/contexts/ToastContext';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { InlineComposer } from '../InlineComposer';
 
@@ -20,7 +21,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('keeps the text that is typed while a message is being sent', async () => {
-  render(<SlowComposer />);
+  render(<SlowComposer />, { wrapper: ToastProvider });
   const input = screen.getByLabelText('Message');
   fireEvent.changeText(input, 'Is ten fine?');
   await pressButton('Send');

@@ -29,6 +29,8 @@ export const form = {
   star_word_5: 'Wonderful',
   draft: {
     restored: 'This is what you typed last time.',
+    notStored:
+      'This device could not keep a copy of what you typed. Finish before you close the app.',
     discard: 'Start again',
     discard_title: 'Start again?',
     discard_message: 'What you typed in this form will be cleared.',

@@ -33,6 +33,8 @@ export const form: Translation<typeof english> = {
   star_word_5: 'De maravilla',
   draft: {
     restored: 'Esto es lo que escribiste la última vez.',
+    notStored:
+      'Este dispositivo no pudo guardar una copia de lo que escribiste. Termina antes de cerrar la aplicación.',
     discard: 'Empezar de nuevo',
     discard_title: '¿Empezar de nuevo?',
     discard_message: 'Se borrará lo que escribiste en este formulario.',
