@@ -1,9 +1,8 @@
 import type { CommunityEvent } from '@hourkin/domain/api/events';
 import {
-  acceptsRsvps,
   canPerformAction,
   getDisplayType,
-  hasEnded,
+  isActionAvailable,
   isFundraising,
   isPublicStatus,
 } from '@hourkin/domain/events';
@@ -18,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useEventViewer } from '@/hooks/events/useEventViewer';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
 import type { QueryState } from '@/lib/api/queryState';
+import { useHasEnded } from '@/hooks/events/useHasEnded';
 import { AttendeesTile } from './AttendeesTile';
 import { DonationsTile } from './DonationsTile';
 import { EVENT_TYPE_ICONS } from './eventIcons';
@@ -37,11 +37,12 @@ interface EventDetailScreenProps {
 export const EventDetailScreen = ({ event, query }: EventDetailScreenProps) => {
   const { t } = useTranslation();
   const router = useRouter();
+  const hasEnded = useHasEnded(event);
   const viewer = useEventViewer();
   const { openSheet, getSheetProps } = useActiveSheet<EventSheetName | 'menu'>();
   const type = getDisplayType(event);
   const isPublic = isPublicStatus(event.status);
-  const canCancel = canPerformAction(viewer, 'cancel', event) && !hasEnded(event);
+  const canCancel = canPerformAction(viewer, 'cancel', event) && !hasEnded;
 
   const menuItems: (MenuItem | false)[] = [
     canPerformAction(viewer, 'edit', event) && {
@@ -70,7 +71,7 @@ export const EventDetailScreen = ({ event, query }: EventDetailScreenProps) => {
       onDecline={() => openSheet('decline')}
     />
   ) : (
-    acceptsRsvps(event) && <RsvpChoices event={event} />
+    !hasEnded && isActionAvailable('rsvp', event.status) && <RsvpChoices event={event} />
   );
 
   return (

@@ -1,5 +1,5 @@
 import type { CommunityEvent } from '@hourkin/domain/api/events';
-import { acceptsRsvps } from '@hourkin/domain/events';
+import { isActionAvailable } from '@hourkin/domain/events';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -9,6 +9,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/theme';
 import { useTextScale } from '@/contexts/TextScaleContext';
+import { useHasEnded } from '@/hooks/events/useHasEnded';
 import { formatAttendance } from './attendance';
 import { EventHeading } from './EventHeading';
 import { RsvpButton } from './RsvpButton';
@@ -23,6 +24,7 @@ const LINK_MIN_WIDTH = 180;
 export const EventInlineCard = ({ event }: EventInlineCardProps) => {
   const { t } = useTranslation();
   const { textScale } = useTextScale();
+  const hasEnded = useHasEnded(event);
   return (
     <Card variant="well">
       <Row isWrapping>
@@ -36,7 +38,9 @@ export const EventInlineCard = ({ event }: EventInlineCardProps) => {
             ) : null}
           </EventHeading>
         </Touchable>
-        {acceptsRsvps(event) && <RsvpButton event={event} style={styles.button} />}
+        {!hasEnded && isActionAvailable('rsvp', event.status) && (
+          <RsvpButton event={event} style={styles.button} />
+        )}
         {event.status === 'cancelled' && (
           <Tag label={t('events.statuses.cancelled')} tone="danger" />
         )}

@@ -1,8 +1,9 @@
 import type { CommunityEvent } from '@hourkin/domain/api/events';
-import { canPerformAction, hasEnded } from '@hourkin/domain/events';
+import { canPerformAction } from '@hourkin/domain/events';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '@/components/ui/Callout';
 import { useEventViewer } from '@/hooks/events/useEventViewer';
+import { useHasEnded } from '@/hooks/events/useHasEnded';
 
 interface EventNoticeProps {
   event: CommunityEvent;
@@ -20,12 +21,13 @@ const NOTICE_STYLES = {
 /** Explains why an event takes no answers. Renders nothing for an upcoming, published event. */
 export const EventNotice = ({ event }: EventNoticeProps) => {
   const { t } = useTranslation();
+  const hasEnded = useHasEnded(event);
   const viewer = useEventViewer();
 
   const getNoticeName = () => {
     if (canPerformAction(viewer, 'decide', event)) return 'review';
     if (event.status !== 'published') return event.status;
-    return hasEnded(event) ? 'ended' : null;
+    return hasEnded ? 'ended' : null;
   };
   const noticeName = getNoticeName();
   if (!noticeName) return null;
