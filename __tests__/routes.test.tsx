@@ -111,7 +111,8 @@ it.each(listRoutePatterns())('renders %s', async (pattern) => {
   await waitUntilLoaded();
 
   expect(screen.UNSAFE_queryAllByType(ErrorScreen).length).toBe(0);
-  expect(screen.UNSAFE_queryAllByType(QueryFallback).length).toBe(0);
+  // The other tabs mount and load after the first.
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(QueryFallback).length).toBe(0));
   expect(screen).toHavePathname(redirectPath ?? url);
   await waitFor(() => screen.queryByDisplayValue(text) ?? screen.getAllByText(text));
   expect([screen.toJSON()].flat().flatMap(listStringsOutsideText)).toEqual([]);

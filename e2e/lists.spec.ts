@@ -1,3 +1,4 @@
+import { postRoutes } from '@hourkin/domain/api/posts';
 import type { Page } from '@playwright/test';
 import { createOpenRequest } from '../dev/exchanges';
 import { test as base, expect } from './support/fixtures';
@@ -49,4 +50,25 @@ test('Back returns to the same scroll offset', async ({ listPage }) => {
   await listPage.getByRole('button', { name: 'Back' }).click();
 
   await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+});
+
+test('a row that grows moves the next row down', async ({
+  openAs,
+  testCommunity: { walter, params },
+}) => {
+  for (const body of ['Short', 'A long story. '.repeat(60)]) {
+    await walter.call(postRoutes.createPost, { params, body: { type: 'message', body } });
+  }
+  const page = await openAs(walter, '/feed');
+
+  await page.getByRole('button', { name: 'Read more' }).click();
+
+  const measureGap = () =>
+    page
+      .getByRole('article')
+      .evaluateAll(
+        ([first, second]) =>
+          second.getBoundingClientRect().top - first.getBoundingClientRect().bottom,
+      );
+  await expect.poll(measureGap).toBeGreaterThan(0);
 });

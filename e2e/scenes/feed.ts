@@ -36,6 +36,19 @@ export const scenes: Scene[] = [
     steps: (page) => page.getByRole('button', { name: 'Options for the post' }).click(),
   },
   {
+    name: 'block-author',
+    account: 'walter',
+    path: findPostPath('Repair café'),
+    steps: async (page) => {
+      await page.getByRole('button', { name: 'Options for the post' }).click();
+      await page
+        .getByRole('dialog')
+        .getByText(/^Block/)
+        .click();
+      await page.getByText('They are not told.').waitFor();
+    },
+  },
+  {
     name: 'thanks',
     account: 'priya',
     path: findPostPath('The beds'),

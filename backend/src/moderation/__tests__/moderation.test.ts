@@ -169,6 +169,20 @@ describe('removing reported content', () => {
     expect(await listNoticeKinds(server, walter, request)).toEqual(['cancelled_by_admin']);
   });
 
+  it("removes a request's notification from every inbox", async () => {
+    const request = await createOpenRequest(exchange);
+    const countNotifications = async () => {
+      await server.waitForJobs();
+      const sql = `SELECT id FROM notifications WHERE kind = 'request_created' AND subject_id = $1`;
+      return (await server.runSql(sql, [request.id])).length;
+    };
+    expect(await countNotifications()).toBeGreaterThan(0);
+
+    await removeContent(await sendReport(priya, 'request', request));
+
+    expect(await countNotifications()).toBe(0);
+  });
+
   it('is refused for a request that is no longer open', async () => {
     const report = await sendReport(priya, 'request', await createCompletedRequest(exchange));
 

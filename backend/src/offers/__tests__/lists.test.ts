@@ -67,3 +67,17 @@ it('lists a started class with participants as waiting on its teacher', async ()
 it('lists an unsettled class, but not an old settled one, as waiting on an attendee', async () => {
   expect(await listTitles(priya, 'waiting')).toEqual(['Held']);
 });
+
+it('lists a class that was settled this week as waiting only on attendees without a review', async () => {
+  const other = await createClassCommunity(server);
+  const { id } = await createHeldClass(other.options);
+  await other.walter.call(offerRoutes.reviewOffer, { params: { id }, body: { stars: 5 } });
+  await server.runSql(
+    `UPDATE class_offers SET starts_at = now() - interval '30 days' WHERE id = $1`,
+    [id],
+  );
+  const input = { params: other.params, query: { filter: 'waiting' } };
+
+  expect((await other.priya.call(offerRoutes.listOffers, input)).items).toMatchObject([{ id }]);
+  expect((await other.walter.call(offerRoutes.listOffers, input)).items).toEqual([]);
+});
