@@ -9,7 +9,6 @@ import { sendCodeMail } from '../auth/signInMail';
 import { getUser } from '../auth/users';
 import type { UserContext } from '../context';
 import { isUniqueViolation } from '../db/errorCodes';
-import { executeIdempotently, isCompletedCall, type IdempotentCall } from '../db/idempotency';
 import { runInTransaction } from '../db/transaction';
 import { ApiError } from '../errors';
 import { requireIdentityProof } from './identity';
@@ -19,24 +18,10 @@ const buildCodeScope = ({ userId }: UserContext, email: string) => ({
   purpose: `change-email:${userId}`,
 });
 
-const sendChangeCode = async (context: UserContext, email: string): Promise<void> => {
-  const code = await issueEmailCode(context, buildCodeScope(context, email));
-  await sendCodeMail(context, {
-    email,
-    code,
-    language: context.language,
-    template: 'change_email',
-  });
-};
-
 export const requestEmailChange = async (
   context: UserContext,
   { email, ...proof }: RouteBody<typeof accountRoutes.requestEmailChange>,
-  call: IdempotentCall,
 ): Promise<void> => {
-  // The first call has spent a mailed proof, so a repeat must not check it.
-  if (await isCompletedCall(context, call)) return;
-
   // Checked before the proof, so that a rejected address does not spend a mailed code.
   const existingUser = await context.db.findOneBy(UserEntity, { email });
   if (existingUser) {
@@ -48,13 +33,13 @@ export const requestEmailChange = async (
   await requireIdentityProof(context, proof);
   await consumeMailRateLimit(context, email);
 
-  // The mail is sent inside the transaction, so that a failure to send leaves the key unused.
-  await runInTransaction(context, (transactionContext) =>
-    executeIdempotently(transactionContext, call, async () => {
-      await sendChangeCode(transactionContext, email);
-      return context.userId;
-    }),
-  );
+  const code = await issueEmailCode(context, buildCodeScope(context, email));
+  await sendCodeMail(context, {
+    email,
+    code,
+    language: context.language,
+    template: 'change_email',
+  });
 };
 
 const updateEmail = async (context: UserContext, email: string): Promise<User> => {

@@ -1,6 +1,7 @@
 import { accountRoutes } from '@hourkin/domain/api/account';
 import { getSuccessStatus } from '@hourkin/domain/api/route';
 import { revokeAllSessions, revokeSession } from '../auth/sessions';
+import { executeOnceOutsideTransaction } from '../db/idempotency';
 import { handleCommand, handleHttp, handleJson, type RouteHandler } from '../http/handlers';
 import { getIdempotentCall } from '../http/input';
 import { exportAccount } from './dataExport';
@@ -23,7 +24,9 @@ export const accountHandlers: RouteHandler[] = [
 
   // These open their own transactions, because the count of a wrong code must survive the error.
   handleHttp(accountRoutes.requestEmailChange, async (context, { body }, { request, response }) => {
-    await requestEmailChange(context, body, getIdempotentCall(request));
+    await executeOnceOutsideTransaction(context, getIdempotentCall(request), () =>
+      requestEmailChange(context, body),
+    );
     response.status(getSuccessStatus(accountRoutes.requestEmailChange)).end();
   }),
   handleJson(accountRoutes.confirmEmailChange, (context, { body }) =>

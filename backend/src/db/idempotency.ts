@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import type { UserContext } from '../context';
 import { ApiError } from '../errors';
 import { defineQuery } from './query';
+import { runInTransaction } from './transaction';
 
 export const IDEMPOTENCY_KEY_LIFETIME_DAYS = 30;
 const KEY_MAX_LENGTH = 255;
@@ -20,14 +22,7 @@ const storeResourceId = defineQuery(
   'UPDATE idempotency_keys SET resource_id = $3 WHERE user_id = $1 AND key = $2',
 );
 
-const selectKey = defineQuery<{ key: string }>(
-  'SELECT key FROM idempotency_keys WHERE user_id = $1 AND key = $2 AND request_path = $3',
-);
-
-export const isCompletedCall = async (
-  { db, userId }: UserContext,
-  { key, path }: IdempotentCall,
-): Promise<boolean> => (await selectKey(db, [userId, key, path])).length > 0;
+const deleteKey = defineQuery('DELETE FROM idempotency_keys WHERE user_id = $1 AND key = $2');
 
 /**
  * Runs `execute` at most once per user and key, and returns the resource id of the first run.
@@ -50,4 +45,27 @@ export const executeIdempotently = async (
   const resourceId = await execute();
   await storeResourceId(db, [userId, key, resourceId]);
   return resourceId;
+};
+
+/**
+ * Like `executeIdempotently`, for work that must not run in a transaction, such as an SMTP call.
+ * The key is committed first, and deleted if `execute` throws.
+ */
+export const executeOnceOutsideTransaction = async (
+  context: UserContext,
+  call: IdempotentCall,
+  execute: () => Promise<void>,
+): Promise<void> => {
+  const attemptId = randomUUID();
+  const firstAttemptId = await runInTransaction(context, (transactionContext) =>
+    executeIdempotently(transactionContext, call, () => Promise.resolve(attemptId)),
+  );
+  if (firstAttemptId !== attemptId) return;
+
+  try {
+    await execute();
+  } catch (error) {
+    await deleteKey(context.db, [context.userId, call.key]);
+    throw error;
+  }
 };

@@ -52,6 +52,22 @@ describe('requesting an e-mail change', () => {
     expect(await listCodes()).toEqual(expectedCodes);
   });
 
+  it('leaves the Idempotency-Key of a rejected call unused', async () => {
+    const user = await signUpUser(server.url);
+    const email = createEmail();
+    const sendRequest = (password) =>
+      user.send(
+        requestEmailChange,
+        { body: { email, password } },
+        { 'Idempotency-Key': 'change-1' },
+      );
+    await sendRequest('wrong password');
+
+    await sendRequest(user.password);
+
+    expect(await server.mailbox.waitForCode(email)).toMatch(/^\d{8}$/);
+  });
+
   it("rejects another account's address", async () => {
     const [user, otherUser] = [await signUpUser(server.url), await signUpUser(server.url)];
     const body = { email: otherUser.email.toUpperCase(), password: user.password };
