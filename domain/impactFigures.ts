@@ -31,9 +31,11 @@ export const listImpactFigures = (
     median_wait_minutes === null
       ? UNDEFINED_FIGURE
       : formatInLargestUnit(median_wait_minutes, formatWait);
-  const raisedAmounts = [report, ...report.other_currency_totals].map(
-    ({ currency, raised_amount }) =>
-      raised_amount.toLocaleString(locale, { style: 'currency', currency }),
+  const otherTotals = report.other_currency_totals;
+  const totals =
+    report.raised_amount === 0 && otherTotals.length > 0 ? otherTotals : [report, ...otherTotals];
+  const raisedAmounts = totals.map(({ currency, raised_amount }) =>
+    raised_amount.toLocaleString(locale, { style: 'currency', currency }),
   );
 
   return [

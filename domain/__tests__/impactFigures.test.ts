@@ -40,3 +40,8 @@ test.each([
 ])('a median wait of %s minutes is %s', (median_wait_minutes, expectedValue) => {
   expect(getFigureValue('usualWait', { median_wait_minutes })).toBe(expectedValue);
 });
+
+test('money that was raised only in an earlier currency is shown without a zero', () => {
+  const other_currency_totals = [{ currency: 'EUR', raised_amount: 12 }];
+  expect(getFigureValue('moneyRaised', { other_currency_totals })).toBe('€12.00');
+});
