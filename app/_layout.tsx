@@ -3,8 +3,8 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { SplashView } from '@/components/brand/SplashView';
-import { loadAccountScreens } from '@/components/navigation/AccountScreensLoader';
 import { ScreenStack } from '@/components/navigation/ScreenStack';
+import { useAppStartup } from '@/components/navigation/useAppStartup';
 import { SystemAppearance } from '@/components/ui/SystemAppearance';
 import { ToastViewport } from '@/components/ui/ToastViewport';
 import { fontAssets } from '@/constants/theme';
@@ -13,7 +13,6 @@ import { ThemeProvider } from '@/contexts/ThemeContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { useCrashReports } from '@/hooks/useCrashReports';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
-import { restoreSession, useHasSession, useSessionStore } from '@/lib/stores/session';
 
 export { ErrorScreen as ErrorBoundary } from '@/components/ui/ErrorScreen';
 
@@ -21,19 +20,10 @@ void SplashScreen.preventAutoHideAsync();
 
 const RootLayout = () => {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isSessionRestored = useSessionStore((state) => state.isRestored);
+  const isStartupComplete = useAppStartup();
   const isLanguageReady = useLanguageSync();
-  const isReady = isSessionRestored && isLanguageReady && (areFontsLoaded || fontError !== null);
-  const hasSession = useHasSession();
+  const isReady = isStartupComplete && isLanguageReady && (areFontsLoaded || fontError !== null);
   useCrashReports();
-
-  useEffect(() => {
-    void restoreSession();
-  }, []);
-
-  useEffect(() => {
-    if (hasSession) void loadAccountScreens();
-  }, [hasSession]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();

@@ -106,6 +106,18 @@ test('a sign-in page that stays open across a release moves to the new one', asy
   }
 });
 
+test('a deep link opens after the first download of its script fails', async ({
+  createPage,
+  testCommunity,
+}) => {
+  const page = await createPage(testCommunity.walter.token);
+  await page.route('**/accountScreens-*.js', (route) => route.abort(), { times: 1 });
+
+  await page.goto('/profile/ledger', { waitUntil: 'commit' });
+
+  await expectScreen(page, 'Ledger');
+});
+
 test('the app loads nothing from another host, and no Sentry without a DSN', async ({
   createPage,
   server,

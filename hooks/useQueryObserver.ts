@@ -3,8 +3,9 @@ import { use, useEffect } from 'react';
 import { observeQuery, prefetchQuery, type Query } from '@/lib/api/queries';
 
 /**
- * Observes `query` while the screen is focused. It uses listeners because `useIsFocused` renders
- * the caller again at every navigation, and `useFocusEffect` does so after every mount.
+ * Observes `query` while the screen is focused, and prefetches it for an unfocused screen. It uses
+ * listeners because `useIsFocused` renders the caller again at every navigation, and
+ * `useFocusEffect` does so after every mount.
  */
 export const useQueryObserver = (query: Query | null): void => {
   const navigation = use(NavigationContext);
@@ -21,7 +22,7 @@ export const useQueryObserver = (query: Query | null): void => {
     };
 
     if (!navigation || navigation.isFocused()) handleFocus();
-    else prefetchQuery(query);
+    else void prefetchQuery(query);
     const removeFocusListener = navigation?.addListener('focus', handleFocus);
     const removeBlurListener = navigation?.addListener('blur', handleBlur);
     return () => {

@@ -13,7 +13,7 @@ interface AccountScreensLoaderProps {
 }
 
 // A store instead of Suspense, whose fallback React keeps on screen for at least 300 ms.
-const useAccountScreensStore = create<AccountScreensState>(() => ({}));
+export const useAccountScreensStore = create<AccountScreensState>(() => ({}));
 
 export const loadAccountScreens = async (): Promise<void> => {
   try {
@@ -23,10 +23,9 @@ export const loadAccountScreens = async (): Promise<void> => {
   }
 };
 
-/** Renders `children` once `loadAccountScreens` has succeeded, and throws its error otherwise. */
+/** Renders `children` once `loadAccountScreens` has succeeded. */
 export const AccountScreensLoader = ({ children }: AccountScreensLoaderProps) => {
-  const { screens, error } = useAccountScreensStore();
-  if (error) throw error;
+  const { screens } = useAccountScreensStore();
   return screens ? children : <SplashView />;
 };
 

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { renderLocalizedScreen } from './LocalizedScreen';
 import { usePendingTab } from './pendingTab';
 import { ScreenVisibility } from './ScreenVisibility';
@@ -28,7 +29,8 @@ export const TabNavigator = () => {
 
   return (
     <Tabs
-      backBehavior="history"
+      // A browser's Back returns through every visit; Android's skips a tab's earlier visits.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       screenLayout={(props) => (
         <TabScene name={props.route.name}>{renderLocalizedScreen(props)}</TabScene>
       )}

@@ -1,5 +1,6 @@
 import type { Post } from '@hourkin/domain/api/posts';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useRef, useState } from 'react';
 import { useCurrentCommunity, useCurrentUser } from '@/contexts/AccountContext';
 import { usePostList, type PostFilter } from './usePostLists';
 
@@ -24,12 +25,14 @@ export const useFeed = (filter: PostFilter, isScrolledToTop: () => boolean) => {
   const revealNewPosts = () => setPosition(null);
 
   // A list opens from the cache, and its first response replaces it unless reading has begun.
-  const revealFirstResponse = useEffectEvent(() =>
-    query.refetch().then(() => {
+  const openedListKeyRef = useRef<string>(null);
+  useFocusEffect(() => {
+    if (openedListKeyRef.current === listKey) return;
+    openedListKeyRef.current = listKey;
+    void query.refetch().then(() => {
       if (isScrolledToTop()) revealNewPosts();
-    }),
-  );
-  useEffect(() => void revealFirstResponse(), [listKey]);
+    });
+  });
 
   const isRevealed = (post: Post) =>
     !position || post.created_at <= position.createdAt || post.author_id === user.id;

@@ -13,7 +13,7 @@ import {
 } from '@/lib/stores/cache';
 import { useSessionStore } from '@/lib/stores/session';
 import { callRoute } from './client';
-import { hasStatus } from './errors';
+import { hasStatus, isOfflineError } from './errors';
 import { appendPage, replaceFirstPage } from './pages';
 
 /** A screen that regains focus refetches data older than this, even if no change was announced. */
@@ -140,13 +140,23 @@ export const fetchNextPage = async (query: Query): Promise<void> => {
   if (query.pendingPage === pendingPage) query.pendingPage = undefined;
 };
 
-/** Fetches `query` only if it has no cached data, however stale. */
-export const prefetchQuery = (query: Query): void => {
-  if (!useCacheStore.getState().entries[query.url]) void fetchQuery(query);
+/** Fetches `query` for the current session, unless it has cached data of any age. */
+export const prefetchQuery = async (query: Query): Promise<void> => {
+  const { token } = useSessionStore.getState();
+  if (!token || useCacheStore.getState().entries[query.url]) return;
+  await fetchQuery(query);
+
+  // A write may have discarded the response.
+  const hasFailed = useCacheStore.getState().errors[query.url] !== undefined;
+  if (!hasFailed && useSessionStore.getState().token === token) await prefetchQuery(query);
 };
 
 /** Keeps `query` fresh until the returned function is called. */
 export const observeQuery = (query: Query): (() => void) => {
+  // The connection may have returned while nothing observed the query.
+  const error = useCacheStore.getState().errors[query.url];
+  if (query.observerCount === 0 && isOfflineError(error)) storeError(query.url, undefined);
+
   query.observerCount += 1;
   if (Date.now() >= query.staleAt) void fetchQuery(query);
   return () => {

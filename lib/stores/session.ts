@@ -11,7 +11,6 @@ import { loadDrafts } from './drafts';
 type SessionEndReason = 'expired' | 'signedOut';
 
 interface SessionState {
-  isRestored: boolean;
   token: string | null;
   selectedCommunityId: string | null;
   /** The community that the user lost while it was selected, until they select another. */
@@ -21,7 +20,6 @@ interface SessionState {
 }
 
 export const useSessionStore = create<SessionState>(() => ({
-  isRestored: false,
   token: null,
   selectedCommunityId: null,
   lostCommunityName: null,
@@ -32,7 +30,7 @@ export const useHasSession = (): boolean => useSessionStore((state) => state.tok
 
 /**
  * Loads the token, the cache and the drafts from the device at start-up. A value that cannot be
- * read counts as absent, because the splash screen stays until `isRestored` is set.
+ * read counts as absent, because the splash screen stays until this resolves.
  */
 export const restoreSession = async (): Promise<void> => {
   const [token, selectedCommunityId] = await Promise.all([
@@ -41,7 +39,7 @@ export const restoreSession = async (): Promise<void> => {
     loadDrafts().catch(() => undefined),
   ]);
   if (token) await openCache(token);
-  useSessionStore.setState({ isRestored: true, token, selectedCommunityId });
+  useSessionStore.setState({ token, selectedCommunityId });
 };
 
 export const selectCommunity = (communityId: string | null): void => {

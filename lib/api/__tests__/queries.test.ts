@@ -1,7 +1,14 @@
 import { resetCache, useCacheStore } from '@/lib/stores/cache';
 import { useSessionStore } from '@/lib/stores/session';
 import { sendCommand } from '../commands';
-import { fetchNextPage, fetchQuery, getQuery, invalidateQueries, observeQuery } from '../queries';
+import {
+  fetchNextPage,
+  fetchQuery,
+  getQuery,
+  invalidateQueries,
+  observeQuery,
+  prefetchQuery,
+} from '../queries';
 import { createErrorBody, interceptFetch, noteRoutes } from './support';
 
 const firstNote = { id: '1', text: 'first' };
@@ -70,6 +77,17 @@ test('a response for an earlier session is not cached', async () => {
   await calls[0].respond({ items: [firstNote], next_cursor: null });
 
   expect(getCachedItems()).toBeUndefined();
+});
+
+test('a prefetch repeats when a write discards its response', async () => {
+  void prefetchQuery(listQuery);
+
+  void sendCommand(noteRoutes.update, { params });
+  await calls[1].respond(editedNote);
+  await calls[0].respond({ items: [firstNote], next_cursor: null });
+  await calls[2].respond({ items: [editedNote], next_cursor: null });
+
+  expect(getCachedItems()).toEqual([editedNote]);
 });
 
 test('a 404 removes the resource from cached lists', async () => {

@@ -13,7 +13,7 @@ test('starts signed out when the token cannot be read', async () => {
 
   await restoreSession();
 
-  expect(useSessionStore.getState()).toMatchObject({ isRestored: true, token: null });
+  expect(useSessionStore.getState()).toMatchObject({ token: null });
 });
 
 test('starts signed in when the drafts cannot be read', async () => {
@@ -21,7 +21,7 @@ test('starts signed in when the drafts cannot be read', async () => {
 
   await restoreSession();
 
-  expect(useSessionStore.getState()).toMatchObject({ isRestored: true, token: 'token' });
+  expect(useSessionStore.getState()).toMatchObject({ token: 'token' });
 });
 
 test('deletes the token when the cache cannot be deleted', async () => {
