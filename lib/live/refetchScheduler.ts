@@ -1,7 +1,9 @@
 import type { ChangeKind } from '@hourkin/domain/changes';
 import { invalidateQueries } from '@/lib/api/queries';
 
-const MAX_REFETCH_DELAY_MS = 800;
+/** Longer than the changes of one commit take to arrive. */
+const MIN_REFETCH_DELAY_MS = 150;
+const REFETCH_JITTER_MS = 650;
 
 const pendingKinds = new Set<ChangeKind>();
 
@@ -16,6 +18,6 @@ const refetchPendingKinds = (): void => {
  */
 export const scheduleRefetch = (kind: ChangeKind): void => {
   if (pendingKinds.size === 0)
-    setTimeout(refetchPendingKinds, Math.random() * MAX_REFETCH_DELAY_MS);
+    setTimeout(refetchPendingKinds, MIN_REFETCH_DELAY_MS + Math.random() * REFETCH_JITTER_MS);
   pendingKinds.add(kind);
 };

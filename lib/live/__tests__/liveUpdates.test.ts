@@ -129,7 +129,7 @@ describe('a change', () => {
   it('is refetched after a random delay', async () => {
     Math.random.mockReturnValue(0.5);
     streams[0].sendChange('post');
-    await advanceTime(399);
+    await advanceTime(474);
     expect(fetch).not.toHaveBeenCalled();
     await advanceTime(1);
     expect(fetch).toHaveBeenCalledTimes(1);
