@@ -1,7 +1,17 @@
-import { In, IsNull } from 'typeorm';
+import { In } from 'typeorm';
 import type { CommunityScope } from '../context';
+import { defineQuery } from '../db/query';
 import { applyCancellation, applyDecline, applyWithdrawal } from './assignment';
 import { RequestEntity } from './entities';
+
+/** The statuses are literals, so that the plan can use the partial indexes. */
+const lockUnfinishedRequestIds = defineQuery<{ id: string }>(`
+  SELECT id FROM requests
+  WHERE community_id = $1 AND (
+    (requester_id = $2 AND status IN ('open', 'accepted'))
+    OR (volunteer_id = $2 AND status = 'accepted')
+    OR (addressee_id = $2 AND status = 'open' AND declined_at IS NULL))
+  ORDER BY id FOR UPDATE`);
 
 /**
  * For a member who leaves or is removed: cancels their open and accepted requests, reopens those
@@ -12,15 +22,10 @@ export const releaseMemberRequests = async (
   scope: CommunityScope,
   userId: string,
 ): Promise<void> => {
-  const community_id = scope.communityId;
+  const rows = await lockUnfinishedRequestIds(scope.db, [scope.communityId, userId]);
   const requests = await scope.db.find(RequestEntity, {
-    where: [
-      { community_id, requester_id: userId, status: In(['open', 'accepted']) },
-      { community_id, volunteer_id: userId, status: 'accepted' },
-      { community_id, addressee_id: userId, status: 'open', declined_at: IsNull() },
-    ],
+    where: { id: In(rows.map((row) => row.id)) },
     order: { id: 'ASC' },
-    lock: { mode: 'pessimistic_write' },
   });
 
   for (const request of requests) {

@@ -11,7 +11,7 @@ import { postsMigration } from './10-posts';
 import { moderationMigration } from './11-moderation';
 import { jobsMigration } from './12-jobs';
 import { totalsMigration } from './13-totals';
-import { seatIndexesMigration } from './14-seats';
+import { memberIndexesMigration } from './14-memberIndexes';
 import { donationCurrencyMigration } from './15-donationCurrency';
 
 export const migrations = [
@@ -28,6 +28,6 @@ export const migrations = [
   moderationMigration,
   jobsMigration,
   totalsMigration,
-  seatIndexesMigration,
+  memberIndexesMigration,
   donationCurrencyMigration,
 ];
