@@ -34,6 +34,8 @@ export const startMailbox = async ({ onMail }: { onMail?: (mail: ReceivedMail) =
     },
   });
   await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
+  // A sender that is killed during a mail resets its connection, which SMTPServer emits as an error.
+  smtpServer.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
   const { port } = smtpServer.server.address() as AddressInfo;
 
   /** Removes and returns the oldest unread mail to `address`, waiting for one if necessary. */
