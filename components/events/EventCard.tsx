@@ -1,11 +1,11 @@
 import type { CommunityEvent } from '@hourkin/domain/api/events';
-import { isActionAvailable, isFundraising } from '@hourkin/domain/events';
+import { isFundraising } from '@hourkin/domain/events';
 import { StyleSheet } from 'react-native';
 import { AvatarStack } from '@/components/ui/AvatarStack';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useHasEnded } from '@/hooks/events/useHasEnded';
+import { useAcceptsRsvps } from '@/hooks/events/useAcceptsRsvps';
 import { formatAttendance } from './attendance';
 import { EventCalendarButton } from './EventCalendarButton';
 import { EventSummary } from './EventSummary';
@@ -18,7 +18,7 @@ interface EventCardProps {
 }
 
 export const EventCard = ({ event, hasActions = false }: EventCardProps) => {
-  const hasEnded = useHasEnded(event);
+  const canRsvp = useAcceptsRsvps(event);
   const attendance = isFundraising(event) ? null : formatAttendance(event);
 
   const attendees = attendance ? (
@@ -30,7 +30,7 @@ export const EventCard = ({ event, hasActions = false }: EventCardProps) => {
     </Row>
   ) : null;
 
-  const actions = hasActions && !hasEnded && isActionAvailable('rsvp', event.status) && (
+  const actions = hasActions && canRsvp && (
     // The key resets the buttons' state when a list recycles this card for another event.
     <Row key={event.id} isWrapping>
       <RsvpButton event={event} hasIcon style={styles.action} />

@@ -2,7 +2,6 @@ import type { CommunityEvent } from '@hourkin/domain/api/events';
 import {
   canPerformAction,
   getDisplayType,
-  isActionAvailable,
   isFundraising,
   isPublicStatus,
 } from '@hourkin/domain/events';
@@ -17,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { useEventViewer } from '@/hooks/events/useEventViewer';
 import { useActiveSheet } from '@/hooks/useActiveSheet';
 import type { QueryState } from '@/lib/api/queryState';
+import { useAcceptsRsvps } from '@/hooks/events/useAcceptsRsvps';
 import { useHasEnded } from '@/hooks/events/useHasEnded';
 import { AttendeesTile } from './AttendeesTile';
 import { DonationsTile } from './DonationsTile';
@@ -38,6 +38,7 @@ export const EventDetailScreen = ({ event, query }: EventDetailScreenProps) => {
   const { t } = useTranslation();
   const router = useRouter();
   const hasEnded = useHasEnded(event);
+  const canRsvp = useAcceptsRsvps(event);
   const viewer = useEventViewer();
   const { openSheet, getSheetProps } = useActiveSheet<EventSheetName | 'menu'>();
   const type = getDisplayType(event);
@@ -71,7 +72,7 @@ export const EventDetailScreen = ({ event, query }: EventDetailScreenProps) => {
       onDecline={() => openSheet('decline')}
     />
   ) : (
-    !hasEnded && isActionAvailable('rsvp', event.status) && <RsvpChoices event={event} />
+    canRsvp && <RsvpChoices event={event} />
   );
 
   return (

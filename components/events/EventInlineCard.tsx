@@ -1,5 +1,4 @@
 import type { CommunityEvent } from '@hourkin/domain/api/events';
-import { isActionAvailable } from '@hourkin/domain/events';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -9,7 +8,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii } from '@/constants/theme';
 import { useTextScale } from '@/contexts/TextScaleContext';
-import { useHasEnded } from '@/hooks/events/useHasEnded';
+import { useAcceptsRsvps } from '@/hooks/events/useAcceptsRsvps';
 import { formatAttendance } from './attendance';
 import { EventHeading } from './EventHeading';
 import { RsvpButton } from './RsvpButton';
@@ -24,7 +23,7 @@ const LINK_MIN_WIDTH = 180;
 export const EventInlineCard = ({ event }: EventInlineCardProps) => {
   const { t } = useTranslation();
   const { textScale } = useTextScale();
-  const hasEnded = useHasEnded(event);
+  const canRsvp = useAcceptsRsvps(event);
   return (
     <Card variant="well">
       <Row isWrapping>
@@ -38,9 +37,7 @@ export const EventInlineCard = ({ event }: EventInlineCardProps) => {
             ) : null}
           </EventHeading>
         </Touchable>
-        {!hasEnded && isActionAvailable('rsvp', event.status) && (
-          <RsvpButton event={event} style={styles.button} />
-        )}
+        {canRsvp && <RsvpButton event={event} style={styles.button} />}
         {event.status === 'cancelled' && (
           <Tag label={t('events.statuses.cancelled')} tone="danger" />
         )}
