@@ -1,8 +1,13 @@
 import { accountRoutes } from '@hourkin/domain/api/account';
-import { getSuccessStatus } from '@hourkin/domain/api/route';
 import { revokeAllSessions, revokeSession } from '../auth/sessions';
 import { executeOnceOutsideTransaction } from '../db/idempotency';
-import { handleCommand, handleHttp, handleJson, type RouteHandler } from '../http/handlers';
+import {
+  handleCommand,
+  handleHttp,
+  handleJson,
+  sendOutput,
+  type RouteHandler,
+} from '../http/handlers';
 import { getIdempotentCall } from '../http/input';
 import { exportAccount } from './dataExport';
 import { deleteAccount } from './deletion';
@@ -27,7 +32,7 @@ export const accountHandlers: RouteHandler[] = [
     await executeOnceOutsideTransaction(context, getIdempotentCall(request), () =>
       requestEmailChange(context, body),
     );
-    response.status(getSuccessStatus(accountRoutes.requestEmailChange)).end();
+    sendOutput(accountRoutes.requestEmailChange, response, undefined);
   }),
   handleJson(accountRoutes.confirmEmailChange, (context, { body }) =>
     confirmEmailChange(context, body),

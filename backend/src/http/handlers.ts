@@ -30,7 +30,7 @@ export interface RouteHandler {
   respond: (services: ServiceContext, http: HttpExchange) => Promise<void>;
 }
 
-const sendOutput = (route: Route, response: Response, output: unknown): void => {
+export const sendOutput = (route: Route, response: Response, output: unknown): void => {
   response.status(getSuccessStatus(route));
   if (route.output) response.json(output);
   else response.end();

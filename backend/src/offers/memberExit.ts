@@ -3,22 +3,22 @@ import type { CommunityScope } from '../context';
 import { defineQuery } from '../db/query';
 import { markOfferCancelled } from './editing';
 import { lockOffer } from './lockedOffer';
+import { IS_UNHELD_SQL } from './queries';
 import { releaseSeat } from './seats';
-
-const IS_UNHELD_SQL = `community_id = $1 AND status IN ('open', 'full')`;
 
 /** The FROM clause of member $2's seats in the unheld classes of community $1. */
 export const UNHELD_SEATS_SQL = `class_seats
   WHERE member_id = $2 AND NOT attended
-    AND (SELECT ${IS_UNHELD_SQL} FROM class_offers WHERE id = offer_id)`;
+    AND (SELECT community_id = $1 AND ${IS_UNHELD_SQL} FROM class_offers o WHERE id = offer_id)`;
 
 /** The FROM clause of the unheld classes that member $2 teaches in community $1. */
-export const UNHELD_TAUGHT_OFFERS_SQL = `class_offers WHERE teacher_id = $2 AND ${IS_UNHELD_SQL}`;
+export const UNHELD_TAUGHT_OFFERS_SQL = `class_offers o
+  WHERE teacher_id = $2 AND community_id = $1 AND ${IS_UNHELD_SQL}`;
 
 /** The status is repeated, because PostgreSQL rechecks only the outer WHERE after a lock wait. */
 const lockUnheldOfferIds = defineQuery<{ id: string }>(`
-  SELECT id FROM class_offers
-  WHERE status IN ('open', 'full') AND id = ANY (ARRAY(
+  SELECT id FROM class_offers o
+  WHERE ${IS_UNHELD_SQL} AND id = ANY (ARRAY(
     SELECT id FROM ${UNHELD_TAUGHT_OFFERS_SQL} UNION SELECT offer_id FROM ${UNHELD_SEATS_SQL}))
   ORDER BY id FOR UPDATE`);
 

@@ -40,7 +40,7 @@ interface OfferViewRow extends Omit<Offer, DerivedField> {
 
 // In every query of this module, $1 is the community's id and $2 is the viewer's id.
 
-const IS_UNHELD_SQL = `o.status IN ('open', 'full')`;
+export const IS_UNHELD_SQL = `o.status IN ('open', 'full')`;
 const IS_UPCOMING_SQL = `${IS_UNHELD_SQL} AND o.starts_at + o.minutes * interval '1 minute' > now()`;
 /** No upcoming class starts earlier. As a bound, it lets an index skip the past classes. */
 const EARLIEST_UPCOMING_START_SQL = `now() - interval '${DURATION_MAX_MINUTES} minutes'`;
