@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import type { Tab } from './tabs';
 
@@ -9,6 +10,9 @@ export const usePendingTab = create<Tab['name'] | null>(() => null);
  * navigation renders every enclosing navigator again, which takes longer than showing the tab.
  */
 export const showTabBeforeNavigating = (name: Tab['name'], navigate: () => void): void => {
+  // Phones detach an unfocused tab, so only the navigation can show it.
+  if (Platform.OS !== 'web') return navigate();
+
   usePendingTab.setState(name);
   requestAnimationFrame(() =>
     setTimeout(() => {

@@ -23,15 +23,16 @@ const loadStartupData = async (): Promise<void> => {
 export const useAppStartup = (): boolean => {
   const [isComplete, setIsComplete] = useState(false);
   const hasSession = useHasSession();
-  const error = useAccountScreensStore((state) => state.error);
+  const { screens, error } = useAccountScreensStore();
+  const hasSignedInWithoutScreens = isComplete && hasSession && !screens;
 
   useEffect(() => {
     void loadStartupData().then(() => setIsComplete(true));
   }, []);
 
   useEffect(() => {
-    if (hasSession) void loadAccountScreens();
-  }, [hasSession]);
+    if (hasSignedInWithoutScreens) void loadAccountScreens();
+  }, [hasSignedInWithoutScreens]);
 
   if (error) throw error;
   return isComplete;
