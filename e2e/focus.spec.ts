@@ -14,7 +14,10 @@ const getRailLink = (page: Page, name: string) =>
 
 const test = base.extend({
   page: async ({ openAs, testCommunity }, use) => {
-    const page = await openAs(testCommunity.walter, '/profile', { viewport: DESKTOP_VIEWPORT });
+    const page = await openAs(testCommunity.walter, '/profile', {
+      viewport: DESKTOP_VIEWPORT,
+      reducedMotion: 'no-preference',
+    });
     await expect(getTitle(page, 'Profile')).toBeVisible();
     await use(page);
   },

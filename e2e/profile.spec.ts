@@ -36,9 +36,7 @@ test('closing a request shows the new balance to both parties', async ({
   createPage,
   testCommunity: { community, walter, priya },
 }) => {
-  const volunteerPage = await openProfile(
-    await createPage(priya.token, { reducedMotion: 'reduce' }),
-  );
+  const volunteerPage = await openProfile(await createPage(priya.token));
   const requesterPage = await openProfile(await createPage(walter.token));
 
   await completeExchange({ communityId: community.id, requester: walter, volunteer: priya });

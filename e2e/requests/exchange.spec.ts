@@ -108,7 +108,7 @@ test('a whole exchange works by keyboard alone, with 1,5 typed as hours', async 
   exchange,
   openAs,
 }) => {
-  const options = { viewport: DESKTOP_VIEWPORT, reducedMotion: 'reduce' } as const;
+  const options = { viewport: DESKTOP_VIEWPORT };
   const requesterPage = await openAs(exchange.requester, '/requests/new', options);
   const volunteerPage = await openAs(exchange.volunteer, '/requests', options);
   const reviewByKeyboard = async (page: Page) => {

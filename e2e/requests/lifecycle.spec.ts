@@ -53,7 +53,7 @@ test('the requester reschedules, unassigns, cancels and asks again', async ({
   openAs,
 }) => {
   const { id } = await createAcceptedRequest(exchange);
-  const page = await openAs(exchange.requester, `/requests/${id}`, { reducedMotion: 'reduce' });
+  const page = await openAs(exchange.requester, `/requests/${id}`);
 
   await getButton(page, 'Change time or place').click();
   await page.getByRole('radio', { name: 'On a day' }).check();
@@ -78,7 +78,7 @@ test('the volunteer adds the date to a calendar, starts and withdraws', async ({
   openAs,
 }) => {
   const { id } = await createAcceptedRequest({ ...exchange, fields: { due_at: '2131-03-14' } });
-  const page = await openAs(exchange.volunteer, `/requests/${id}`, { reducedMotion: 'reduce' });
+  const page = await openAs(exchange.volunteer, `/requests/${id}`);
 
   const { fileName } = await downloadFile(page, 'Add to calendar');
   expect(fileName).toBe(`${TITLE}.ics`);

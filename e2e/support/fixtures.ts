@@ -62,7 +62,12 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
     await use(async (token, options) => {
-      const context = await createAppContext(browser, { serverUrl: server.url, token }, options);
+      // Under load, a sliding sheet can pass Playwright's stability check and move during the click.
+      const context = await createAppContext(
+        browser,
+        { serverUrl: server.url, token },
+        { reducedMotion: 'reduce', ...options },
+      );
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
       return context.newPage();
